@@ -1,0 +1,7 @@
+import type { OpenTabChannel } from './tabs.types';
+
+/** A phone runs one copy of the app, so there is nobody to tell. */
+export const openTabChannel: OpenTabChannel = () => ({
+  post() {},
+  close() {},
+});

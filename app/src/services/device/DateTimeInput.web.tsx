@@ -33,7 +33,7 @@ export function DateTimeInput({
         min={min}
         max={max}
         disabled={disabled}
-        style={{ ...overlay, opacity: typing ? 1 : 0 }}
+        style={typing ? overlay : unseen}
         onChange={({ target }) => {
           const finished = target.value !== '' && target.validity.valid;
           setUnfinished(finished ? null : target.value);
@@ -67,3 +67,4 @@ const overlay: CSSProperties = {
   font: '16px system-ui, sans-serif',
   cursor: 'pointer',
 };
+const unseen = { ...overlay, opacity: 0 };

@@ -1,0 +1,79 @@
+import { Duplex } from 'node:stream';
+import type { Logger } from 'pino';
+import { createPool } from '../pool';
+import { startEngine, type Engine } from './engine';
+
+const TERMINATE = 'X'.charCodeAt(0);
+
+/** What pg takes for a socket. No port is opened, so no other program can connect. */
+class EngineSocket extends Duplex {
+  constructor(private readonly engine: Promise<Engine>) {
+    super();
+  }
+
+  connect() {
+    this.engine.then(
+      () => this.emit('connect'),
+      error => this.destroy(error),
+    );
+  }
+
+  setNoDelay() {}
+  ref() {}
+  unref() {}
+  override _read() {}
+
+  // pg corks the socket around a query's messages, so they cross to the engine together.
+  override _writev(writes: { chunk: Buffer }[], done: (error?: Error) => void) {
+    const request = Buffer.concat(writes.map(({ chunk }) => chunk));
+    if (request[0] === TERMINATE) return done();
+    this.engine
+      .then(engine => engine.exchange(request))
+      .then(reply => {
+        done();
+        this.push(reply);
+      }, done);
+  }
+
+  override _final(done: () => void) {
+    this.push(null);
+    done();
+  }
+}
+
+/** A pg pool of one over the database in `folder`. An engine that crashes is started again. */
+export async function connect(folder: string, log: Logger) {
+  let running: Promise<Engine> | undefined;
+  const forget = () => (running = undefined);
+
+  function engine() {
+    if (!running) {
+      running = startEngine(folder);
+      running.then(({ stopped }) => stopped.then(forget), forget);
+    }
+    return running;
+  }
+
+  await engine();
+  const pool = createPool(
+    {
+      stream: () => new EngineSocket(engine()),
+      user: 'postgres',
+      database: 'postgres',
+      ssl: false,
+      max: 1,
+      idleTimeoutMillis: 0,
+      // Turns asking for a second connection while holding the first into an error, not a hang.
+      connectionTimeoutMillis: 90_000,
+    },
+    log,
+  );
+
+  return {
+    pool,
+    async close() {
+      await pool.end();
+      await (await running)?.stop();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { messageOf, OperatorError } from '../operatorError';
+import { createListener } from './listener';
+import { createPool, withSession, type Database } from './pool';
+
+const OLDEST_VERSION = 15;
+
+// The time-out frees a shop's lock when the machine that held it vanishes.
+const SESSION_SETTINGS = `
+  SET timezone = 'UTC';
+  SET datestyle = 'ISO';
+  SET search_path = public;
+  SET jit = off;
+  SET idle_in_transaction_session_timeout = '2min'`;
+
+export async function openPostgres(
+  url: string,
+  log: Logger,
+): Promise<Database> {
+  const connection = {
+    connectionString: url,
+    application_name: 'pilotlight',
+    connectionTimeoutMillis: 15_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+  };
+  const pool = createPool(
+    {
+      ...connection,
+      max: 10,
+      idleTimeoutMillis: 300_000,
+      onConnect: client => client.query(SESSION_SETTINGS),
+    },
+    log,
+  );
+  try {
+    await checkServer(pool);
+  } catch (error) {
+    await pool.end();
+    throw new OperatorError(
+      `Cannot use the database in DATABASE_URL: ${messageOf(error)}.`,
+    );
+  }
+  const listener = createListener(connection, log);
+
+  return {
+    kind: 'postgres',
+    pool,
+    listen: listener.listen,
+    exclusively: work =>
+      withSession(pool, async client => {
+        await client.query(
+          `SELECT pg_advisory_lock(hashtext('pilotlight schema'))`,
+        );
+        return work();
+      }),
+    snapshot: read =>
+      withSession(pool, async client => {
+        await client.query(`
+          BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY;
+          SET LOCAL idle_in_transaction_session_timeout = 0`);
+        return read(client);
+      }),
+    async close() {
+      await Promise.all([listener.close(), pool.end()]);
+    },
+  };
+}
+
+async function checkServer(pool: pg.Pool) {
+  const { rowCount } = await pool.query(
+    `SELECT WHERE current_setting('server_version_num')::int >= $1
+              AND current_setting('server_encoding') = 'UTF8'`,
+    [OLDEST_VERSION * 10_000],
+  );
+  if (!rowCount) {
+    throw new Error(
+      `it must be PostgreSQL ${OLDEST_VERSION} or later, with UTF8 encoding`,
+    );
+  }
+}

@@ -1,0 +1,12 @@
+export * from './change';
+export * from './entity';
+export * as field from './field';
+export * from './ids';
+export * from './limits';
+export * from './lists';
+export type { Stamped } from './merge';
+export * from './overlay';
+export * from './refusal';
+export * from './rows';
+export * from './rule';
+export * from './rulebook';

@@ -1,0 +1,145 @@
+import type { Actor } from '../access';
+import { Change, type Model, type Occasion, type Reaction } from './change';
+import type { Entity, Link, Row } from './entity';
+import { mergeByField } from './merge';
+import type { RowChange } from './overlay';
+import { checked, demand, forbidden, invalid } from './refusal';
+import type { Rows } from './rows';
+import type { Intent, Operation, Rule } from './rule';
+
+export interface Feature {
+  entities?: readonly Entity[];
+  rules?: readonly Rule[];
+  reactions?: readonly Reaction[];
+}
+
+/** An intent whose permission and input have been checked. */
+export interface Action {
+  rule: Rule;
+  input: Row;
+}
+
+export interface Outcome {
+  changes: RowChange[];
+  /** Values that were not applied, because someone had set those fields more recently. */
+  overruled?: { entity: Entity; id: string; values: Record<string, unknown> };
+}
+
+const verbs: Record<Operation, string> = {
+  create: 'New',
+  update: 'Changed',
+  delete: 'Deleted',
+};
+
+/** Every entity and rule, and the one way to run them, on a device and on the server. */
+export class Rulebook implements Model {
+  readonly entities: readonly Entity[];
+  readonly rules: readonly Rule[];
+  private readonly entitiesByName: Map<string, Entity>;
+  private readonly rulesByName: Map<string, Rule>;
+  private readonly reactions: Map<Entity, Reaction[]>;
+
+  constructor(features: readonly Feature[]) {
+    // Later features react first, so that they can refuse before earlier ones clear things away.
+    const reactions = features
+      .flatMap(feature => feature.reactions ?? [])
+      .reverse();
+    this.entities = features.flatMap(feature => feature.entities ?? []);
+    this.rules = features.flatMap(feature => feature.rules ?? []);
+    this.entitiesByName = new Map(
+      this.entities.map(entity => [entity.name, entity]),
+    );
+    this.rulesByName = new Map(
+      this.rules.map(rule => [`${rule.entity.name}/${rule.op}`, rule]),
+    );
+    this.reactions = new Map(
+      this.entities.map(entity => [
+        entity,
+        reactions.filter(reaction => reaction.entity === entity),
+      ]),
+    );
+  }
+
+  entityNamed(name: string): Entity | undefined {
+    return this.entitiesByName.get(name);
+  }
+
+  ruleFor({ entity, op }: Pick<Intent, 'entity' | 'op'>): Rule | undefined {
+    return this.rulesByName.get(`${entity}/${op}`);
+  }
+
+  linksTo(entity: Entity): Link[] {
+    return this.entities.flatMap(source =>
+      source.links
+        .filter(([, target]) => target === entity)
+        .map(([field]): Link => [field, source]),
+    );
+  }
+
+  reactionsTo(entity: Entity): readonly Reaction[] {
+    return this.reactions.get(entity) ?? [];
+  }
+
+  check(
+    intent: Omit<Intent, 'payload'> & { payload: unknown },
+    actor: Actor,
+  ): Action {
+    const rule = this.ruleFor(intent);
+    if (!rule) {
+      const entity = this.entityNamed(intent.entity);
+      throw entity
+        ? forbidden(`Nobody can ${intent.op} ${entity.noun} records directly.`)
+        : invalid(`There is no entity named “${intent.entity}”.`, 'entity');
+    }
+    if (rule.needs !== 'signedIn') demand(actor, rule.needs);
+    return { rule, input: checked(rule.input, intent.payload) };
+  }
+
+  describe({ rule, input }: Action, rows: Rows): string {
+    return (
+      rule.describe?.(input, rows) ?? `${verbs[rule.op]} ${rule.entity.noun}`
+    );
+  }
+
+  /** Works out what an action changes, and leaves `rows` as they are. */
+  judge({ rule, input }: Action, rows: Rows, occasion: Occasion): Outcome {
+    const change = new Change(this, rows, occasion);
+    if (rule.op !== 'update') {
+      rule.apply(change, input);
+      return { changes: change.changes() };
+    }
+
+    const { entity, neverMerged = [] } = rule;
+    const { id } = input;
+    const { won, lost } = mergeByField(
+      entity,
+      change.get(entity, id),
+      input,
+      occasion.at,
+    );
+    for (const field of neverMerged.filter(name => name in lost)) {
+      won[field] = lost[field];
+      delete lost[field];
+    }
+    rule.apply(change, { ...won, id });
+    const isOverruled = Object.keys(lost).length > 0;
+    if (!isOverruled && Object.keys(won).length === 0) {
+      throw invalid(`The update has no ${entity.noun} field that can be set.`);
+    }
+    change.stamp(entity, id, Object.keys(won));
+    return {
+      changes: change.changes(),
+      overruled: isOverruled ? { entity, id, values: lost } : undefined,
+    };
+  }
+}
+
+/** Runs one rule as a step of a larger change, with its own checks. */
+export function perform<Input extends Row, Payload extends Row>(
+  change: Change,
+  rule: Rule<Input, Payload>,
+  payload: NoInfer<Payload>,
+) {
+  if (rule.needs !== 'signedIn') demand(change.actor, rule.needs);
+  rule.apply(change, checked(rule.input, payload));
+}

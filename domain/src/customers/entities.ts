@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import { defineEntity, distinct, field, ownUnless, type RowOf } from '../core';
+import { phoneNumber } from '../phones';
+
+export const customerFields = {
+  name: field.name,
+  phones: z
+    .array(phoneNumber)
+    .max(20, 'Keep at most 20 numbers.')
+    .overwrite(distinct),
+  email: field.orBlank(field.email),
+  notes: field.text,
+  taxExempt: z.boolean(),
+  archived: z.boolean(),
+};
+
+export const Customer = defineEntity({
+  name: 'customer',
+  noun: 'customer',
+  schema: z.object({
+    id: field.id,
+    ...customerFields,
+    erased: z.boolean(),
+    createdAt: field.instant,
+  }),
+  reach: ownUnless('seeAllJobs'),
+  directory: true,
+});
+export type Customer = RowOf<typeof Customer>;
+
+export const addressFields = {
+  line: field.line.min(1, 'Required.'),
+  lat: field.latitude.nullable(),
+  lng: field.longitude.nullable(),
+};
+
+export const Address = defineEntity({
+  name: 'address',
+  noun: 'address',
+  schema: z.object({ id: field.id, customerId: field.id, ...addressFields }),
+  links: { customerId: Customer },
+  reach: ownUnless('seeAllJobs'),
+  directory: true,
+});
+export type Address = RowOf<typeof Address>;
+
+export const applianceFields = {
+  addressId: field.id,
+  type: field.name,
+  brand: field.label,
+  model: field.label,
+  serial: field.orBlank(field.label),
+};
+
+export const Appliance = defineEntity({
+  name: 'appliance',
+  noun: 'appliance',
+  schema: z.object({ id: field.id, customerId: field.id, ...applianceFields }),
+  links: { customerId: Customer, addressId: Address },
+  reach: ownUnless('seeAllJobs'),
+  directory: true,
+});
+export type Appliance = RowOf<typeof Appliance>;
+
+/** `Whirlpool washer` */
+export function applianceName({
+  brand,
+  type,
+}: Pick<Appliance, 'brand' | 'type'>): string {
+  return brand
+    ? `${brand} ${type.replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase())}`
+    : type;
+}

@@ -1,0 +1,25 @@
+import type { Feature } from '../core';
+import { Address, Appliance, Customer } from './entities';
+import {
+  addAddress,
+  addCustomer,
+  deleteAddress,
+  deleteAppliance,
+  deleteCustomer,
+  editCustomer,
+} from './rules';
+
+export * from './entities';
+export * from './rules';
+
+export const customersFeature: Feature = {
+  entities: [Customer, Address, Appliance],
+  rules: [
+    addCustomer,
+    editCustomer,
+    deleteCustomer,
+    addAddress,
+    deleteAddress,
+    deleteAppliance,
+  ],
+};

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { can, seesPrices, type Actor } from '../access';
+import { defineEntity, field, type Reach, type RowOf } from '../core';
+import { Customer } from '../customers';
+import { Job } from '../jobs';
+import { lineCategories } from './categories';
+
+export const documentKinds = ['estimate', 'invoice'] as const;
+
+export const documentStatuses = [
+  'Draft',
+  'Sent',
+  'Accepted',
+  'Declined',
+  'Open',
+  'PartiallyPaid',
+  'Paid',
+  'Void',
+] as const;
+export type DocumentStatus = (typeof documentStatuses)[number];
+
+export const documentStatusLabel = (status: DocumentStatus) =>
+  status === 'PartiallyPaid' ? 'Partly paid' : status;
+
+export function documentReach(actor: Actor): Reach {
+  if (can(actor, 'seeAllInvoices')) return 'all';
+  return seesPrices(actor) ? 'some' : 'none';
+}
+
+/** An estimate or an invoice. */
+export const Document = defineEntity({
+  name: 'document',
+  noun: 'invoice',
+  schema: z.object({
+    id: field.id,
+    jobId: field.id.nullable(),
+    /** Who pays. Null for a walk-in. */
+    customerId: field.id.nullable(),
+    kind: z.enum(documentKinds),
+    status: z.enum(documentStatuses),
+    /** Null until the server has given one. */
+    number: z.int().nullable(),
+    taxRates: z.record(z.enum(lineCategories), field.percent),
+    taxExempt: z.boolean(),
+    totalCents: field.cents,
+    taxCents: field.signedCents,
+    paidCents: field.cents,
+    /** Negative when the customer is in credit. */
+    balanceCents: field.signedCents,
+    /** While less than this has been paid, a link asks for only the rest of it. */
+    depositCents: field.cents.nullable(),
+    note: field.text,
+    issuedOn: field.day.nullable(),
+    dueOn: field.day.nullable(),
+    paymentLinkUrl: z.string().nullable(),
+    sentAt: field.instant.nullable(),
+    /** On an invoice, the estimate from which it was made. */
+    estimateId: field.id.nullable(),
+    acceptedBy: field.label.nullable(),
+    acceptedAt: field.instant.nullable(),
+    voidReason: field.line.nullable(),
+    authorId: field.id.nullable(),
+    createdAt: field.instant,
+    updatedAt: field.instant,
+  }),
+  links: { jobId: Job, customerId: Customer },
+  travelsWith: 'jobId',
+  settledOn: document =>
+    isOwed(document) || document.balanceCents < 0 ? null : document.updatedAt,
+  reach: documentReach,
+  audited: true,
+});
+export type Document = RowOf<typeof Document>;
+
+/** Only these count as receivables. An estimate never does. */
+export function isOwed({ status }: { status: DocumentStatus }): boolean {
+  return status === 'Open' || status === 'PartiallyPaid';
+}
+
+export const documentNumber = ({ number }: Pick<Document, 'number'>) =>
+  number === null ? 'Number pending' : `#${String(number).padStart(4, '0')}`;
+
+/** `Invoice #0042`, or just `Invoice` until it has a number. */
+export function documentTitle(
+  document: Pick<Document, 'kind' | 'number'>,
+): string {
+  const kind = document.kind === 'invoice' ? 'Invoice' : 'Estimate';
+  return document.number === null
+    ? kind
+    : `${kind} ${documentNumber(document)}`;
+}

@@ -1,0 +1,68 @@
+import { conflict, derivedId, invalid, type Change } from '../core';
+import { Document } from './document';
+import { LineItem, linesOf } from './lineItem';
+import { nextDocumentNumber } from './numbering';
+import { issue, restate, retotal } from './standing';
+
+/** Known in advance, so that however many people accept an estimate, they make one invoice. */
+export const invoiceIdFor = (estimateId: string) =>
+  derivedId(estimateId, 'invoice');
+
+function estimateOf(change: Change, id: string): Document {
+  const document = change.get(Document, id);
+  if (document.kind !== 'estimate')
+    throw invalid('Only an estimate can be accepted or declined.', 'status');
+  if (document.status === 'Void')
+    throw conflict('This estimate was withdrawn.');
+  return document;
+}
+
+/** Returns the id of the open invoice that the estimate became. */
+export function acceptEstimate(
+  change: Change,
+  estimateId: string,
+  acceptedBy: string,
+): string {
+  const estimate = estimateOf(change, estimateId);
+  const id = invoiceIdFor(estimateId);
+  if (estimate.status === 'Accepted') return id;
+
+  restate(change, estimateId, {
+    status: 'Accepted',
+    acceptedBy,
+    acceptedAt: change.at,
+  });
+  change.insert(Document, {
+    ...estimate,
+    id,
+    kind: 'invoice',
+    status: 'Draft',
+    number: nextDocumentNumber(change),
+    estimateId,
+    issuedOn: null,
+    dueOn: null,
+    paymentLinkUrl: null,
+    sentAt: null,
+    createdAt: change.at,
+    updatedAt: change.at,
+  });
+  for (const line of linesOf(change, estimateId)) {
+    change.insert(LineItem, {
+      ...line,
+      id: derivedId(line.id, 'invoice'),
+      documentId: id,
+    });
+  }
+  retotal(change, id);
+  issue(change, id);
+  return id;
+}
+
+export function declineEstimate(change: Change, estimateId: string) {
+  if (estimateOf(change, estimateId).status === 'Accepted') {
+    throw conflict(
+      'This estimate was already accepted, and is now an invoice.',
+    );
+  }
+  restate(change, estimateId, { status: 'Declined' });
+}

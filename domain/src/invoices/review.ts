@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import {
+  defineEntity,
+  defineRule,
+  derivedId,
+  field,
+  onlyWith,
+  type Change,
+  type RowOf,
+} from '../core';
+import { Document } from './document';
+
+export const reviewReasons = [
+  'overpaid',
+  'paidWhileVoid',
+  'reassigned',
+  'noInvoice',
+] as const;
+export type ReviewReason = (typeof reviewReasons)[number];
+
+/** Money, or an invoice, that arrived in an odd state and was kept for the office to look at. */
+export const Review = defineEntity({
+  name: 'review',
+  noun: 'review',
+  schema: z.object({
+    id: field.id,
+    reason: z.enum(reviewReasons),
+    documentId: field.id.nullable(),
+    paymentId: field.id.nullable(),
+    personId: field.id.nullable(),
+    at: field.instant,
+    resolvedAt: field.instant.nullable(),
+  }),
+  links: { documentId: Document },
+  travelsWith: 'documentId',
+  settledOn: review => review.resolvedAt,
+  reach: onlyWith('seeAllInvoices'),
+});
+export type Review = RowOf<typeof Review>;
+
+export function flagForReview(
+  change: Change,
+  reason: ReviewReason,
+  documentId: string | null,
+  paymentId: string | null = null,
+) {
+  if (!change.onServer) return;
+  change.upsert(Review, {
+    id: derivedId(reason, documentId ?? '', paymentId ?? ''),
+    reason,
+    documentId,
+    paymentId,
+    personId: change.actor.id,
+    at: change.at,
+    resolvedAt: null,
+  });
+}
+
+export const resolveReview = defineRule({
+  entity: Review,
+  op: 'update',
+  needs: 'seeAllInvoices',
+  input: z.object({ id: field.id, resolved: z.boolean() }),
+  neverMerged: ['resolved'],
+  describe: () => 'Reviewed a payment',
+  apply(change, { id, resolved }) {
+    change.patch(Review, id, { resolvedAt: resolved ? change.at : null });
+  },
+});

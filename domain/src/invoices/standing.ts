@@ -1,0 +1,75 @@
+import { formatMoney } from '../amounts';
+import { invalid, limits, type Change } from '../core';
+import { addDays } from '../dates';
+import { shopDay, shopOf } from '../shop';
+import { Document, type DocumentStatus } from './document';
+import { linesOf } from './lineItem';
+import { totalsOf } from './totals';
+
+// Totals, balance and status are derived here and nowhere else.
+
+function statusOf(
+  change: Change,
+  { id, kind, status, totalCents, paidCents }: Document,
+): DocumentStatus {
+  if (kind === 'estimate' || status === 'Draft' || status === 'Void')
+    return status;
+  if (paidCents < totalCents) return paidCents > 0 ? 'PartiallyPaid' : 'Open';
+  return paidCents === 0 && linesOf(change, id).length === 0 ? 'Open' : 'Paid';
+}
+
+/** Sets fields of a document, and then its balance and status to match. */
+export function restate(
+  change: Change,
+  documentId: string,
+  values: Partial<Document>,
+): Document {
+  const document = { ...change.get(Document, documentId), ...values };
+  const dueCents = document.status === 'Void' ? 0 : document.totalCents;
+  return change.patch(Document, documentId, {
+    ...values,
+    balanceCents: dueCents - document.paidCents,
+    status: statusOf(change, document),
+  });
+}
+
+/** Call after changing a document's lines. */
+export function retotal(change: Change, documentId: string): Document {
+  const { totalCents, taxCents } = totalsOf(
+    linesOf(change, documentId),
+    change.get(Document, documentId),
+  );
+  if (totalCents < 0)
+    throw invalid(
+      'That would make the total negative. Lower the discount first.',
+      'unitCents',
+    );
+  if (totalCents > limits.cents)
+    throw invalid(
+      `A total cannot be over ${formatMoney(limits.cents)}.`,
+      'unitCents',
+    );
+  return restate(change, documentId, { totalCents, taxCents });
+}
+
+/** Takes a draft out into the world: an invoice opens, and an estimate counts as sent. */
+export function issue(change: Change, documentId: string): Document {
+  const document = change.get(Document, documentId);
+  if (document.status !== 'Draft') return document;
+  const issuedOn = shopDay(change, change.at);
+  if (document.kind === 'estimate')
+    return restate(change, documentId, { status: 'Sent', issuedOn });
+  const dueOn = document.dueOn ?? addDays(issuedOn, shopOf(change).termsDays);
+  return restate(change, documentId, { status: 'Open', issuedOn, dueOn });
+}
+
+/** Works by difference, because a technician's device has no payment rows to add up. */
+export function movePaid(
+  change: Change,
+  documentId: string,
+  byCents: number,
+): Document {
+  return restate(change, documentId, {
+    paidCents: issue(change, documentId).paidCents + byCents,
+  });
+}

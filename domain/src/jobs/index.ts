@@ -1,0 +1,27 @@
+import type { Feature } from '../core';
+import { Job } from './job';
+import { addJobNote, JobNote } from './notes';
+import { addAppliance, editAddress, editAppliance } from './onSite';
+import { bookJob, editJob, jobsLeaveWithTheirCustomer } from './rules';
+import { finishedTripsBecomeVisits, reportNobodyHome, Visit } from './visits';
+
+export * from './crew';
+export * from './job';
+export * from './notes';
+export * from './onSite';
+export * from './rules';
+export * from './visits';
+
+export const jobsFeature: Feature = {
+  entities: [Job, Visit, JobNote],
+  rules: [
+    bookJob,
+    editJob,
+    reportNobodyHome,
+    addJobNote,
+    editAddress,
+    addAppliance,
+    editAppliance,
+  ],
+  reactions: [jobsLeaveWithTheirCustomer, finishedTripsBecomeVisits],
+};

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import {
+  defineEntity,
+  defineRule,
+  field,
+  ownUnless,
+  type RowOf,
+} from '../core';
+import { demandWorkOn, leftCrewLately } from './crew';
+import { Job } from './job';
+import { jobTitle } from './rules';
+
+const text = field.text.min(1, 'Write the note first.');
+
+/** Notes are only ever added, so two people never overwrite each other. */
+export const JobNote = defineEntity({
+  name: 'jobNote',
+  noun: 'note',
+  schema: z.object({
+    id: field.id,
+    jobId: field.id,
+    authorId: field.id.nullable(),
+    text,
+    at: field.instant,
+  }),
+  links: { jobId: Job },
+  travelsWith: 'jobId',
+  settledOn: note => note.at,
+  reach: ownUnless('seeAllJobs'),
+});
+export type JobNote = RowOf<typeof JobNote>;
+
+export const addJobNote = defineRule({
+  entity: JobNote,
+  op: 'create',
+  needs: 'signedIn',
+  input: z.object({ id: field.id, jobId: field.id, text }),
+  describe: ({ jobId }, rows) => `Note on ${jobTitle(rows, jobId)}`,
+  apply(change, input) {
+    const job = change.get(Job, input.jobId);
+    if (!leftCrewLately(change, job)) demandWorkOn(change, job);
+    change.insert(JobNote, {
+      ...input,
+      authorId: change.actor.id,
+      at: change.at,
+    });
+  },
+});

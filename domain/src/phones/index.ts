@@ -1,0 +1,30 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { field } from '../core';
+
+const international = /^\+[1-9]\d{9,14}$/;
+
+/** The number in E.164, or null when it could not be dialled from anywhere. */
+export function dialableNumber(typed: string): string | null {
+  if (international.test(typed)) return typed;
+  const parsed = parsePhoneNumberFromString(typed, 'US');
+  return parsed?.isPossible() && !parsed.ext ? parsed.number : null;
+}
+
+export function formatPhone(phone: string): string {
+  const parsed = international.test(phone)
+    ? parsePhoneNumberFromString(phone)
+    : undefined;
+  if (!parsed) return phone;
+  return parsed.countryCallingCode === '1'
+    ? parsed.formatNational()
+    : parsed.formatInternational();
+}
+
+/** A local number, or one with an extension, is kept as it was typed. */
+export const phoneNumber = field
+  .textUpTo(40)
+  .refine(
+    typed => typed.replace(/\D/g, '').length >= 7,
+    'Enter a phone number with its area code.',
+  )
+  .overwrite(typed => dialableNumber(typed) ?? typed);

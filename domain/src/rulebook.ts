@@ -1,0 +1,17 @@
+import { Rulebook } from './core';
+import { customersFeature } from './customers';
+import { invoicesFeature } from './invoices';
+import { jobsFeature } from './jobs';
+import { paymentsFeature } from './payments';
+import { peopleFeature } from './people';
+import { shopFeature } from './shop';
+
+/** A feature comes after those that it builds on. */
+export const rulebook = new Rulebook([
+  shopFeature,
+  peopleFeature,
+  customersFeature,
+  jobsFeature,
+  invoicesFeature,
+  paymentsFeature,
+]);

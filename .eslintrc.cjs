@@ -1,3 +1,5 @@
+const message = 'Hermes, which runs this code on phones, does not have it.';
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -21,6 +23,33 @@ module.exports = {
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
+      },
+    },
+    {
+      files: ['{app,domain}/**/*.{ts,tsx}'],
+      excludedFiles: ['*.test.*', '*.web.*'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...[
+            'Buffer',
+            'crypto',
+            'document',
+            'localStorage',
+            'structuredClone',
+            'TextDecoder',
+          ].map(name => ({ name, message })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          ...[
+            'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+            'MemberExpression[object.name="AbortSignal"]',
+            'MemberExpression[property.name="throwIfAborted"]',
+            'Property[key.name=/^(notation|signDisplay)$/]',
+            'ImportDeclaration[source.value="uuid"] ImportSpecifier[imported.name=/^v[1467]$/]',
+          ].map(selector => ({ selector, message })),
+        ],
       },
     },
     {

@@ -1,0 +1,119 @@
+import { useState, type Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
+import { space, touchTarget } from '../../../theme';
+import { useAction, type Action } from '../../hooks/useAction';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { inputKinds, type InputKind } from './inputKinds';
+import { Labelled, type LabelledProps } from './Labelled';
+
+export const inputHeight = 48;
+
+export interface TextInputProps
+  extends
+    LabelledProps,
+    Pick<
+      NativeProps,
+      | 'placeholder'
+      | 'autoFocus'
+      | 'autoComplete'
+      | 'maxLength'
+      | 'selectTextOnFocus'
+    > {
+  value: string;
+  onChange: (text: string) => void;
+  kind?: InputKind;
+  /** One sign before the text, such as "$". */
+  prefix?: string;
+  /** A unit after the text, such as "%" or "days". */
+  suffix?: string;
+  disabled?: boolean;
+  onBlur?: () => void;
+  /** What the keyboard's Enter key does. */
+  onEnter?: Action;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextInput({
+  label,
+  hint,
+  error,
+  optional,
+  hideLabel,
+  kind = 'text',
+  prefix,
+  suffix,
+  onChange,
+  onEnter,
+  ...input
+}: TextInputProps) {
+  const [revealed, setRevealed] = useState(false);
+  const enter = useAction(onEnter);
+  const secret = kind === 'password' || kind === 'newPassword';
+
+  return (
+    <Labelled {...{ label, hint, error, optional, hideLabel }}>
+      <View style={styles.box}>
+        <PaperInput
+          mode="outlined"
+          // Most fields describe a customer, not the person typing.
+          autoComplete="off"
+          {...inputKinds[kind]}
+          {...input}
+          aria-label={label}
+          aria-invalid={!!error}
+          error={!!error}
+          secureTextEntry={secret && !revealed}
+          onChangeText={onChange}
+          onSubmitEditing={onEnter && enter.run}
+          style={kind !== 'multiline' && styles.oneLine}
+          contentStyle={[
+            styles.text,
+            kind === 'multiline' && styles.manyLines,
+            !!prefix && styles.afterPrefix,
+            (secret || !!suffix) && styles.beforeSuffix,
+          ]}
+        />
+        {!!prefix && (
+          <Text tone="muted" style={[styles.affix, styles.prefix]}>
+            {prefix}
+          </Text>
+        )}
+        {!!suffix && (
+          <Text tone="muted" style={[styles.affix, styles.suffix]}>
+            {suffix}
+          </Text>
+        )}
+        {secret && (
+          <View style={styles.reveal}>
+            <IconButton
+              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+              label={revealed ? 'Hide characters' : 'Show characters'}
+              tone="neutral"
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  oneLine: { height: inputHeight },
+  text: { paddingLeft: space.md, paddingRight: space.md },
+  manyLines: { minHeight: 96, paddingTop: space.md, paddingBottom: space.md },
+  afterPrefix: { paddingLeft: 26 },
+  beforeSuffix: { paddingRight: touchTarget + space.sm },
+  affix: { position: 'absolute', fontSize: 16, pointerEvents: 'none' },
+  prefix: { left: space.md },
+  suffix: { right: space.md },
+  reveal: { position: 'absolute', right: space.xxs },
+});

@@ -1,0 +1,57 @@
+export { useAction, type Action } from '../hooks/useAction';
+export { useIsWide } from '../hooks/useIsWide';
+export { messageOf } from '../utils/messageOf';
+
+export { confirm } from './feedback/confirm';
+export { Feedback } from './feedback/Feedback';
+export { notify, notifyError } from './feedback/notify';
+
+export { DateInput, TimeInput } from './form/DateInputs';
+export { DraftNotice } from './form/DraftNotice';
+export * from './form/fields';
+export { HoursInput } from './form/HoursInput';
+export { FieldError, Labelled } from './form/Labelled';
+export { MoneyInput, NumberInput } from './form/NumberInputs';
+export { Select, SelectSheet } from './form/Select';
+export { SubmitButton } from './form/SubmitButton';
+export { TextInput } from './form/TextInput';
+export { timezoneOptions } from './form/timezoneOptions';
+export { Checkbox, Toggle } from './form/Toggle';
+export { useDraftForm, type DraftForm, type FormOf } from './form/useDraftForm';
+
+export { Frame } from './layout/Frame';
+export { HeroHeader, type Figure } from './layout/HeroHeader';
+export { ListScreen } from './layout/ListScreen';
+export { RecordList } from './layout/RecordList';
+export { Screen } from './layout/Screen';
+export { Section } from './layout/Section';
+export { Sheet } from './layout/Sheet';
+export { SplitView, useSplitSelection } from './layout/SplitView';
+export { Columns, Row, Stack } from './layout/Stack';
+export { WelcomeCard } from './layout/WelcomeCard';
+
+export { AmountRow } from './ui/AmountRow';
+export { Avatar } from './ui/Avatar';
+export { Badge, CountBadge, type BadgeProps } from './ui/Badge';
+export { BarChart, type Bar } from './ui/BarChart';
+export { BrandMark } from './ui/BrandMark';
+export { Button, type ButtonProps } from './ui/Button';
+export { Card, Divider } from './ui/Card';
+export { Chip } from './ui/Chip';
+export { ChoiceChips } from './ui/ChoiceChips';
+export { DayStepper } from './ui/DayStepper';
+export { EmptyState, ErrorState } from './ui/EmptyState';
+export { Icon, type IconName } from './ui/Icon';
+export { IconButton } from './ui/IconButton';
+export { IconTile } from './ui/IconTile';
+export { KeyValue } from './ui/KeyValue';
+export { ListRow } from './ui/ListRow';
+export { Notice } from './ui/Notice';
+export type { Option } from './ui/Option';
+export { PillSwitch } from './ui/PillSwitch';
+export { QrCode } from './ui/QrCode';
+export { SearchBox } from './ui/SearchBox';
+export { Skeleton } from './ui/Skeleton';
+export { Steps } from './ui/Steps';
+export { Text } from './ui/Text';
+export { Touchable } from './ui/Touchable';

@@ -1,0 +1,19 @@
+import { createContext, type ReactNode } from 'react';
+
+interface FrameValue {
+  /** False on a tab, and in the right half of a split view. */
+  hasBack: boolean;
+  /** A tab bar under the screen already clears the home bar. */
+  aboveTabBar: boolean;
+  /** False while another screen covers this one. */
+  focused: boolean;
+  /** The app's sync and signal indicator. */
+  indicator?: ReactNode;
+}
+
+/** Where a screen stands in the app, which the screen need not know itself. */
+export const Frame = createContext<FrameValue>({
+  hasBack: false,
+  aboveTabBar: false,
+  focused: true,
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { space } from '../../../theme';
+import type { Action } from '../../hooks/useAction';
+import { IconButton } from '../ui/IconButton';
+import { OnBrand } from '../ui/OnBrand';
+import { Text } from '../ui/Text';
+import { Frame } from './Frame';
+import { Row } from './Stack';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string | null;
+  /** `IconButton`s, or one compact `Button`. */
+  actions?: ReactNode;
+  /** In place of leaving the screen, such as going to the step before. */
+  onBack?: Action;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  const { hasBack, focused, indicator } = use(Frame);
+  const onBrand = use(OnBrand);
+  return (
+    <Row gap="xs" style={styles.header}>
+      {focused && onBrand && <StatusBar barStyle="light-content" />}
+      {(hasBack || onBack) && (
+        <View style={styles.back}>
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            onPress={onBack ?? navigation.goBack}
+          />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text
+          role="heading"
+          variant="title"
+          tone={onBrand ? 'onBrand' : 'default'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text
+            variant="caption"
+            tone={onBrand ? 'onBrandMuted' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {indicator}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  back: { marginLeft: -space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,113 @@
+import { lazy, Suspense, use } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { colors, radius, shadow, space } from '../../../theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { confirm } from '../feedback/confirm';
+import { Feedback } from '../feedback/Feedback';
+import { OnBrand } from '../ui/OnBrand';
+import { ActionBar } from './ActionBar';
+import { Frame } from './Frame';
+import { Scrim } from './Scrim';
+import { SheetHeader, type SheetContent } from './SheetHeader';
+
+// It brings the gesture and animation libraries, which most screens never need.
+const SlidingSheet = lazy(() => import('./SlidingSheet'));
+
+interface Props extends SheetContent {
+  /** Leave out when the sheet is only rendered while it is open. */
+  open?: boolean;
+  /** It holds typed text, so ask before the person closes it. */
+  dirty?: boolean;
+}
+
+const mayDiscard = () =>
+  confirm({
+    title: 'Discard what you typed?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    tone: 'danger',
+    icon: 'trash-outline',
+  });
+
+/** A panel that slides up on a phone, and is a centred dialog on a desktop. */
+export function Sheet({ open = true, dirty, onClose, ...content }: Props) {
+  const wide = useIsWide();
+  const { focused } = use(Frame);
+  if (!open || !focused) return null;
+
+  async function close() {
+    if (!dirty || (await mayDiscard())) onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={content.title}
+      onRequestClose={close}
+    >
+      <OnBrand value={false}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {wide ? (
+            <Dialog {...content} onClose={close} />
+          ) : (
+            <Suspense fallback={<Scrim onPress={close} />}>
+              <SlidingSheet
+                {...content}
+                onClose={close}
+                swipeToClose={!dirty}
+              />
+            </Suspense>
+          )}
+        </KeyboardAvoidingView>
+        <Feedback />
+      </OnBrand>
+    </Modal>
+  );
+}
+
+function Dialog(content: SheetContent) {
+  return (
+    <View style={styles.centre}>
+      <Scrim onPress={content.onClose} />
+      <View style={[styles.dialog, content.tall && styles.tall]}>
+        <SheetHeader {...content} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {content.children}
+        </ScrollView>
+        {!!content.footer && <ActionBar>{content.footer}</ActionBar>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xxl,
+  },
+  dialog: {
+    width: 520,
+    maxHeight: '100%',
+    paddingTop: space.xs,
+    borderRadius: radius.xl,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+    ...shadow.raised,
+  },
+  tall: { height: 680 },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+});

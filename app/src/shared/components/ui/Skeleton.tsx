@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../../theme';
+import { Card } from './Card';
+
+/** Grey cards that hold the place of records on their way. */
+export function Skeleton({ rows = 4 }: { rows?: number }) {
+  const [opacity] = useState(() => new Animated.Value(0.4));
+
+  useEffect(() => {
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: 700,
+        useNativeDriver: Platform.OS !== 'web',
+      });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(1), fadeTo(0.4)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.list, { opacity }]}
+    >
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row} style={styles.card}>
+          <View style={styles.tile} />
+          <View style={styles.lines}>
+            <View style={[styles.line, styles.short]} />
+            <View style={styles.line} />
+          </View>
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+const grey = { backgroundColor: colors.neutral.tint, borderRadius: radius.md };
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  tile: { ...grey, width: 40, height: 40 },
+  lines: { flex: 1, gap: space.sm },
+  line: { ...grey, height: 12, width: '80%' },
+  short: { width: '45%' },
+});

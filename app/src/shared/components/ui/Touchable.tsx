@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useAction, type Action } from '../../hooks/useAction';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: Action;
+  style?: StyleProp<ViewStyle>;
+  /** Added under a pointer or a finger. */
+  activeStyle?: StyleProp<ViewStyle>;
+}
+
+/** The base of all that can be pressed: it shows the press, and any failure. */
+export function Touchable({ onPress, style, activeStyle, ...rest }: Props) {
+  const { run } = useAction(onPress);
+  const [hovered, setHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={run}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={({ pressed }) => [
+        style,
+        (hovered || pressed) && !rest.disabled && activeStyle,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,29 @@
+import { CountBadge } from '../components';
+import type { MenuItem } from './menu';
+
+interface Props {
+  items: readonly MenuItem[];
+  sum?: number;
+}
+
+/** The sum of some entries' counts. Each is a hook, so each gets a component. */
+export function MenuCount({ items, sum = 0 }: Props) {
+  const [first, ...rest] = items.filter(item => item.useCount);
+  if (!first?.useCount) return <CountBadge count={sum} />;
+  return (
+    <Addend
+      key={first.screen}
+      useCount={first.useCount}
+      items={rest}
+      sum={sum}
+    />
+  );
+}
+
+function Addend({
+  useCount,
+  items,
+  sum,
+}: Required<Props> & { useCount: () => number }) {
+  return <MenuCount items={items} sum={sum + useCount()} />;
+}

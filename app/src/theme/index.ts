@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './libraryThemes';
+export * from './metrics';
+export * from './type';

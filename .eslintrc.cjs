@@ -4,6 +4,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2022: true },
+  parserOptions: { requireConfigFile: false },
   ignorePatterns: ['dist/', 'app/android/', 'app/ios/', 'test-results/'],
   rules: {
     curly: ['error', 'multi-line'],

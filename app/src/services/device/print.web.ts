@@ -1,3 +1,6 @@
+// Kept until the next print: phone browsers read it after `print` has returned.
+let lastFrame: HTMLIFrameElement | undefined;
+
 export const printHtml = (html: string) =>
   new Promise<void>(resolve => {
     const frame = document.createElement('iframe');
@@ -7,12 +10,9 @@ export const printHtml = (html: string) =>
     // Firefox prints nothing from a frame with `display: none`.
     Object.assign(frame.style, { position: 'fixed', visibility: 'hidden' });
     frame.onload = () => {
-      const page = frame.contentWindow;
-      page?.addEventListener('afterprint', () =>
-        setTimeout(() => frame.remove()),
-      );
-      page?.print();
+      frame.contentWindow?.print();
       resolve();
     };
-    document.body.append(frame);
+    lastFrame?.remove();
+    lastFrame = document.body.appendChild(frame);
   });

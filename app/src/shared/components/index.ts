@@ -5,6 +5,7 @@ export { messageOf } from '../utils/messageOf';
 export { confirm } from './feedback/confirm';
 export { Feedback } from './feedback/Feedback';
 export { notify, notifyError } from './feedback/notify';
+export { useNoSheetIsOpen } from './feedback/layers';
 
 export { DateInput, TimeInput } from './form/DateInputs';
 export { DraftNotice } from './form/DraftNotice';

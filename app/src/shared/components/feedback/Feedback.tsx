@@ -1,33 +1,18 @@
-import { useEffect, useId, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme';
-import { createSignal } from '../../utils/createSignal';
 import { ConfirmCard } from './ConfirmCard';
 import { failure, snack } from './notify';
 import { Toast } from './Toast';
 
-const layers = createSignal<string[]>([]);
-
 /** Clears a tab bar or an action bar. */
 const snackLift = 88;
 
-/**
- * Draws messages and questions. The app has one, and so has each sheet: a modal
- * hides all that is outside it, and iOS presents a second modal only from
- * within the first. The newest one is on duty.
- */
+/** Draws messages and questions. Only the top layer may render it. */
 export function Feedback() {
-  const id = useId();
   const { bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    layers.set([...layers.get(), id]);
-    return () => layers.set(layers.get().filter(layer => layer !== id));
-  }, [id]);
-
-  if (layers.useValue().at(-1) !== id) return null;
   return (
     <>
       <Toast

@@ -15,6 +15,12 @@ import { Labelled, type LabelledProps } from './Labelled';
 
 export const inputHeight = 48;
 
+const manyLines = {
+  minHeight: 96,
+  paddingTop: space.md,
+  paddingBottom: space.md,
+};
+
 export interface TextInputProps
   extends
     LabelledProps,
@@ -56,6 +62,10 @@ export function TextInput({
   const [revealed, setRevealed] = useState(false);
   const enter = useAction(onEnter);
   const secret = kind === 'password' || kind === 'newPassword';
+  const padding = {
+    paddingLeft: prefix ? 26 : space.md,
+    paddingRight: secret || suffix ? touchTarget + space.sm : space.md,
+  };
 
   return (
     <Labelled {...{ label, hint, error, optional, hideLabel }}>
@@ -73,12 +83,7 @@ export function TextInput({
           onChangeText={onChange}
           onSubmitEditing={onEnter && enter.run}
           style={kind !== 'multiline' && styles.oneLine}
-          contentStyle={[
-            styles.text,
-            kind === 'multiline' && styles.manyLines,
-            !!prefix && styles.afterPrefix,
-            (secret || !!suffix) && styles.beforeSuffix,
-          ]}
+          contentStyle={[padding, kind === 'multiline' && manyLines]}
         />
         {!!prefix && (
           <Text tone="muted" style={[styles.affix, styles.prefix]}>
@@ -108,10 +113,6 @@ export function TextInput({
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   oneLine: { height: inputHeight },
-  text: { paddingLeft: space.md, paddingRight: space.md },
-  manyLines: { minHeight: 96, paddingTop: space.md, paddingBottom: space.md },
-  afterPrefix: { paddingLeft: 26 },
-  beforeSuffix: { paddingRight: touchTarget + space.sm },
   affix: { position: 'absolute', fontSize: 16, pointerEvents: 'none' },
   prefix: { left: space.md },
   suffix: { right: space.md },

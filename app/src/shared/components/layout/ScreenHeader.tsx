@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import type { Action } from '../../hooks/useAction';
+import { useIsWide } from '../../hooks/useIsWide';
 import { IconButton } from '../ui/IconButton';
 import { OnBrand } from '../ui/OnBrand';
 import { Text } from '../ui/Text';
@@ -27,6 +28,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { hasBack, focused, indicator } = use(Frame);
   const onBrand = use(OnBrand);
+  const large = useIsWide() || !hasBack;
   return (
     <Row gap="xs" style={styles.header}>
       {focused && onBrand && <StatusBar barStyle="light-content" />}
@@ -43,6 +45,7 @@ export function ScreenHeader({
         <Text
           role="heading"
           variant="title"
+          style={large && styles.large}
           tone={onBrand ? 'onBrand' : 'default'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
@@ -73,5 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   back: { marginLeft: -space.md },
+  large: { fontSize: 24, lineHeight: 30 },
   words: { flex: 1 },
 });

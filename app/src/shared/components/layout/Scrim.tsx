@@ -1,25 +1,26 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { colors } from '../../../theme';
 
 /**
- * Dims the page, and closes on a tap. It is no `Pressable`, because that would
- * take the keyboard's focus ahead of the sheet's own controls.
+ * Dims the page, and closes on a tap. It also takes a sheet's first focus, so
+ * that no field raises the keyboard unasked.
  */
 export function Scrim({ onPress }: { onPress: () => void }) {
   return (
-    <View
-      aria-hidden
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
       style={[StyleSheet.absoluteFill, styles.scrim]}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={event => {
-        // Or a browser follows the touch with a click on what lies beneath.
-        event.preventDefault();
-        onPress();
-      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: {
+    backgroundColor: colors.scrim,
+    cursor: 'auto',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -1,4 +1,4 @@
-import { lazy, Suspense, use } from 'react';
+import { use } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -8,8 +8,10 @@ import {
 } from 'react-native';
 import { colors, radius, shadow, space } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
-import { confirm } from '../feedback/confirm';
+import { loadable } from '../../utils/loadable';
+import { confirm, openQuestion } from '../feedback/confirm';
 import { Feedback } from '../feedback/Feedback';
+import { useLayer } from '../feedback/layers';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
 import { Frame } from './Frame';
@@ -17,7 +19,7 @@ import { Scrim } from './Scrim';
 import { SheetHeader, type SheetContent } from './SheetHeader';
 
 // It brings the gesture and animation libraries, which most screens never need.
-const SlidingSheet = lazy(() => import('./SlidingSheet'));
+const SlidingSheet = loadable(() => import('./SlidingSheet'));
 
 interface Props extends SheetContent {
   /** Leave out when the sheet is only rendered while it is open. */
@@ -36,10 +38,14 @@ const mayDiscard = () =>
   });
 
 /** A panel that slides up on a phone, and is a centred dialog on a desktop. */
-export function Sheet({ open = true, dirty, onClose, ...content }: Props) {
+export function Sheet({ open = true, ...props }: Props) {
+  return use(Frame).focused && open ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ dirty, onClose, ...content }: Props) {
   const wide = useIsWide();
-  const { focused } = use(Frame);
-  if (!open || !focused) return null;
+  const onTop = useLayer();
+  const asking = openQuestion.useValue() !== null;
 
   async function close() {
     if (!dirty || (await mayDiscard())) onClose();
@@ -51,6 +57,7 @@ export function Sheet({ open = true, dirty, onClose, ...content }: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={content.title}
+      aria-hidden={!onTop || asking}
       onRequestClose={close}
     >
       <OnBrand value={false}>
@@ -58,16 +65,15 @@ export function Sheet({ open = true, dirty, onClose, ...content }: Props) {
           {wide ? (
             <Dialog {...content} onClose={close} />
           ) : (
-            <Suspense fallback={<Scrim onPress={close} />}>
-              <SlidingSheet
-                {...content}
-                onClose={close}
-                swipeToClose={!dirty}
-              />
-            </Suspense>
+            <SlidingSheet
+              {...content}
+              fallback={<Scrim onPress={close} />}
+              onClose={close}
+              swipeToClose={!dirty}
+            />
           )}
         </KeyboardAvoidingView>
-        <Feedback />
+        {onTop && <Feedback />}
       </OnBrand>
     </Modal>
   );

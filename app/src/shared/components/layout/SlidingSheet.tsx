@@ -1,66 +1,90 @@
 import BottomSheet, {
-  BottomSheetFooter,
-  BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../../theme';
 import { ActionBar } from './ActionBar';
 import { Scrim } from './Scrim';
 import { SheetHeader, type SheetContent } from './SheetHeader';
 
-// The library takes its handle and footer as components, and remounts them when
-// their identity changes. So they stay the same, and read what to draw here.
-const Slots = createContext<{ header?: ReactNode; footer?: ReactNode }>({});
+// The library takes its handle as a component, and remounts it when its identity
+// changes. So the component stays the same, and reads what to draw here.
+const HandleContent = createContext<ReactNode>(null);
+const Handle = () => use(HandleContent);
 
-const fullHeight = ['100%'];
 const slide = { duration: 220 };
+
+function useHeight(guess: number) {
+  const [height, setHeight] = useState(guess);
+  const measure = (event: LayoutChangeEvent) =>
+    setHeight(event.nativeEvent.layout.height);
+  return [height, measure] as const;
+}
 
 export default function SlidingSheet({
   swipeToClose,
   ...content
 }: SheetContent & { swipeToClose: boolean }) {
   const { top, bottom } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  // The room shrinks when the keyboard opens.
+  const [room, measureRoom] = useHeight(useSafeAreaFrame().height);
+  const [handleHeight, measureHandle] = useHeight(72);
+  const most = room - top - space.xl - handleHeight;
 
-  const header = <SheetHeader {...content} />;
-  const footer = !!content.footer && (
-    <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-      <ActionBar bottomInset={bottom}>{content.footer}</ActionBar>
+  const handle = (
+    <View onLayout={measureHandle}>
+      <View style={styles.grip} />
+      <SheetHeader {...content} />
     </View>
   );
-  const paddingBottom = space.lg + (footer ? footerHeight : bottom);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.room} onLayout={measureRoom}>
       <Scrim onPress={content.onClose} />
-      <Slots value={{ header, footer }}>
+      <HandleContent value={handle}>
         <BottomSheet
+          // Unclipped, or a browser scrolls the frame to reach a focused field.
+          detached
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={top + space.xxl}
-          snapPoints={content.tall ? fullHeight : undefined}
-          enableDynamicSizing={!content.tall}
           enablePanDownToClose={swipeToClose}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
           animationConfigs={slide}
           onClose={content.onClose}
           backgroundComponent={Background}
           handleComponent={Handle}
-          footerComponent={footer ? Footer : undefined}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.body, { paddingBottom }]}>
+          <BottomSheetView
+            style={content.tall ? { height: most } : { maxHeight: most }}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {content.children}
-            </View>
-          </BottomSheetScrollView>
+            </ScrollView>
+            {content.footer ? (
+              <ActionBar bottomInset={bottom}>{content.footer}</ActionBar>
+            ) : (
+              <View style={{ height: bottom }} />
+            )}
+          </BottomSheetView>
         </BottomSheet>
-      </Slots>
+      </HandleContent>
     </GestureHandlerRootView>
   );
 }
@@ -69,20 +93,8 @@ function Background({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.background]} />;
 }
 
-function Handle() {
-  return (
-    <View>
-      <View style={styles.grip} />
-      {use(Slots).header}
-    </View>
-  );
-}
-
-function Footer(props: BottomSheetFooterProps) {
-  return <BottomSheetFooter {...props}>{use(Slots).footer}</BottomSheetFooter>;
-}
-
 const styles = StyleSheet.create({
+  room: { flex: 1 },
   background: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
@@ -97,5 +109,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
     opacity: 0.5,
   },
-  body: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
 });

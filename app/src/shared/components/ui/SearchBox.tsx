@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.neutral.tint,
     color: colors.text,
+    outlineColor: colors.brand.solid,
     fontFamily,
     // Below 16, Safari zooms the page when the box takes focus.
     fontSize: 16,

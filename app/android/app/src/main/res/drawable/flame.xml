@@ -4,7 +4,7 @@
     android:viewportWidth="64"
     android:viewportHeight="64">
     <group android:pivotX="32" android:pivotY="32" android:scaleX="0.5" android:scaleY="0.5">
-        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M33.5 4C34.5 17 50 24.5 50 41.5C50 51.9 42 60 32 60C22 60 14 51.9 14 41.5C14 26.5 28 20 33.5 4Z" />
-        <path android:fillColor="#6FD3FF" android:fillType="evenOdd" android:pathData="M32.5 30C33.5 36 40.5 39.5 40.5 46.5C40.5 51.3 36.7 55 32 55C27.3 55 23.5 51.3 23.5 46.5C23.5 40 30 37 32.5 30Z" />
+        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M36 3C35 16 51 23 51 41C51 52.5 42.5 61 32 61C21.5 61 13 52.5 13 42C13 35 15 29.5 18.5 24.5C19.5 28 21 30 23.5 31C21.5 19 27 8.5 36 3Z" />
+        <path android:fillColor="#6FD3FF" android:fillType="evenOdd" android:pathData="M33.5 32C33.5 38.5 40.5 41 40.5 47.5C40.5 52.3 36.7 56 32 56C27.3 56 23.5 52.3 23.5 47.5C23.5 41.5 27.5 36 33.5 32Z" />
     </group>
 </vector>

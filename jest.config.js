@@ -4,6 +4,9 @@ const onNode = {
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
 };
 
+// Server tests run on either database, but for the few that are named after one.
+const otherDatabase = process.env.TEST_DATABASE_URL ? 'embedded' : 'postgres';
+
 export default {
   testTimeout: 120_000,
   projects: [
@@ -16,6 +19,7 @@ export default {
       ...onNode,
       displayName: 'server',
       testMatch: ['<rootDir>/{server/src,test/system}/**/*.test.ts'],
+      testPathIgnorePatterns: [`\\.${otherDatabase}\\.test\\.ts$`],
     },
   ],
 };

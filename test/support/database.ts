@@ -1,14 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import {
-  copyFile,
-  mkdir,
-  mkdtemp,
-  open,
-  readdir,
-  rename,
-  rm,
-} from 'node:fs/promises';
+import { mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { waitForLock } from 'fs-native-extensions';
@@ -16,6 +8,7 @@ import pg from 'pg';
 import { pino } from 'pino';
 import { readConfig } from '../../server/src/config';
 import { openDatabase } from '../../server/src/db/database';
+import { copyFolder } from '../../server/src/db/embedded/folder';
 import { migrate, migrationsFolder } from '../../server/src/db/migrate';
 import { startTasks } from '../../server/src/db/tasks';
 import { packagePath } from '../../server/src/paths';
@@ -114,7 +107,7 @@ function templateName() {
 }
 
 /** Across all test processes. */
-async function oneAtATime<T>(work: () => Promise<T>) {
+export async function oneAtATime<T>(work: () => Promise<T>) {
   await mkdir(cache, { recursive: true });
   const lock = await open(join(cache, 'lock'), 'a');
   try {
@@ -123,20 +116,6 @@ async function oneAtATime<T>(work: () => Promise<T>) {
   } finally {
     await lock.close();
   }
-}
-
-/** Several times faster than `fs.cp`, which takes a database's thousand files one by one. */
-async function copyFolder(from: string, to: string) {
-  await mkdir(to, { recursive: true, mode: 0o700 });
-  const entries = await readdir(from, { withFileTypes: true });
-  await Promise.all(
-    entries.map(entry =>
-      (entry.isDirectory() ? copyFolder : copyFile)(
-        join(from, entry.name),
-        join(to, entry.name),
-      ),
-    ),
-  );
 }
 
 const uniqueName = () => `test_${randomUUID().replaceAll('-', '')}`;

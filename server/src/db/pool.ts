@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -51,4 +52,10 @@ export async function withSession<T>(
   } finally {
     client.release(true);
   }
+}
+
+/** Serves the callers still in line, whom `pool.end` would leave waiting, and then closes. */
+export async function drain(pool: pg.Pool) {
+  while (pool.waitingCount) await delay(10);
+  await pool.end();
 }

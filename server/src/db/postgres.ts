@@ -2,9 +2,10 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import { messageOf, OperatorError } from '../operatorError';
 import { createListener } from './listener';
-import { createPool, withSession, type Database } from './pool';
+import { createPool, drain, withSession, type Database } from './pool';
 
 const OLDEST_VERSION = 15;
+const SERVER_NAME = 'pilotlight server';
 
 // The time-out frees a shop's lock when the machine that held it vanishes.
 const SESSION_SETTINGS = `
@@ -42,7 +43,10 @@ export async function openPostgres(
       `Cannot use the database in DATABASE_URL: ${messageOf(error)}.`,
     );
   }
-  const listener = createListener(connection, log);
+  const listener = createListener(
+    { ...connection, application_name: SERVER_NAME },
+    log,
+  );
 
   return {
     kind: 'postgres',
@@ -63,7 +67,7 @@ export async function openPostgres(
         return read(client);
       }),
     async close() {
-      await Promise.all([listener.close(), pool.end()]);
+      await Promise.all([listener.close(), drain(pool)]);
     },
   };
 }
@@ -79,4 +83,13 @@ async function checkServer(pool: pg.Pool) {
       `it must be PostgreSQL ${OLDEST_VERSION} or later, with UTF8 encoding`,
     );
   }
+}
+
+/** Every running server holds one connection for LISTEN, under a name of its own. */
+export async function isBeingServed(pool: pg.Pool) {
+  const { rowCount } = await pool.query(
+    'SELECT FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
+    [SERVER_NAME],
+  );
+  return !!rowCount;
 }

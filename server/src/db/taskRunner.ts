@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import { messageOf } from '../operatorError';
+import { codeOf } from '../operatorError';
 import { startLoop } from './loop';
 import type { Database } from './pool';
 
@@ -51,6 +51,17 @@ export async function startRunner<Services>({
   type Job = PgBoss.JobWithMetadata<object>;
   const active = new Map<Job, Promise<void>>();
 
+  // An error's message can quote a customer's details, so only the debug log gets it.
+  function report(
+    level: 'warn' | 'error',
+    what: string,
+    task: Task,
+    err: unknown,
+  ) {
+    log[level]({ task: task.name, code: codeOf(err) }, what);
+    log.debug(err);
+  }
+
   async function attempt(task: Task, { data, retryCount }: Job) {
     const retriesLeft = (task.retryLimit ?? 5) - retryCount;
     try {
@@ -58,7 +69,7 @@ export async function startRunner<Services>({
       await task.run(data, services);
     } catch (err) {
       if (retriesLeft > 0) throw err;
-      log.error({ task: task.name }, `Gave up on a task: ${messageOf(err)}`);
+      report('error', 'Gave up on a task', task, err);
       await task.onGiveUp?.(data, services, err);
     }
   }
@@ -68,10 +79,7 @@ export async function startRunner<Services>({
       .then(
         () => boss.deleteJob(task.name, job.id),
         err => {
-          log.warn(
-            { task: task.name },
-            `A task will be tried again: ${messageOf(err)}`,
-          );
+          report('warn', 'A task will be tried again', task, err);
           return boss.fail(task.name, job.id);
         },
       )

@@ -1,6 +1,5 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Database } from './pool';
 
 export interface Queryable {
   query(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
@@ -15,12 +14,12 @@ export const through = (sql: Queryable) => ({
 
 /** Starts pg-boss, which installs or upgrades its own schema. Call it inside `exclusively`. */
 export function startBoss(
-  database: Database,
+  sql: Queryable,
   log: Logger,
   options?: PgBoss.ConstructorOptions,
 ) {
   const boss = new PgBoss({
-    ...through(database.pool),
+    ...through(sql),
     archiveCompletedAfterSeconds: 120,
     deleteAfterMinutes: 5,
     cronWorkerIntervalSeconds: 30,

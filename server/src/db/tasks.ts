@@ -46,7 +46,7 @@ export async function startTasks(
   database: Database,
   log: Logger,
 ): Promise<Tasks> {
-  const boss = await database.exclusively(() => startBoss(database, log));
+  const boss = await database.exclusively(() => startBoss(database.pool, log));
   let names: string[] = [];
   let runner: Awaited<ReturnType<typeof startRunner>> | undefined;
 

@@ -1,6 +1,6 @@
 import { Duplex } from 'node:stream';
 import type { Logger } from 'pino';
-import { createPool } from '../pool';
+import { createPool, drain } from '../pool';
 import { startEngine, type Engine } from './engine';
 
 const TERMINATE = 'X'.charCodeAt(0);
@@ -72,7 +72,7 @@ export async function connect(folder: string, log: Logger) {
   return {
     pool,
     async close() {
-      await pool.end();
+      await drain(pool);
       await (await running)?.stop();
     },
   };

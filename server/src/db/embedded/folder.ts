@@ -1,5 +1,13 @@
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
+import {
+  constants,
+  copyFile,
+  mkdir,
+  open,
+  readdir,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { codeOf, messageOf, OperatorError } from '../../operatorError';
@@ -59,4 +67,19 @@ export async function startOrCreate<T>(
   await rm(marker);
   await flush(dirname(folder));
   return started;
+}
+
+/** Several times faster than `fs.cp`, which takes a database's thousand files one by one. */
+export async function copyFolder(from: string, to: string) {
+  await mkdir(to, { recursive: true, mode: 0o700 });
+  const entries = await readdir(from, { withFileTypes: true });
+  const copies = entries.map(entry => {
+    const [source, target] = [join(from, entry.name), join(to, entry.name)];
+    return entry.isDirectory()
+      ? copyFolder(source, target)
+      : copyFile(source, target, constants.COPYFILE_FICLONE);
+  });
+  // A failure is reported only when nothing is being written any more.
+  await Promise.allSettled(copies);
+  await Promise.all(copies);
 }

@@ -1,10 +1,10 @@
-import { constants, cp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { messageOf, OperatorError } from '../../operatorError';
 import { withSession, type Database } from '../pool';
 import { connect } from './connect';
-import { lockFolder, startOrCreate } from './folder';
+import { copyFolder, lockFolder, startOrCreate } from './folder';
 import { startUpkeep } from './upkeep';
 
 export async function openEmbedded(
@@ -21,7 +21,7 @@ export async function openEmbedded(
   ).catch(async error => {
     await unlock();
     throw new OperatorError(
-      `Cannot open the database in ${folder}: ${messageOf(error)}`,
+      `Cannot open the database in ${folder} (${messageOf(error)}). Check that the disk has room. If the folder is damaged, move it away and restore a backup.`,
     );
   });
   const upkeep = startUpkeep(pool, log);
@@ -38,13 +38,13 @@ export async function openEmbedded(
       try {
         await withSession(pool, async client => {
           await client.query('CHECKPOINT');
-          await cp(folder, copy, {
-            recursive: true,
-            mode: constants.COPYFILE_FICLONE,
-          });
+          await copyFolder(folder, copy);
         });
         const frozen = await connect(copy, log);
-        return await withSession(frozen.pool, read).finally(frozen.close);
+        return await withSession(frozen.pool, async client => {
+          await client.query('BEGIN READ ONLY');
+          return read(client);
+        }).finally(frozen.close);
       } finally {
         await removeCopy();
       }

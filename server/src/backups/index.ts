@@ -1,0 +1,4 @@
+export { backUp } from './backUp';
+export { restore } from './restore';
+export { requestFile, startBackups } from './schedule';
+export { backupShelf } from './shelf';

@@ -9,6 +9,7 @@ module.exports = {
   rules: {
     curly: ['error', 'multi-line'],
     'no-void': ['error', { allowAsStatement: true }],
+    'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^useRows$' }],
     'react/react-in-jsx-scope': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },

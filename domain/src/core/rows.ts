@@ -81,6 +81,10 @@ export class RowSet implements Rows {
     return Array.from(this.tables.get(entity)?.byId.values() ?? []) as R[];
   }
 
+  count(entity: Entity): number {
+    return this.tables.get(entity)?.byId.size ?? 0;
+  }
+
   put<R extends Row>(entity: Entity<R>, row: R) {
     let table = this.tables.get(entity);
     if (!table) this.tables.set(entity, (table = new Table()));

@@ -1,0 +1,7 @@
+export * from './actions';
+export { canDiscard } from './localStore';
+export { newId } from './newId';
+export type { OutboxEntry } from './outbox';
+export * from './rowHooks';
+export * from './statusHooks';
+export * from './useOlderRecords';

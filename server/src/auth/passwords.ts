@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+import type { User } from '@pilotlight/domain';
+import type { Sql } from '../db/transaction';
+
+let decoy: Promise<string> | undefined;
+
+/** Argon2id. Keyboards differ in how they compose accents, so the text is normalised first. */
+export const hashPassword = (password: string) =>
+  hash(password.normalize('NFKC'));
+
+/** Takes as long when there is no hash, so that timing does not tell which emails exist. */
+export async function isPassword(
+  password: string,
+  storedHash: string | null | undefined,
+): Promise<boolean> {
+  decoy ??= hashPassword(randomUUID());
+  return verify(storedHash ?? (await decoy), password.normalize('NFKC'));
+}
+
+export async function storePassword(
+  sql: Sql,
+  user: Pick<User, 'id' | 'shopId'>,
+  passwordHash: string,
+) {
+  await sql.query(
+    `insert into passwords (shop_id, user_id, hash) values ($1, $2, $3)
+     on conflict (shop_id, user_id) do update set hash = excluded.hash`,
+    [user.shopId, user.id, passwordHash],
+  );
+}

@@ -1,0 +1,48 @@
+import { field, type Entity, type Row } from '@pilotlight/domain';
+import * as z from 'zod';
+import type { Sql } from './transaction';
+
+// An entity's table and columns are its name and fields in snake case.
+
+export const snakeCase = (name: string) =>
+  name.replace(/([a-z])([A-Z]+)/g, '$1_$2').toLowerCase();
+
+export const columnOf = (name: string) => `"${snakeCase(name)}"`;
+
+export const tableOf = ({ name }: Entity) =>
+  `${snakeCase(name)
+    .replace(/s$/, 'se')
+    .replace(/(?<![aeiou])y$/, 'ie')}s`;
+
+export const isoInstant = (column: string) =>
+  `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+function isInstant(schema: unknown): boolean {
+  return schema instanceof z.ZodNullable
+    ? isInstant(schema.unwrap())
+    : schema === field.instant;
+}
+
+/** The select list that gives an entity's rows: each declared field by name, and no other column. */
+export function columnsOf(entity: Entity, alias = tableOf(entity)): string {
+  return entity.fields
+    .map(name => {
+      const column = `${alias}.${columnOf(name)}`;
+      return `${isInstant(entity.schema.shape[name]) ? isoInstant(column) : column} as "${name}"`;
+    })
+    .join();
+}
+
+/** `clauses` is the SQL that follows `select … from table`. */
+export async function selectRows<R extends Row>(
+  sql: Sql,
+  entity: Entity<R>,
+  clauses = '',
+  values: unknown[] = [],
+): Promise<R[]> {
+  const { rows } = await sql.query<R>(
+    `select ${columnsOf(entity)} from ${tableOf(entity)} ${clauses}`,
+    values,
+  );
+  return rows;
+}

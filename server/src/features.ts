@@ -1,0 +1,12 @@
+import { authFeature } from './auth';
+import type { ServerFeature } from './feature';
+import { paymentsFeature } from './payments';
+import { peopleFeature } from './people';
+import { syncFeature } from './sync';
+
+export const features: ServerFeature[] = [
+  authFeature,
+  paymentsFeature,
+  peopleFeature,
+  syncFeature,
+];

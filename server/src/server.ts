@@ -1,0 +1,91 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { pino, type Logger } from 'pino';
+import { authenticate } from './auth';
+import type { Config } from './config';
+import { openDatabase, type Database } from './db/database';
+import { migrate } from './db/migrate';
+import { loadSecrets } from './db/secrets';
+import { startTasks } from './db/tasks';
+import { features } from './features';
+import { createApp } from './http/app';
+import { health } from './http/health';
+import { RateLimits } from './http/rateLimits';
+import type { Services } from './services';
+import { Wakeups, Writer } from './store';
+
+export const routes = [
+  health,
+  ...features.flatMap(feature => feature.routes ?? []),
+];
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  close(): Promise<void>;
+}
+
+async function assembleServices(
+  config: Config,
+  log: Logger,
+  database: Database,
+): Promise<Services> {
+  const secrets = await loadSecrets(database);
+  const wakeups = new Wakeups(database, log);
+  await wakeups.listen();
+  const services: Services = {
+    config,
+    log,
+    database,
+    secrets,
+    wakeups,
+    tasks: await startTasks(database, log),
+    rateLimits: new RateLimits(database, secrets),
+    writer: new Writer(database, wakeups, async (sql, shopId, changes) => {
+      for (const feature of features)
+        await feature.afterWrite?.({ sql, shopId, changes, services });
+    }),
+  };
+  return services;
+}
+
+export async function startServer(
+  config: Config,
+  log: Logger = pino({ level: config.logLevel }),
+): Promise<RunningServer> {
+  const database = await openDatabase(config, log);
+  const cleanUps = [() => database.close()];
+  const close = async () => {
+    for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+  };
+
+  try {
+    await migrate(database, log);
+    const services = await assembleServices(config, log, database);
+    cleanUps.push(() => services.tasks.stop());
+    await services.tasks.work(
+      features.flatMap(feature => feature.tasks ?? []),
+      services,
+    );
+
+    const server = createServer(
+      { keepAliveTimeout: 65_000 },
+      createApp(services, routes, authenticate),
+    );
+    await once(server.listen(config.port, config.host), 'listening');
+    cleanUps.push(async () => {
+      services.wakeups.close();
+      const sweeper = setInterval(() => server.closeIdleConnections(), 20);
+      await once(server.close(), 'close');
+      clearInterval(sweeper);
+    });
+
+    const { port } = server.address() as AddressInfo;
+    const host = config.host.includes(':') ? `[${config.host}]` : config.host;
+    return { url: `http://${host}:${port}`, services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

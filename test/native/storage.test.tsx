@@ -93,7 +93,8 @@ describe('a download', () => {
     jest
       .spyOn(File, 'downloadFileAsync')
       .mockRejectedValueOnce(new Error(message));
-    await expect(saveDownload(download)).rejects.toMatchObject({ status });
+    const failure = await saveDownload(download).catch(error => error);
+    expect(failure.status).toBe(status);
     expect(shareAsync).not.toHaveBeenCalled();
   });
 });

@@ -15,8 +15,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
-jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 jest.mock('expo-modules-core', () => require('./expoModules'));
 jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('react-native-webview', () => require('./webView'));

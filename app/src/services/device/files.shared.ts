@@ -1,3 +1,5 @@
+import { Refusal } from '@pilotlight/domain';
+
 export type FileKind = 'csv' | 'xlsx';
 
 export interface PickedFile {
@@ -15,16 +17,10 @@ export interface Download {
   name: string;
 }
 
-export class DownloadError extends Error {
-  /** The HTTP status, if the server answered. */
-  readonly status: number | undefined;
-
-  constructor(status?: number) {
-    super(
-      status
-        ? 'The server could not provide that file. Try again.'
-        : 'The download did not finish. Check your connection and try again.',
-    );
-    this.status = status;
-  }
-}
+/** With a status this is a `Refusal`, so that a 401 renews the sign-in. */
+export const downloadFailure = (status?: number) =>
+  status
+    ? new Refusal(status, 'failed', 'The server could not provide that file.')
+    : new Error(
+        'The download did not finish. Check your connection and try again.',
+      );

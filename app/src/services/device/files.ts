@@ -8,7 +8,7 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import {
-  DownloadError,
+  downloadFailure,
   type Download,
   type FileKind,
   type PickedFile,
@@ -54,7 +54,7 @@ export async function saveDownload({ url, headers, name }: Download) {
   await File.downloadFileAsync(url, file, { headers }).catch(error => {
     // The status is given only in the message.
     const status = /status:? (\d{3})/.exec(String(error))?.[1];
-    throw new DownloadError(status ? Number(status) : undefined);
+    throw downloadFailure(status ? Number(status) : undefined);
   });
   await shareAsync(file.uri, { dialogTitle: name });
 }

@@ -1,6 +1,6 @@
 import { openFileDialog } from './fileDialog.web';
 import {
-  DownloadError,
+  downloadFailure,
   type Download,
   type FileKind,
   type PickedFile,
@@ -19,9 +19,9 @@ export async function pickFile(kinds: FileKind[]): Promise<PickedFile | null> {
 }
 
 export async function saveDownload({ url, headers, name }: Download) {
-  const interrupted = () => Promise.reject(new DownloadError());
+  const interrupted = () => Promise.reject(downloadFailure());
   const response = await fetch(url, { headers }).catch(interrupted);
-  if (!response.ok) throw new DownloadError(response.status);
+  if (!response.ok) throw downloadFailure(response.status);
   const blob = await response.blob().catch(interrupted);
 
   forgetDownloads();

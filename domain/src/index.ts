@@ -11,6 +11,7 @@ export * from './markup';
 export * from './payments';
 export * from './people';
 export * from './phones';
+export * from './route';
 export * from './rulebook';
 export * from './shop';
 export * from './sync';

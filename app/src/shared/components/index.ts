@@ -31,6 +31,9 @@ export { SplitView, useSplitSelection } from './layout/SplitView';
 export { Columns, Row, Stack } from './layout/Stack';
 export { WelcomeCard } from './layout/WelcomeCard';
 
+export { CoordinatesField } from './records/CoordinatesField';
+export * from './records/JobStatusBadge';
+
 export { AmountRow } from './ui/AmountRow';
 export { Avatar } from './ui/Avatar';
 export { Badge, CountBadge, type BadgeProps } from './ui/Badge';

@@ -1,4 +1,4 @@
-import type { Person } from '@pilotlight/domain';
+import type { Entity, Person } from '@pilotlight/domain';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components';
@@ -53,6 +53,8 @@ export interface ScreenEntry<Props> {
   signedOut?: true;
   /** Lists it on the More screen, for those who do not have it as a tab. */
   menu?: MenuEntry;
+  /** It shows one such row, named by its `id` param. Lists of changes link to it. */
+  shows?: Entity;
 }
 
 /** What a feature's `routes.ts` gives the app. */

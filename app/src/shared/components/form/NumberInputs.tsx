@@ -12,12 +12,12 @@ export interface NumberInputProps extends Omit<
   kind?: 'digits' | 'decimal' | 'signed';
 }
 
-interface Notation {
+interface Spelling {
   read: (text: string) => { value: number; problem?: string };
   write: (value: number) => string;
 }
 
-const dollars: Notation = {
+const dollars: Spelling = {
   write: plainAmount,
   read(text) {
     const parsed = parseAmount(text);
@@ -27,7 +27,7 @@ const dollars: Notation = {
   },
 };
 
-const plain: Notation = {
+const plain: Spelling = {
   write: String,
   read: text =>
     /^-?(\d+(\.\d*)?|\.\d+)$/.test(text)
@@ -38,36 +38,36 @@ const plain: Notation = {
 /** An amount in cents, typed as dollars. */
 export function MoneyInput(props: NumberInputProps) {
   return (
-    <ParsedInput prefix="$" placeholder="0.00" {...props} notation={dollars} />
+    <ParsedInput prefix="$" placeholder="0.00" {...props} spelling={dollars} />
   );
 }
 
 export function NumberInput(props: NumberInputProps) {
-  return <ParsedInput {...props} notation={plain} />;
+  return <ParsedInput {...props} spelling={plain} />;
 }
 
 function ParsedInput({
-  notation,
+  spelling,
   value,
   onChange,
   onBlur,
   error,
   kind = 'decimal',
   ...input
-}: NumberInputProps & { notation: Notation }) {
+}: NumberInputProps & { spelling: Spelling }) {
   const [typed, setTyped] = useState('');
   const [left, setLeft] = useState(false);
 
   const read = (text: string) =>
     text.trim()
-      ? notation.read(text.trim())
+      ? spelling.read(text.trim())
       : { value: null, problem: undefined };
 
   // What was typed stands for as long as it means the value, so "1." stays "1.".
   const reading = read(typed);
   const stands = Object.is(reading.value, value);
   const written =
-    value === null || Number.isNaN(value) ? '' : notation.write(value);
+    value === null || Number.isNaN(value) ? '' : spelling.write(value);
   const problem = stands && (left || error) ? reading.problem : undefined;
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -57,6 +57,20 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const problemViews = useRef(0);
   const saving = useRef(false);
   const { errors, isSubmitting } = form.formState;
+  const { subscribe, getFieldState, trigger } = form;
+
+  // An error goes as soon as it is put right, also before the first submit.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          const changed = name as FieldPath<Values> | undefined;
+          if (changed && getFieldState(changed).invalid) void trigger(changed);
+        },
+      }),
+    [subscribe, getFieldState, trigger],
+  );
 
   function showRefusal(error: unknown) {
     const faults = Object.entries(

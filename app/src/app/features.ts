@@ -1,0 +1,4 @@
+// One line for each feature that has screens.
+export { auth } from '../features/auth/routes';
+export { more } from '../features/more/routes';
+export { sync } from '../features/sync/routes';

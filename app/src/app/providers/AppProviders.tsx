@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Feedback, useNoSheetIsOpen } from '../../shared/components';
+import { paperTheme } from '../../theme';
+import { Crashed } from '../navigation/DeadEnds';
+
+export function AppProviders({ children }: { children: ReactNode }) {
+  const onTop = useNoSheetIsOpen();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar barStyle="dark-content" />
+        <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+        {onTop && <Feedback />}
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,72 @@
+import { productName, signInInput } from '@pilotlight/domain';
+import { Platform } from 'react-native';
+import { session, useSession } from '../../../services/session';
+import {
+  Button,
+  Notice,
+  Row,
+  Stack,
+  SubmitButton,
+  Text,
+  TextField,
+  useDraftForm,
+  WelcomeCard,
+} from '../../../shared/components';
+import type { ScreenProps } from '../../../shared/navigation';
+
+export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const form = useDraftForm({
+    schema: signInInput,
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = form.submit(session.signIn);
+  const { signedOutBecause } = useSession();
+
+  return (
+    <WelcomeCard
+      title={productName}
+      subtitle="Run the whole shop, signal or not."
+      footer={
+        <Stack gap="none">
+          <Row wrap gap="none" justify="center">
+            <Text tone="muted">New to {productName}?</Text>
+            <Button
+              compact
+              variant="quiet"
+              label="Create a shop"
+              onPress={() => navigation.navigate('CreateShop')}
+            />
+          </Row>
+          {Platform.OS !== 'web' && (
+            <Button
+              compact
+              variant="quiet"
+              label="Use another server"
+              onPress={() => session.changeServer()}
+            />
+          )}
+        </Stack>
+      }
+    >
+      {signedOutBecause && (
+        <Notice tone="warning" message={signedOutBecause.message} />
+      )}
+      <TextField
+        control={form.control}
+        name="email"
+        label="Email"
+        kind="email"
+        autoComplete="username"
+        onEnter={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label="Password"
+        kind="password"
+        onEnter={submit}
+      />
+      <SubmitButton form={form} label="Sign in" onPress={submit} />
+    </WelcomeCard>
+  );
+}

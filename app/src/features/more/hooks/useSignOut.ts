@@ -1,0 +1,31 @@
+import { session } from '../../../services/session';
+import { useOnline, useOutbox } from '../../../services/sync';
+import { confirm } from '../../../shared/components';
+
+/** Signs out, after a warning if that would strand work or the person. */
+export function useSignOut() {
+  const unsent = useOutbox().length;
+  const online = useOnline();
+
+  const warnings = [
+    unsent > 0 &&
+      `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the shop. Unsent work stays on this device, and is sent when you next sign in here.`,
+    !online && 'You will need signal to sign in again.',
+  ].filter(Boolean);
+
+  return async () => {
+    const sure =
+      warnings.length === 0 ||
+      (await confirm({
+        title:
+          unsent > 0
+            ? 'Sign out with unsent work?'
+            : 'Sign out with no signal?',
+        message: warnings.join(' '),
+        confirmLabel: 'Sign out anyway',
+        tone: 'warning',
+        icon: 'cloud-offline-outline',
+      }));
+    if (sure) await session.signOut();
+  };
+}

@@ -1,0 +1,79 @@
+import { useSyncStatus } from '../../../services/sync';
+import type { IconName } from '../../../shared/components';
+import type { Tone } from '../../../theme';
+
+interface Summary {
+  tone: Tone;
+  icon: IconName;
+  /** For the header. Null when there is nothing to say. */
+  brief: string | null;
+  title: string;
+  message: string;
+  /** Normally over within a blink. */
+  passing?: true;
+}
+
+const changes = (count: number) =>
+  count === 1 ? '1 change' : `${count} changes`;
+
+/** The most pressing thing to say about sync. */
+export function useSyncSummary(): Summary {
+  const { online, pending, failed, trouble, cannotStore } = useSyncStatus();
+
+  if (cannotStore) {
+    return {
+      tone: 'danger',
+      icon: 'alert-circle',
+      brief: 'Storage problem',
+      title: 'This device cannot store the shop',
+      message:
+        'Free up some space, or what you see without signal may be out of date.',
+    };
+  }
+  if (failed > 0) {
+    return {
+      tone: 'danger',
+      icon: 'alert-circle',
+      brief: `${failed} refused`,
+      title: `${changes(failed)} refused`,
+      message: 'Each one says why. Your other work is not held up.',
+    };
+  }
+  if (!online) {
+    return {
+      tone: pending > 0 ? 'warning' : 'neutral',
+      icon: 'cloud-offline-outline',
+      brief: pending > 0 ? `Offline · ${pending}` : 'Offline',
+      title: 'No connection',
+      message:
+        'Keep working. Everything is saved on this device, and sent when signal returns.',
+    };
+  }
+  if (trouble) {
+    return {
+      tone: 'warning',
+      icon: 'sync-outline',
+      brief: 'Retrying',
+      title: 'Still trying to sync',
+      message: trouble,
+    };
+  }
+  if (pending > 0) {
+    return {
+      tone: 'brand',
+      icon: 'cloud-upload-outline',
+      brief: `Sending ${pending}`,
+      title: `Sending ${changes(pending)}`,
+      message: 'You can keep working meanwhile.',
+      passing: true,
+    };
+  }
+  return {
+    tone: 'success',
+    icon: 'cloud-done-outline',
+    brief: null,
+    title: 'Everything is synced',
+    message:
+      'All your work has reached the shop, and this device is up to date.',
+  };
+}

@@ -1,0 +1,2 @@
+export { SyncBadge } from './components/SyncBadge';
+export { SyncIndicator } from './components/SyncIndicator';

@@ -5,6 +5,7 @@ export * from './brand';
 export * from './core';
 export * from './customers';
 export * from './dates';
+export * from './dispatch';
 export * from './invoices';
 export * from './jobs';
 export * from './markup';

@@ -1,5 +1,6 @@
 import { Rulebook } from './core';
 import { customersFeature } from './customers';
+import { dispatchFeature } from './dispatch';
 import { invoicesFeature } from './invoices';
 import { jobsFeature } from './jobs';
 import { paymentsFeature } from './payments';
@@ -12,6 +13,7 @@ export const rulebook = new Rulebook([
   peopleFeature,
   customersFeature,
   jobsFeature,
+  dispatchFeature,
   invoicesFeature,
   paymentsFeature,
 ]);

@@ -9,8 +9,12 @@ import {
   editCustomer,
 } from './rules';
 
+export * from './directory';
 export * from './entities';
+export * from './matches';
 export * from './rules';
+export { isSameAddress, isSameName, plainCode } from './spelling';
+export * from './trade';
 
 export const customersFeature: Feature = {
   entities: [Customer, Address, Appliance],

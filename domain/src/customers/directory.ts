@@ -1,0 +1,155 @@
+import type { Entity, Row, Rows } from '../core';
+import { Address, Appliance, Customer } from './entities';
+import {
+  addressSpellings,
+  nationalDigits,
+  plainCode,
+  plainWords,
+} from './spelling';
+
+interface Entry {
+  customer: Customer;
+  /** In plain words, each after a space. */
+  name: string;
+  /** All by which the customer can be found, written the same way. It is made when first needed. */
+  text: string | undefined;
+}
+
+const spaced = (words: readonly string[]) => ['', ...words].join(' ');
+
+function byName(one: Entry, other: Entry): number {
+  if (one.name !== other.name) return one.name < other.name ? -1 : 1;
+  return one.customer.id < other.customer.id ? -1 : 1;
+}
+
+function hasAll(text: string, parts: readonly string[]): boolean {
+  for (const part of parts) if (!text.includes(part)) return false;
+  return true;
+}
+
+/** Digits alone are one number, however they were grouped. */
+export function searchTerms(query: string): string[] {
+  const words = plainWords(query);
+  return /^\d+$/.test(words.join(''))
+    ? [nationalDigits(words.join(''))]
+    : words;
+}
+
+/** A shop's customers in order of name, ready to be searched at every keystroke. */
+export class CustomerDirectory {
+  private inOrder: Entry[] = [];
+  private readonly byId = new Map<string, Entry>();
+  private readonly seen = new Map<Entity, readonly Row[]>();
+  private rows: Rows | undefined;
+
+  /** Catches up with the rows, and reworks only the customers whose own have changed. */
+  follow(rows: Rows): this {
+    this.rows = rows;
+    const stale = new Set<Entry>();
+    const added: Entry[] = [];
+    for (const { id } of this.changedRows(rows, Customer)) {
+      const [entry, customer] = [this.byId.get(id), rows.find(Customer, id)];
+      if (entry?.customer === customer) continue;
+      if (entry) stale.add(entry);
+      this.byId.delete(id);
+      if (!customer || customer.erased) continue;
+      const fresh = {
+        customer,
+        name: spaced(plainWords(customer.name)),
+        text: undefined,
+      };
+      this.byId.set(id, fresh);
+      added.push(fresh);
+    }
+    if (stale.size > 0)
+      this.inOrder = this.inOrder.filter(entry => !stale.has(entry));
+    if (added.length > 0)
+      this.inOrder = merged(this.inOrder, added.sort(byName));
+
+    for (const { customerId } of [
+      ...this.changedRows(rows, Address),
+      ...this.changedRows(rows, Appliance),
+    ]) {
+      const entry = this.byId.get(customerId);
+      if (entry) entry.text = undefined;
+    }
+    return this;
+  }
+
+  /** Readies some more customers for searching, and tells whether that was the last of them. */
+  prepare(count: number): boolean {
+    let left = count;
+    for (const entry of this.inOrder) {
+      if (entry.text !== undefined) continue;
+      if (left-- === 0) return false;
+      this.textOf(entry);
+    }
+    return true;
+  }
+
+  /** Those who have every word of the query: first in their name, then at the start of any word, then anywhere. */
+  search(query: string): Customer[] {
+    if (!query.trim()) return this.inOrder.map(entry => entry.customer);
+    const terms = searchTerms(query).sort(
+      (one, other) => other.length - one.length,
+    );
+    const starts = terms.map(term => ` ${term}`);
+    const named: Customer[] = [];
+    const close: Customer[] = [];
+    const loose: Customer[] = [];
+    for (const entry of this.inOrder) {
+      const text = this.textOf(entry);
+      if (!hasAll(text, terms)) continue;
+      if (hasAll(entry.name, starts)) named.push(entry.customer);
+      else (hasAll(text, starts) ? close : loose).push(entry.customer);
+    }
+    return named.concat(close, loose);
+  }
+
+  private textOf(entry: Entry): string {
+    if (entry.text !== undefined) return entry.text;
+    const { id, phones } = entry.customer;
+    const words = [
+      entry.name,
+      ...phones.map(phone => phone.replace(/\D/g, '')),
+    ];
+    for (const { line } of this.rows?.where(Address, 'customerId', id) ?? [])
+      words.push(...addressSpellings(line));
+    for (const { serial } of this.rows?.where(Appliance, 'customerId', id) ??
+      [])
+      words.push(plainCode(serial));
+    return (entry.text = words.join(' '));
+  }
+
+  /** The rows that have come and gone since last time. A row is never edited in place, so an edit is one of each. */
+  private changedRows<R extends Row>(
+    rows: Rows,
+    entity: Entity<R>,
+  ): readonly R[] {
+    const before = (this.seen.get(entity) ?? []) as readonly R[];
+    const now = rows.all(entity);
+    this.seen.set(entity, now);
+    let same = 0;
+    while (same < before.length && before[same] === now[same]) same++;
+    if (same === before.length) return now.slice(same);
+    const gone = new Set(before.slice(same));
+    const come = now.slice(same).filter(row => !gone.delete(row));
+    return come.concat(Array.from(gone));
+  }
+}
+
+/** Joins two lists that are each in order. */
+function merged(entries: readonly Entry[], added: readonly Entry[]): Entry[] {
+  const all: Entry[] = [];
+  let taken = 0;
+  for (const entry of entries) {
+    for (
+      let next = added[taken];
+      next && byName(next, entry) < 0;
+      next = added[++taken]
+    )
+      all.push(next);
+    all.push(entry);
+  }
+  return all.concat(added.slice(taken));
+}

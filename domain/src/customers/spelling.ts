@@ -1,0 +1,99 @@
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const plainLetters: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+};
+
+const isAscii = /^[ -~]*$/;
+
+/** The words of a text without case, accents or punctuation: `O’Peña-Ruiz` gives `opena` and `ruiz`. */
+export function plainWords(text: string): string[] {
+  const lower = text.toLowerCase().replace(/['’]/g, '');
+  // Nearly all text takes this way, which is several times quicker.
+  if (isAscii.test(lower)) return lower.match(/[a-z0-9]+/g) ?? [];
+  return (
+    lower
+      .normalize('NFKD')
+      .replace(/\p{M}/gu, '')
+      .replace(/[łøđðıßæœþ]/g, letter => plainLetters[letter] ?? letter)
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
+}
+
+/** A serial, model or brand however it was spaced or punctuated. */
+export const plainCode = (text: string | null) =>
+  plainWords(text ?? '').join('');
+
+/** The digits by which a number is known, without the country or trunk code before them. */
+export const nationalDigits = (phone: string) =>
+  phone.replace(/\D/g, '').slice(-10);
+
+const abbreviations = new Map(
+  Object.entries({
+    street: 'st',
+    avenue: 'ave',
+    road: 'rd',
+    drive: 'dr',
+    lane: 'ln',
+    court: 'ct',
+    boulevard: 'blvd',
+    place: 'pl',
+    circle: 'cir',
+    terrace: 'ter',
+    trail: 'trl',
+    parkway: 'pkwy',
+    highway: 'hwy',
+    apartment: 'apt',
+    suite: 'ste',
+    north: 'n',
+    south: 's',
+    east: 'e',
+    west: 'w',
+  }),
+);
+const inFull = new Map(
+  Array.from(abbreviations, ([word, short]) => [short, word]),
+);
+
+/** The words of an address, followed by their other spellings: `st` for `street`, and the reverse. */
+export function addressSpellings(line: string): string[] {
+  const words = plainWords(line);
+  return words.concat(
+    words.flatMap(word => abbreviations.get(word) ?? inFull.get(word) ?? []),
+  );
+}
+
+const unitMarks = new Set(['apt', 'ste', 'unit']);
+
+const addressWords = (line: string) =>
+  plainWords(line)
+    .map(word => abbreviations.get(word) ?? word)
+    .filter(word => !unitMarks.has(word));
+
+const isZip = (word: string) => /^\d{5}$/.test(word);
+const couldNameDoor = (word: string) =>
+  word.length === 1 || (/\d/.test(word) && !isZip(word));
+
+/** Whether two lines name one door. One may leave out the town, but not an apartment. */
+export function isSameAddress(one: string, other: string): boolean {
+  const [first, second] = [addressWords(one), addressWords(other)];
+  const [short, long] =
+    first.length <= second.length ? [first, second] : [second, first];
+  if (short.length === 0 || short.some((word, at) => word !== long[at]))
+    return false;
+  const rest = long.slice(short.length);
+  return rest.length === 0 || (short.length >= 3 && !rest.some(couldNameDoor));
+}
+
+const nameKey = (name: string) => plainWords(name).sort().join(' ');
+
+/** `Peña, Marisol` is `marisol pena`. */
+export const isSameName = (one: string, other: string) =>
+  nameKey(one) === nameKey(other);

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Progress goes to stderr, so that it stays out of what `npm pack` and the like print. */
-export const say = message => console.error(message);
+export const say = message => process.stderr.write(`${message}\n`);
 
 export function fail(message) {
   say(message);

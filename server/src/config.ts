@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import express from 'express';
-import { z } from 'zod';
+import * as z from 'zod';
 import { OperatorError } from './operatorError';
 import { packagePath } from './paths';
 
@@ -72,6 +72,24 @@ const settings = z.object({
   BACKUP_DAYS: wholeNumber(1, 3650).default(14),
   WEB_ROOT: z.string().default(packagePath('app/dist')),
 });
+
+const purposes: Record<keyof typeof settings.shape, string> = {
+  PORT: 'port to listen on',
+  HOST: 'address to listen on',
+  PUBLIC_URL: 'address that customers reach, for the links sent to them',
+  DATA_DIR: 'folder for the embedded database and for backups',
+  DATABASE_URL: 'a PostgreSQL to use in place of the embedded database',
+  SIGNUP: 'open or closed to new shops',
+  TRUST_PROXY: 'the proxies in front of the server',
+  ALLOW_PRIVATE_GATEWAYS: 'let shops connect services on private addresses',
+  LOG_LEVEL: logLevels.join(', '),
+  BACKUP_DAYS: 'how long backups are kept',
+  WEB_ROOT: 'folder of the web app to serve',
+};
+
+export const settingsHelp = Object.entries(purposes)
+  .map(([name, purpose]) => `  ${name.padEnd(24)}${purpose}`)
+  .join('\n');
 
 export type Config = ReturnType<typeof readConfig>;
 

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pino, type Logger } from 'pino';
 import { authenticate } from './auth';
+import { backupShelf, startBackups } from './backups';
 import type { Config } from './config';
 import { openDatabase, type Database } from './db/database';
 import { migrate } from './db/migrate';
@@ -61,7 +62,11 @@ export async function startServer(
   };
 
   try {
-    await migrate(database, log);
+    await migrate(database, log, async () => {
+      if (database.kind === 'embedded')
+        await backupShelf(config.dataDir).add(database, 'before-upgrade');
+    });
+    cleanUps.push(startBackups(database, config, log).stop);
     const services = await assembleServices(config, log, database);
     cleanUps.push(() => services.tasks.stop());
     await services.tasks.work(

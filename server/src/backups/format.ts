@@ -4,7 +4,7 @@ import { dirname } from 'node:path';
 import { pipeline as chain } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
-import { z } from 'zod';
+import * as z from 'zod';
 import { flush } from '../db/embedded/folder';
 import { codeOf, messageOf, OperatorError } from '../operatorError';
 

@@ -1,0 +1,52 @@
+import { randomInt } from 'node:crypto';
+import { hashPassword, storePassword } from '../auth';
+import type { Config } from '../config';
+import { appliedMigrations, pendingAfter } from '../db/migrate';
+import { asServer } from '../db/transaction';
+import { OperatorError } from '../operatorError';
+import { withExistingDatabase } from './withDatabase';
+
+// It will be read out and typed on a phone, so no two of these look alike.
+const LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
+const newPassword = () =>
+  'xxxx-xxxx-xxxx-xxxx'.replace(/x/g, () =>
+    LETTERS.charAt(randomInt(LETTERS.length)),
+  );
+
+export function resetPasswordCommand(config: Config, email: string) {
+  return withExistingDatabase(config, async database => {
+    const pending = await pendingAfter(
+      await appliedMigrations(database.pool),
+      'database',
+    );
+    if (pending.length)
+      throw new OperatorError(
+        'Start the server once first, so that it upgrades the database.',
+      );
+
+    const password = newPassword();
+    const hash = await hashPassword(password);
+    const { name } = await asServer(database, async sql => {
+      const { rows } = await sql.query<{
+        id: string;
+        shopId: string;
+        name: string;
+      }>(
+        'select id, shop_id as "shopId", name from users where email = $1 and active',
+        [email.trim().toLowerCase()],
+      );
+      const [user] = rows;
+      if (!user)
+        throw new OperatorError(`No active account has the email ${email}.`);
+      await storePassword(sql, user, hash);
+      await sql.query(
+        'delete from sessions where shop_id = $1 and user_id = $2',
+        [user.shopId, user.id],
+      );
+      return user;
+    });
+    console.log(
+      `${name} is signed out everywhere. The new password is ${password}`,
+    );
+  });
+}

@@ -1,0 +1,73 @@
+import { addDays, daysBetween, daysFrom } from '@pilotlight/domain';
+import { useEffect, useRef, useState, type ComponentType, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DateTimeInput } from '../../../services/device/DateTimeInput';
+import { Icon, Row } from '../../../shared/components';
+import { colors, radius, touchTarget } from '../../../theme';
+import { DayTile, dayTileWidth, type DayTileProps } from './DayTile';
+
+interface Props {
+  date: string;
+  today: string;
+  onChange: (date: string) => void;
+  /** The earliest day on offer. */
+  min?: string;
+  Tile?: ComponentType<DayTileProps>;
+  scrollRef?: RefObject<ScrollView | null>;
+}
+
+const daysBefore = 3;
+const daysShown = 28;
+
+/** Four weeks to swipe through, each day with how full it is, and a date picker for the rest. */
+export function DayStrip({ date, today, onChange, min, Tile = DayTile, scrollRef }: Props) {
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownRef;
+  const [width, setWidth] = useState(0);
+  const [anchor, setAnchor] = useState(today);
+  const earlier = addDays(anchor, -daysBefore);
+  const first = min && min > earlier ? min : earlier;
+  const index = daysBetween(first, date);
+  if ((index < 0 || index >= daysShown) && anchor !== date) setAnchor(date);
+
+  useEffect(() => {
+    const shownFrom = scroller.current?.getNativeScrollRef()?.scrollLeft ?? 0;
+    const left = index * dayTileWidth;
+    if (width > 0 && (left < shownFrom || left + dayTileWidth > shownFrom + width))
+      scroller.current?.scrollTo({ x: Math.max(0, left - dayTileWidth), animated: false });
+  }, [scroller, index, width]);
+
+  return (
+    <Row gap="xs">
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <View role="radiogroup" aria-label="Day" style={styles.days}>
+          {daysFrom(first, daysShown).map(day => (
+            <Tile key={day} date={day} today={today} selected={day === date} onSelect={onChange} />
+          ))}
+        </View>
+      </ScrollView>
+      <DateTimeInput mode="date" label="Pick a date" value={date} min={min} onChange={onChange}>
+        <View style={styles.picker}>
+          <Icon name="calendar-number-outline" tone="brand" size={22} />
+        </View>
+      </DateTimeInput>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row' },
+  picker: {
+    width: touchTarget,
+    height: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand.tint,
+  },
+});

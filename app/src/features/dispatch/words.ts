@@ -1,0 +1,37 @@
+import {
+  absenceLabels,
+  Customer,
+  formatAppointment,
+  formatDate,
+  shopOf,
+  User,
+  type Appointment,
+  type Job,
+  type Lane,
+  type Rows,
+} from '@pilotlight/domain';
+
+export const jobCount = (count: number) => (count === 1 ? '1 job' : `${count} jobs`);
+
+export const firstName = (name: string) => name.split(' ')[0] ?? name;
+
+export const customerName = (rows: Rows, job: Job) => rows.find(Customer, job.customerId)?.name ?? 'Customer';
+
+/** `Monday, January 11` */
+export const spokenDay = (date: string) => formatDate(date, 'dddd, MMMM D');
+
+/** `Terry Vance · Tomorrow, 8–12` */
+export function placeOnBoard(rows: Rows, appointment: Appointment, today: string): string {
+  const who = rows.find(User, appointment.techId)?.name ?? 'Unassigned';
+  return `${who} · ${formatAppointment(appointment, shopOf(rows), today)}`;
+}
+
+/** `Terry Vance, AM: 3 of 2 booked, over capacity` */
+export function spokenLane({ techName, window, jobs, capacity, room, absence }: Lane): string {
+  const facts = [
+    `${jobs.length} of ${capacity} booked`,
+    absence && absenceLabels[absence].toLowerCase(),
+    room < 0 && 'over capacity',
+  ];
+  return `${techName}, ${window}: ${facts.filter(Boolean).join(', ')}`;
+}

@@ -12,6 +12,7 @@ export * from './markup';
 export * from './payments';
 export * from './people';
 export * from './phones';
+export * from './photos';
 export * from './route';
 export * from './rulebook';
 export * from './shop';

@@ -5,6 +5,7 @@ import { invoicesFeature } from './invoices';
 import { jobsFeature } from './jobs';
 import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
+import { photosFeature } from './photos';
 import { shopFeature } from './shop';
 
 /** A feature comes after those that it builds on. */
@@ -13,6 +14,7 @@ export const rulebook = new Rulebook([
   peopleFeature,
   customersFeature,
   jobsFeature,
+  photosFeature,
   dispatchFeature,
   invoicesFeature,
   paymentsFeature,

@@ -5,11 +5,14 @@ import { addAppliance, editAddress, editAppliance } from './onSite';
 import { bookJob, editJob, jobsLeaveWithTheirCustomer } from './rules';
 import { finishedTripsBecomeVisits, reportNobodyHome, Visit } from './visits';
 
+export * from './arrival';
 export * from './crew';
 export * from './job';
 export * from './notes';
 export * from './onSite';
+export * from './pastJobs';
 export * from './rules';
+export * from './steps';
 export * from './visits';
 
 export const jobsFeature: Feature = {

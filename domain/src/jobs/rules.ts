@@ -105,8 +105,9 @@ export const editJob = defineRule({
   op: 'update',
   needs: 'signedIn',
   input: field.changesTo(jobFields),
-  describe({ id, status, date }, rows) {
+  describe({ id, status, date, routeOrder }, rows) {
     if (date) return `Moved ${jobTitle(rows, id)}`;
+    if (routeOrder !== undefined) return `Reordered ${jobTitle(rows, id)}`;
     return status
       ? `Marked ${jobTitle(rows, id)} “${jobStatusLabels[status]}”`
       : `Changed ${jobTitle(rows, id)}`;
@@ -128,13 +129,18 @@ export const editJob = defineRule({
       wanted.techId !== before.techId ||
       wanted.date !== before.date ||
       wanted.window !== before.window;
+    const status = values.status ?? statusAfterMove(before, wanted);
+    const isRecall = wanted.isRecall || !!values.recallOfJobId;
     checkJob(change, wanted, before);
     change.patch(Job, id, {
       ...values,
       helperIds: wanted.helperIds.filter(
         helperId => helperId !== wanted.techId,
       ),
-      status: values.status ?? statusAfterMove(before, wanted),
+      status,
+      cancelReason: status === 'Canceled' ? wanted.cancelReason : '',
+      isRecall,
+      recallOfJobId: isRecall ? wanted.recallOfJobId : null,
       routeOrder: isInAnotherLane
         ? (values.routeOrder ?? null)
         : values.routeOrder,

@@ -6,9 +6,11 @@ import {
   field,
   ownUnless,
   whenChanged,
+  type Change,
   type RowOf,
 } from '../core';
-import { demandWorkOn } from './crew';
+import { shopDay } from '../shop';
+import { demandWorkOn, leftCrewAt } from './crew';
 import { isFinished, Job, jobFields, type JobStatus } from './job';
 import { jobTitle } from './rules';
 
@@ -46,25 +48,42 @@ const tripOf = ({ id, techId, helperIds, date, window }: Job) => ({
   window,
 });
 
-const outcomes: Partial<Record<JobStatus, Visit['outcome']>> = {
+export const outcomesByStatus: Partial<Record<JobStatus, Visit['outcome']>> = {
   Completed: 'completed',
   NeedsParts: 'needsParts',
 };
 
+/** One id per appointment, so that correcting a status does not invent a second trip. */
+function presentTrip(change: Change, job: Job) {
+  const id = derivedId(job.id, job.date, job.window, job.techId ?? '');
+  const booked = change.find(Visit, id);
+  if (booked?.outcome !== 'needsParts' || endedToday(change, booked))
+    return { id, ...tripOf(job) };
+  // Someone came back with the part on a later day, and nobody booked that.
+  const date = shopDay(change, change.at);
+  return { id: derivedId(id, date), ...tripOf(job), date };
+}
+
+const endedToday = (change: Change, visit: Visit) =>
+  shopDay(change, visit.at) === shopDay(change, change.at);
+
 export const finishedTripsBecomeVisits = whenChanged(
   Job,
   (change, before, after) => {
-    const outcome =
-      after && after.status !== before?.status && outcomes[after.status];
-    if (!outcome || (outcome === 'needsParts' && !after.techId)) return;
-    // One id per appointment, so that correcting a status does not invent a second trip.
-    const id = derivedId(
-      after.id,
-      after.date,
-      after.window,
-      after.techId ?? '',
-    );
-    change.upsert(Visit, { id, ...tripOf(after), outcome, at: change.at });
+    if (!after || after.status === before?.status) return;
+    const outcome = outcomesByStatus[after.status];
+    if (outcome) {
+      if (outcome === 'needsParts' && !after.techId) return;
+      change.upsert(Visit, {
+        ...presentTrip(change, after),
+        outcome,
+        at: change.at,
+      });
+    } else if (before?.status === 'Completed') {
+      // Reopened on the same day, the trip was not over after all.
+      const visit = change.find(Visit, presentTrip(change, after).id);
+      if (visit && endedToday(change, visit)) change.remove(Visit, visit.id);
+    }
   },
 );
 
@@ -73,17 +92,31 @@ export const reportNobodyHome = defineRule({
   entity: Visit,
   op: 'create',
   needs: 'signedIn',
-  input: z.object({ id: field.id, jobId: field.id }),
+  input: z.object({
+    id: field.id,
+    jobId: field.id,
+    // The appointment as the device knew it, since the office may have moved the job meanwhile.
+    date: jobFields.date.optional(),
+    window: jobFields.window.optional(),
+  }),
   describe: ({ jobId }, rows) => `Nobody home at ${jobTitle(rows, jobId)}`,
-  apply(change, { id, jobId }) {
+  apply(change, { id, jobId, ...known }) {
     const job = change.get(Job, jobId);
     demandWorkOn(change, job);
+    const { date = job.date, window = job.window } = known;
+    const isHandedOn = change.at < (leftCrewAt(job, change.actor.id) ?? '');
     change.insert(Visit, {
       id,
       ...tripOf(job),
+      ...(isHandedOn && { techId: change.actor.id, helperIds: [] }),
+      date,
+      window,
       outcome: 'nobodyHome',
       at: change.at,
     });
-    if (!isFinished(job)) change.patch(Job, jobId, { status: 'Requested' });
+    const isBookedAnew =
+      isHandedOn || date !== job.date || window !== job.window;
+    if (!isFinished(job) && !isBookedAnew)
+      change.patch(Job, jobId, { status: 'Requested' });
   },
 });

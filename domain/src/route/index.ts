@@ -1,2 +1,4 @@
 export * from './coordinates';
 export * from './distance';
+export * from './optimize';
+export * from './stops';

@@ -1,0 +1,16 @@
+import { dialableNumber } from '../phones';
+
+/** The first number that can be texted from anywhere. The others are local or have an extension. */
+export const textableNumber = ({ phones }: { phones: readonly string[] }) =>
+  phones.find(phone => dialableNumber(phone) === phone);
+
+export function onMyWayText({
+  senderName,
+  shopName,
+}: {
+  senderName: string;
+  shopName: string;
+}): string {
+  const [firstName] = senderName.split(' ');
+  return `Hi, this is ${firstName} from ${shopName}, on my way to you now.`;
+}

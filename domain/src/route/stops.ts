@@ -1,0 +1,93 @@
+import { sortedBy, type Intent, type Rows } from '../core';
+import { Address } from '../customers';
+import { editJob, isOnCrew, Job, outcomesByStatus, Visit } from '../jobs';
+import { pointOf } from './distance';
+import type { Waypoint } from './optimize';
+
+export interface Stop extends Waypoint {
+  job: Job;
+  /** How the trip ended. Null while it is still to do, or under way. */
+  outcome: Visit['outcome'] | null;
+  /** Its place in the order is this person's to set: they lead it, and it is still booked for the day. */
+  isOwn: boolean;
+}
+
+/** A job that has just joined a lane has no place yet, and comes last in it. */
+const placeInLane = (job: Job) => job.routeOrder ?? Infinity;
+
+/**
+ * One person's day, in driving order. In each window come the trips whose job has since
+ * been booked again, then their own jobs, then those that they help with.
+ */
+export function stopsOf(rows: Rows, userId: string, day: string): Stop[] {
+  const trips = sortedBy(
+    rows.where(Visit, 'date', day),
+    visit => visit.at,
+  ).filter(visit => isOnCrew(visit, userId));
+  const lastTrips = new Map(trips.map(visit => [visit.jobId, visit]));
+  const pointFor = (job: Job) => pointOf(rows.find(Address, job.addressId));
+
+  const jobs = rows
+    .where(Job, 'date', day)
+    .filter(job => isOnCrew(job, userId) && job.status !== 'Canceled');
+  const booked = sortedBy(
+    jobs,
+    job => Number(job.techId !== userId),
+    placeInLane,
+    job => job.id,
+  ).map((job): Stop => {
+    const wasMissed =
+      job.status === 'Requested' &&
+      lastTrips.get(job.id)?.outcome === 'nobodyHome';
+    const outcome = wasMissed
+      ? 'nobodyHome'
+      : (outcomesByStatus[job.status] ?? null);
+    const isOwn = job.techId === userId;
+    const isStarted = job.status === 'EnRoute' || job.status === 'InProgress';
+    return {
+      job,
+      window: job.window,
+      point: pointFor(job),
+      outcome,
+      isOwn,
+      isMovable: isOwn && !isStarted && !outcome,
+    };
+  });
+
+  const movedOn = Array.from(lastTrips.values()).flatMap(
+    ({ jobId, window, outcome }): Stop[] => {
+      const job = rows.find(Job, jobId);
+      if (!job || jobs.some(({ id }) => id === jobId)) return [];
+      return [
+        {
+          job,
+          window,
+          point: pointFor(job),
+          outcome,
+          isOwn: false,
+          isMovable: false,
+        },
+      ];
+    },
+  );
+  return sortedBy([...movedOn, ...booked], stop => stop.window);
+}
+
+/** The order with one stop a place earlier or later, or null where it cannot go. */
+export function withStopMoved(
+  stops: readonly Stop[],
+  index: number,
+  by: -1 | 1,
+): Stop[] | null {
+  const [stop, neighbour] = [stops[index], stops[index + by]];
+  if (!stop?.isOwn || !neighbour?.isOwn || stop.window !== neighbour.window)
+    return null;
+  return Object.assign([...stops], { [index]: neighbour, [index + by]: stop });
+}
+
+/** What to save so that the stops come in this order. */
+export function orderStops(stops: readonly Stop[]): Intent[] {
+  return stops
+    .filter(stop => stop.isOwn)
+    .map(({ job }, routeOrder) => editJob.with({ id: job.id, routeOrder }));
+}

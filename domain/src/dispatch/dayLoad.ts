@@ -1,7 +1,12 @@
 import { workingSetDays, type Rows } from '../core';
 import { addDays } from '../dates';
 import { isFinished, type ArrivalWindow } from '../jobs';
-import { bookingsOn, laneCapacity, takesRoom, windowCapacity } from './capacity';
+import {
+  bookingsOn,
+  laneCapacity,
+  takesRoom,
+  windowCapacity,
+} from './capacity';
 
 export interface WindowLoad {
   booked: number;
@@ -23,13 +28,17 @@ export function dayLoadOf(rows: Rows, date: string): DayLoad {
   const bookings = bookingsOn(rows, date);
   const loadIn = (window: ArrivalWindow): WindowLoad => {
     const when = { date, window };
-    const jobs = bookings.jobs.filter(job => job.window === window && takesRoom(job));
+    const jobs = bookings.jobs.filter(
+      job => job.window === window && takesRoom(job),
+    );
     return {
       booked: jobs.length,
       capacity: windowCapacity(bookings, when),
       unassigned: jobs.filter(job => !job.techId && !isFinished(job)).length,
       lanesOver: bookings.users.filter(
-        user => jobs.filter(job => job.techId === user.id).length > laneCapacity(user, when, bookings.daysOff),
+        user =>
+          jobs.filter(job => job.techId === user.id).length >
+          laneCapacity(user, when, bookings.daysOff),
       ).length,
     };
   };

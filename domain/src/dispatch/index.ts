@@ -2,6 +2,7 @@ import type { Feature } from '../core';
 import { addDayOff, DayOff, removeDayOff } from './dayOff';
 
 export * from './capacity';
+export * from './dayLoad';
 export * from './dayOff';
 export * from './moves';
 export * from './slots';

@@ -1,3 +1,4 @@
 export { expect } from '@playwright/test';
 export * from './actions';
 export { test } from './fixtures';
+export { countTaps } from './taps';

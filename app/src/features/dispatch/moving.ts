@@ -50,14 +50,23 @@ export interface SideEffect {
 }
 
 /** Asks about full lanes, moves the jobs and offers Undo. False if the person backed out. */
-export async function moveJobs(moves: Move[], report: string, also: SideEffect = { intents: [], undo: [] }): Promise<boolean> {
+export async function moveJobs(
+  moves: Move[],
+  report: string,
+  also: SideEffect = { intents: [], undo: [] },
+): Promise<boolean> {
   if (!(await mayOverbook(moves))) return false;
   await save(...also.intents, ...moves.map(moveIntent));
   notify(report, {
     label: 'Undo',
     async onPress() {
       const rows = currentRows();
-      await save(...also.undo, ...moves.map(({ job }) => undoIntent(job, rows.find(Job, job.id) ?? job)));
+      await save(
+        ...also.undo,
+        ...moves.map(({ job }) =>
+          undoIntent(job, rows.find(Job, job.id) ?? job),
+        ),
+      );
       notify('Put back as it was');
     },
   });
@@ -67,5 +76,8 @@ export async function moveJobs(moves: Move[], report: string, also: SideEffect =
 export async function moveJob(job: Job, to: Appointment): Promise<boolean> {
   if (!changesAnything({ job, to })) return true;
   const rows = currentRows();
-  return moveJobs([{ job, to }], `${customerName(rows, job)} moved to ${placeOnBoard(rows, to, today())}`);
+  return moveJobs(
+    [{ job, to }],
+    `${customerName(rows, job)} moved to ${placeOnBoard(rows, to, today())}`,
+  );
 }

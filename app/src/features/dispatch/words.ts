@@ -11,23 +11,36 @@ import {
   type Rows,
 } from '@pilotlight/domain';
 
-export const jobCount = (count: number) => (count === 1 ? '1 job' : `${count} jobs`);
+export const jobCount = (count: number) =>
+  count === 1 ? '1 job' : `${count} jobs`;
 
 export const firstName = (name: string) => name.split(' ')[0] ?? name;
 
-export const customerName = (rows: Rows, job: Job) => rows.find(Customer, job.customerId)?.name ?? 'Customer';
+export const customerName = (rows: Rows, job: Job) =>
+  rows.find(Customer, job.customerId)?.name ?? 'Customer';
 
 /** `Monday, January 11` */
 export const spokenDay = (date: string) => formatDate(date, 'dddd, MMMM D');
 
 /** `Terry Vance · Tomorrow, 8–12` */
-export function placeOnBoard(rows: Rows, appointment: Appointment, today: string): string {
+export function placeOnBoard(
+  rows: Rows,
+  appointment: Appointment,
+  today: string,
+): string {
   const who = rows.find(User, appointment.techId)?.name ?? 'Unassigned';
   return `${who} · ${formatAppointment(appointment, shopOf(rows), today)}`;
 }
 
 /** `Terry Vance, AM: 3 of 2 booked, over capacity` */
-export function spokenLane({ techName, window, jobs, capacity, room, absence }: Lane): string {
+export function spokenLane({
+  techName,
+  window,
+  jobs,
+  capacity,
+  room,
+  absence,
+}: Lane): string {
   const facts = [
     `${jobs.length} of ${capacity} booked`,
     absence && absenceLabels[absence].toLowerCase(),

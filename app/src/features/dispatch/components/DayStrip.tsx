@@ -1,5 +1,11 @@
 import { addDays, daysBetween, daysFrom } from '@pilotlight/domain';
-import { useEffect, useRef, useState, type ComponentType, type RefObject } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentType,
+  type RefObject,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DateTimeInput } from '../../../services/device/DateTimeInput';
 import { Icon, Row } from '../../../shared/components';
@@ -20,7 +26,14 @@ const daysBefore = 3;
 const daysShown = 28;
 
 /** Four weeks to swipe through, each day with how full it is, and a date picker for the rest. */
-export function DayStrip({ date, today, onChange, min, Tile = DayTile, scrollRef }: Props) {
+export function DayStrip({
+  date,
+  today,
+  onChange,
+  min,
+  Tile = DayTile,
+  scrollRef,
+}: Props) {
   const ownRef = useRef<ScrollView>(null);
   const scroller = scrollRef ?? ownRef;
   const [width, setWidth] = useState(0);
@@ -33,8 +46,14 @@ export function DayStrip({ date, today, onChange, min, Tile = DayTile, scrollRef
   useEffect(() => {
     const shownFrom = scroller.current?.getNativeScrollRef()?.scrollLeft ?? 0;
     const left = index * dayTileWidth;
-    if (width > 0 && (left < shownFrom || left + dayTileWidth > shownFrom + width))
-      scroller.current?.scrollTo({ x: Math.max(0, left - dayTileWidth), animated: false });
+    if (
+      width > 0 &&
+      (left < shownFrom || left + dayTileWidth > shownFrom + width)
+    )
+      scroller.current?.scrollTo({
+        x: Math.max(0, left - dayTileWidth),
+        animated: false,
+      });
   }, [scroller, index, width]);
 
   return (
@@ -47,11 +66,23 @@ export function DayStrip({ date, today, onChange, min, Tile = DayTile, scrollRef
       >
         <View role="radiogroup" aria-label="Day" style={styles.days}>
           {daysFrom(first, daysShown).map(day => (
-            <Tile key={day} date={day} today={today} selected={day === date} onSelect={onChange} />
+            <Tile
+              key={day}
+              date={day}
+              today={today}
+              selected={day === date}
+              onSelect={onChange}
+            />
           ))}
         </View>
       </ScrollView>
-      <DateTimeInput mode="date" label="Pick a date" value={date} min={min} onChange={onChange}>
+      <DateTimeInput
+        mode="date"
+        label="Pick a date"
+        value={date}
+        min={min}
+        onChange={onChange}
+      >
         <View style={styles.picker}>
           <Icon name="calendar-number-outline" tone="brand" size={22} />
         </View>

@@ -1,4 +1,9 @@
-import { dayLoadOf, firstDayHeld, formatDate, hoursOn } from '@pilotlight/domain';
+import {
+  dayLoadOf,
+  firstDayHeld,
+  formatDate,
+  hoursOn,
+} from '@pilotlight/domain';
 import { memo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRows, useShop } from '../../../services/sync';
@@ -19,13 +24,25 @@ export interface DayTileProps {
   ref?: Ref<View>;
 }
 
-export const DayTile = memo(function ({ date, today, selected, onSelect, aimedAt, ref }: DayTileProps) {
+export const DayTile = memo(function ({
+  date,
+  today,
+  selected,
+  onSelect,
+  aimedAt,
+  ref,
+}: DayTileProps) {
   const isOpen = hoursOn(useShop(), date) !== null;
   const { AM, PM } = useRows(rows => dayLoadOf(rows, date), [date]);
   const booked = AM.booked + PM.booked;
   const showsLoad = date >= firstDayHeld(today) && (isOpen || booked > 0);
   const over = date >= today && AM.lanesOver + PM.lanesOver > 0;
-  const spoken = [spokenDay(date), !isOpen && 'closed', showsLoad && jobCount(booked), over && 'over capacity'];
+  const spoken = [
+    spokenDay(date),
+    !isOpen && 'closed',
+    showsLoad && jobCount(booked),
+    over && 'over capacity',
+  ];
   const nameTone = date === today ? 'brand' : 'muted';
   const numberTone = isOpen ? 'default' : 'muted';
 
@@ -38,15 +55,39 @@ export const DayTile = memo(function ({ date, today, selected, onSelect, aimedAt
       style={styles.target}
       activeStyle={styles.active}
     >
-      <View ref={ref} style={[styles.tile, aimedAt && styles.aimedAt, selected && styles.selected]}>
-        <Text variant="tiny" tone={selected ? 'onBrand' : nameTone} maxFontSizeMultiplier={1.2}>
+      <View
+        ref={ref}
+        style={[
+          styles.tile,
+          aimedAt && styles.aimedAt,
+          selected && styles.selected,
+        ]}
+      >
+        <Text
+          variant="tiny"
+          tone={selected ? 'onBrand' : nameTone}
+          maxFontSizeMultiplier={1.2}
+        >
           {date === today ? 'Today' : formatDate(date, 'ddd')}
         </Text>
-        <Text variant="heading" tone={selected ? 'onBrand' : numberTone} maxFontSizeMultiplier={1.2} style={!isOpen && styles.closed} numeric>
+        <Text
+          variant="heading"
+          tone={selected ? 'onBrand' : numberTone}
+          maxFontSizeMultiplier={1.2}
+          style={!isOpen && styles.closed}
+          numeric
+        >
           {formatDate(date, 'D')}
         </Text>
         <View style={styles.load}>
-          {showsLoad && <LoadBar booked={booked} capacity={AM.capacity + PM.capacity} over={over} onBrand={selected} />}
+          {showsLoad && (
+            <LoadBar
+              booked={booked}
+              capacity={AM.capacity + PM.capacity}
+              over={over}
+              onBrand={selected}
+            />
+          )}
         </View>
         {over && (
           <View style={styles.alert}>
@@ -61,10 +102,24 @@ export const DayTile = memo(function ({ date, today, selected, onSelect, aimedAt
 const styles = StyleSheet.create({
   target: { width: dayTileWidth, borderRadius: radius.md },
   active: { backgroundColor: colors.brand.tint },
-  tile: { alignItems: 'center', paddingTop: space.xs, paddingBottom: 6, borderRadius: radius.md },
+  tile: {
+    alignItems: 'center',
+    paddingTop: space.xs,
+    paddingBottom: 6,
+    borderRadius: radius.md,
+  },
   selected: { backgroundColor: colors.brand.solid },
-  aimedAt: { backgroundColor: colors.brand.tint, boxShadow: `inset 0 0 0 2px ${colors.brand.solid}` },
+  aimedAt: {
+    backgroundColor: colors.brand.tint,
+    boxShadow: `inset 0 0 0 2px ${colors.brand.solid}`,
+  },
   closed: { fontWeight: '400' },
   load: { width: 26, height: 4, marginTop: space.xxs },
-  alert: { position: 'absolute', right: -2, bottom: 0, borderRadius: radius.pill, backgroundColor: colors.surface },
+  alert: {
+    position: 'absolute',
+    right: -2,
+    bottom: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
 });

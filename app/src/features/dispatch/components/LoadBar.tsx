@@ -9,12 +9,22 @@ interface Props {
 }
 
 /** How full something is. It only repeats a count that stands beside it. */
-export function LoadBar({ booked, capacity, over = booked > capacity, onBrand }: Props) {
+export function LoadBar({
+  booked,
+  capacity,
+  over = booked > capacity,
+  onBrand,
+}: Props) {
   const share = booked && booked / Math.max(booked, capacity);
   const ink = colors[over ? 'danger' : 'brand'].solid;
   return (
     <View aria-hidden style={[styles.track, onBrand && styles.onBrand]}>
-      <View style={{ width: `${share * 100}%`, backgroundColor: onBrand ? colors.onBrand : ink }} />
+      <View
+        style={{
+          width: `${share * 100}%`,
+          backgroundColor: onBrand ? colors.onBrand : ink,
+        }}
+      />
     </View>
   );
 }

@@ -1,4 +1,10 @@
-import { formatDate, hoursOn, type Appointment, type Job, type Point } from '@pilotlight/domain';
+import {
+  formatDate,
+  hoursOn,
+  type Appointment,
+  type Job,
+  type Point,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import { useShop, useToday } from '../../../../services/sync';
 import { Notice, Stack, Text } from '../../../../shared/components';
@@ -32,9 +38,18 @@ export function AppointmentPicker(props: PickerProps) {
         <Text variant="label" tone="muted">
           {formatDate(date, 'dddd, MMMM D')}
         </Text>
-        <DayStrip date={date} today={today} min={today} onChange={day => setBrowsed({ date: day, from: given })} />
+        <DayStrip
+          date={date}
+          today={today}
+          min={today}
+          onChange={day => setBrowsed({ date: day, from: given })}
+        />
         {!hoursOn(shop, date) && (
-          <Notice tone="neutral" icon="moon-outline" message={`The shop is closed on ${formatDate(date, 'dddd')}s.`} />
+          <Notice
+            tone="neutral"
+            icon="moon-outline"
+            message={`The shop is closed on ${formatDate(date, 'dddd')}s.`}
+          />
         )}
         <LaneGrid date={date} value={props.value} onChange={props.onChange} />
       </Stack>

@@ -11,7 +11,14 @@ import {
 } from '@pilotlight/domain';
 import { StyleSheet, View } from 'react-native';
 import { useNow, useRows, useShop } from '../../../../services/sync';
-import { Avatar, IconTile, Row, Stack, Text, Touchable } from '../../../../shared/components';
+import {
+  Avatar,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../shared/components';
 import { colors, radius, space, touchTarget } from '../../../../theme';
 import { LoadBar } from '../LoadBar';
 
@@ -25,27 +32,54 @@ interface Props {
 export function LaneGrid({ date, ...choice }: Props) {
   const shop = useShop();
   const now = useNow();
-  const days = useRows(rows => techDaysOf(bookingsOn(rows, date), date).filter(day => day.user.active), [date]);
+  const days = useRows(
+    rows =>
+      techDaysOf(bookingsOn(rows, date), date).filter(day => day.user.active),
+    [date],
+  );
 
   return (
     <Stack gap="xs" role="radiogroup" aria-label="Technician and window">
       <Row gap="xs" justify="flex-end">
         {arrivalWindows.map(window => (
-          <Text key={window} variant="tiny" tone="muted" align="center" style={styles.column}>
-            {window} {isWindowPast(shop, { date, window }, now) ? 'is over' : formatSpan(shop.windows[window])}
+          <Text
+            key={window}
+            variant="tiny"
+            tone="muted"
+            align="center"
+            style={styles.column}
+          >
+            {window}{' '}
+            {isWindowPast(shop, { date, window }, now)
+              ? 'is over'
+              : formatSpan(shop.windows[window])}
           </Text>
         ))}
       </Row>
       {[...days, null].map(day => (
         <Row key={day?.user.id ?? 'tray'} gap="xs">
           <Row grow>
-            {day ? <Avatar name={day.user.name} size={28} /> : <IconTile icon="file-tray-outline" tone="neutral" size={28} round />}
+            {day ? (
+              <Avatar name={day.user.name} size={28} />
+            ) : (
+              <IconTile
+                icon="file-tray-outline"
+                tone="neutral"
+                size={28}
+                round
+              />
+            )}
             <Text variant="label" numberOfLines={2}>
               {day?.user.name ?? 'Unassigned'}
             </Text>
           </Row>
           {arrivalWindows.map(window => (
-            <Cell key={window} {...choice} lane={day?.[window]} to={{ techId: day?.user.id ?? null, date, window }} />
+            <Cell
+              key={window}
+              {...choice}
+              lane={day?.[window]}
+              to={{ techId: day?.user.id ?? null, date, window }}
+            />
           ))}
         </Row>
       ))}
@@ -58,24 +92,47 @@ function toneOf(lane: Lane | undefined) {
   return lane.room < 0 ? 'danger' : 'muted';
 }
 
-function Cell({ lane, to, value, onChange }: Omit<Props, 'date'> & { lane?: Lane; to: Appointment }) {
+function Cell({
+  lane,
+  to,
+  value,
+  onChange,
+}: Omit<Props, 'date'> & { lane?: Lane; to: Appointment }) {
   const selected = !!value && isSameLane(value, to);
   const tone = toneOf(lane);
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={lane ? `${lane.techName}, ${to.window}: ${formatRoom(lane)}` : `Unassigned, ${to.window}`}
+      aria-label={
+        lane
+          ? `${lane.techName}, ${to.window}: ${formatRoom(lane)}`
+          : `Unassigned, ${to.window}`
+      }
       onPress={() => onChange(to)}
-      style={[styles.column, styles.cell, styles[tone], selected && styles.selected]}
+      style={[
+        styles.column,
+        styles.cell,
+        styles[tone],
+        selected && styles.selected,
+      ]}
       activeStyle={styles.active}
     >
-      <Text variant="label" tone={selected ? 'onBrand' : tone} align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="label"
+        tone={selected ? 'onBrand' : tone}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
         {lane ? formatRoom(lane) : to.window}
       </Text>
       {lane && !lane.absence && (
         <View style={styles.load}>
-          <LoadBar booked={lane.jobs.length} capacity={lane.capacity} onBrand={selected} />
+          <LoadBar
+            booked={lane.jobs.length}
+            capacity={lane.capacity}
+            onBrand={selected}
+          />
         </View>
       )}
     </Touchable>
@@ -96,6 +153,9 @@ const styles = StyleSheet.create({
   muted: { backgroundColor: colors.neutral.tint },
   danger: { backgroundColor: colors.danger.tint },
   active: { borderColor: colors.brand.solid },
-  selected: { borderColor: colors.brand.solid, backgroundColor: colors.brand.solid },
+  selected: {
+    borderColor: colors.brand.solid,
+    backgroundColor: colors.brand.solid,
+  },
   load: { paddingHorizontal: space.lg },
 });

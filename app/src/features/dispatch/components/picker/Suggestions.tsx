@@ -1,7 +1,21 @@
-import { appointmentOf, formatAppointment, isSameLane, suggestSlots, type Appointment, type Job, type Point } from '@pilotlight/domain';
+import {
+  appointmentOf,
+  formatAppointment,
+  isSameLane,
+  suggestSlots,
+  type Appointment,
+  type Job,
+  type Point,
+} from '@pilotlight/domain';
 import { StyleSheet } from 'react-native';
 import { useNow, useRows, useShop, useToday } from '../../../../services/sync';
-import { Avatar, Icon, Stack, Text, Touchable } from '../../../../shared/components';
+import {
+  Avatar,
+  Icon,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../shared/components';
 import { colors, radius, space } from '../../../../theme';
 
 interface Props {
@@ -17,7 +31,12 @@ export function Suggestions({ value, onChange, point, job }: Props) {
   const now = useNow();
   const { lat, lng } = point ?? {};
   const slots = useRows(
-    rows => suggestSlots(rows, { now, job, point: lat === undefined || lng === undefined ? null : { lat, lng } }),
+    rows =>
+      suggestSlots(rows, {
+        now,
+        job,
+        point: lat === undefined || lng === undefined ? null : { lat, lng },
+      }),
     [now, job, lat, lng],
   );
   if (slots.length === 0) return null;
@@ -49,7 +68,9 @@ export function Suggestions({ value, onChange, point, job }: Props) {
                 {slot.reason}
               </Text>
             </Stack>
-            {selected && <Icon name="checkmark-circle" tone="brand" size={22} />}
+            {selected && (
+              <Icon name="checkmark-circle" tone="brand" size={22} />
+            )}
           </Touchable>
         );
       })}
@@ -70,5 +91,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   active: { borderColor: colors.brand.solid },
-  selected: { borderColor: colors.brand.solid, backgroundColor: colors.brand.tint },
+  selected: {
+    borderColor: colors.brand.solid,
+    backgroundColor: colors.brand.tint,
+  },
 });

@@ -1,6 +1,22 @@
-import { absenceLabels, bookingsOn, editJob, laneOf, sortedBy, takesJobs, type Job, type Lane, type Rows } from '@pilotlight/domain';
+import {
+  absenceLabels,
+  bookingsOn,
+  editJob,
+  laneOf,
+  sortedBy,
+  takesJobs,
+  type Job,
+  type Lane,
+  type Rows,
+} from '@pilotlight/domain';
 import { save, useRows, useToday } from '../../../../services/sync';
-import { Button, Card, Checkbox, EmptyState, Sheet } from '../../../../shared/components';
+import {
+  Button,
+  Card,
+  Checkbox,
+  EmptyState,
+  Sheet,
+} from '../../../../shared/components';
 import { jobCount, placeOnBoard } from '../../words';
 
 function possibleHelpers(rows: Rows, job: Job): Lane[] {
@@ -8,31 +24,60 @@ function possibleHelpers(rows: Rows, job: Job): Lane[] {
   const people = bookings.users.filter(
     user =>
       user.id !== job.techId &&
-      (takesJobs(user) || (user.active && user.role !== 'office') || job.helperIds.includes(user.id)),
+      (takesJobs(user) ||
+        (user.active && user.role !== 'office') ||
+        job.helperIds.includes(user.id)),
   );
-  return sortedBy(people, user => user.name.toLowerCase()).map(user => laneOf(bookings, user, job));
+  return sortedBy(people, user => user.name.toLowerCase()).map(user =>
+    laneOf(bookings, user, job),
+  );
 }
 
 function availability({ absence, jobs, window }: Lane): string {
   if (absence && absence !== 'noCapacity') return absenceLabels[absence];
   const part = window === 'AM' ? 'morning' : 'afternoon';
-  return jobs.length > 0 ? `Has ${jobCount(jobs.length)} that ${part}` : `Free that ${part}`;
+  return jobs.length > 0
+    ? `Has ${jobCount(jobs.length)} that ${part}`
+    : `Free that ${part}`;
 }
 
-export function HelpersSheet({ job, onClose }: { job: Job; onClose: () => void }) {
+export function HelpersSheet({
+  job,
+  onClose,
+}: {
+  job: Job;
+  onClose: () => void;
+}) {
   const today = useToday();
   const lanes = useRows(rows => possibleHelpers(rows, job), [job]);
-  const subtitle = useRows(rows => placeOnBoard(rows, job, today), [job, today]);
+  const subtitle = useRows(
+    rows => placeOnBoard(rows, job, today),
+    [job, today],
+  );
 
   function setHelping(userId: string, helps: boolean) {
     const others = job.helperIds.filter(id => id !== userId);
-    return save(editJob.with({ id: job.id, helperIds: helps ? [...others, userId] : others }));
+    return save(
+      editJob.with({
+        id: job.id,
+        helperIds: helps ? [...others, userId] : others,
+      }),
+    );
   }
 
   return (
-    <Sheet title="Helpers" subtitle={subtitle} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      title="Helpers"
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       {lanes.length === 0 ? (
-        <EmptyState icon="people-outline" title="Nobody else to send" message="Add a technician under People, and they can help on this job." />
+        <EmptyState
+          icon="people-outline"
+          title="Nobody else to send"
+          message="Add a technician under People, and they can help on this job."
+        />
       ) : (
         <Card gap="sm">
           {lanes.map(lane => (

@@ -1,4 +1,9 @@
-import { Address, awaitsRebooking, pointOf, type Job } from '@pilotlight/domain';
+import {
+  Address,
+  awaitsRebooking,
+  pointOf,
+  type Job,
+} from '@pilotlight/domain';
 import { useRow, useRows, useToday } from '../../../../services/sync';
 import { Sheet } from '../../../../shared/components';
 import { moveJob } from '../../moving';
@@ -16,7 +21,8 @@ export function MoveJobSheet({ job, title = 'Move to…', onClose }: Props) {
   const today = useToday();
   const address = useRow(Address, job.addressId);
   const subtitle = useRows(
-    rows => `${customerName(rows, job)}\n${awaitsRebooking(job) ? 'Was' : 'Now'}: ${placeOnBoard(rows, job, today)}`,
+    rows =>
+      `${customerName(rows, job)}\n${awaitsRebooking(job) ? 'Was' : 'Now'}: ${placeOnBoard(rows, job, today)}`,
     [job, today],
   );
   return (

@@ -13,7 +13,7 @@ export async function contentsOf(env: Record<string, string>) {
     policies: await column('select tablename || policyname from pg_policies'),
   };
   for (const table of await column(
-    `select tablename from pg_tables where schemaname = 'public'`,
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'`,
   )) {
     contents[table] = await column(
       `select to_jsonb(each_row)::text from "${table}" each_row`,

@@ -5,7 +5,10 @@ export interface Column {
   type: string;
 }
 
-/** Every table and its stored columns, from the database itself, so a new table cannot be missed. */
+/**
+ * Every table and its stored columns, from the database itself, so a new table cannot be missed.
+ * Unlogged tables are left out: they hold only what a crash may lose.
+ */
 export async function readTables(client: pg.ClientBase) {
   const { rows } = await client.query<{ name: string; columns: Column[] }>(`
     SELECT relname AS name,
@@ -14,7 +17,7 @@ export async function readTables(client: pg.ClientBase) {
     FROM pg_class
     JOIN pg_attribute ON attrelid = pg_class.oid
     WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND pg_has_role(relowner, 'USAGE')
-      AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+      AND relpersistence = 'p' AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
     GROUP BY relname
     ORDER BY relname`);
   return new Map(rows.map(table => [table.name, table.columns]));

@@ -26,6 +26,14 @@ interface StoredBucket {
 const bucketsAtATime = 32;
 const firstScreenKey = 'firstScreen/1/0';
 
+function parseBucket(text: string | null | undefined): StoredBucket {
+  try {
+    return JSON.parse(text ?? '') as StoredBucket;
+  } catch {
+    return { rows: {} };
+  }
+}
+
 export const cachePrefix = (personId: string) => `cache/${personId}/`;
 
 export function eachEntity<T>(
@@ -185,14 +193,12 @@ export class RowCache {
       keys.map(key => this.prefix + key),
     );
     for (const key of keys) {
-      const { version, rows = {} } = JSON.parse(
-        texts[this.prefix + key] || '{}',
-      ) as Partial<StoredBucket>;
+      const { version, rows } = parseBucket(texts[this.prefix + key]);
       eachEntity(rows, (entity, content) =>
         content.forEach(row => this.rows.put(entity, row)),
       );
       if (version === this.buckets.versions[key]) continue;
-      // Two tabs wrote at the same moment. The rows will do until the server has sent them afresh.
+      // Damaged, or two tabs wrote at the same moment. It will do until the server sends all afresh.
       this.cursor = undefined;
       this.damaged.add(key);
     }

@@ -1,0 +1,40 @@
+import { commandLine } from '../support/command';
+import { postgresUrl } from '../support/database';
+import { serverForThisFile } from '../support/server';
+import { simulate } from './simulation/simulate';
+
+// SEEDS=1-1000 runs a range, and SEEDS=37 one seed.
+const [first, last = first] = (process.env.SEEDS ?? '1-5')
+  .split('-')
+  .map(Number);
+const seedsPerTest = 25;
+
+const server = serverForThisFile();
+const pilotlight = commandLine();
+
+const starts = Array.from(
+  { length: Math.ceil((last - first + 1) / seedsPerTest) },
+  (_, index) => first + index * seedsPerTest,
+);
+
+it.each(starts)(
+  'leaves every device right and every payment counted once, from seed %i',
+  async start => {
+    const secondProcess = postgresUrl
+      ? [(await pilotlight.serve(server.env)).url]
+      : [];
+    await server.services.database.pool.query('delete from rate_limits');
+    for (
+      let seed = start;
+      seed <= Math.min(last, start + seedsPerTest - 1);
+      seed++
+    ) {
+      await simulate(seed, server, [server.url, ...secondProcess]).catch(
+        error => {
+          throw new Error(`Seed ${seed}: ${error.stack}`);
+        },
+      );
+    }
+  },
+  1_200_000,
+);

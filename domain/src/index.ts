@@ -1,4 +1,6 @@
 export * from './access';
+export * from './addons';
+export * from './alerts';
 export * from './amounts';
 export * from './auth';
 export * from './brand';
@@ -17,3 +19,4 @@ export * from './route';
 export * from './rulebook';
 export * from './shop';
 export * from './sync';
+export * from './texts';

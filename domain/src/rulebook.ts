@@ -1,3 +1,5 @@
+import { addOnsFeature } from './addons';
+import { alertsFeature } from './alerts';
 import { Rulebook } from './core';
 import { customersFeature } from './customers';
 import { dispatchFeature } from './dispatch';
@@ -7,6 +9,7 @@ import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
 import { shopFeature } from './shop';
+import { textsFeature } from './texts';
 
 /** A feature comes after those that it builds on. */
 export const rulebook = new Rulebook([
@@ -18,4 +21,7 @@ export const rulebook = new Rulebook([
   dispatchFeature,
   invoicesFeature,
   paymentsFeature,
+  alertsFeature,
+  addOnsFeature,
+  textsFeature,
 ]);

@@ -1,14 +1,20 @@
+import { addOnsFeature } from './addons';
+import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
 import type { ServerFeature } from './feature';
 import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
 import { syncFeature } from './sync';
+import { textsFeature } from './texts';
 
 export const features: ServerFeature[] = [
+  addOnsFeature,
+  alertsFeature,
   authFeature,
   paymentsFeature,
   peopleFeature,
   photosFeature,
   syncFeature,
+  textsFeature,
 ];

@@ -19,6 +19,13 @@ export const textUpTo = (length: number) =>
     )
     .trim();
 
+/** Fits text that cannot be refused, such as a customer's reply, into a field. */
+export function clipped(value: string, length: number): string {
+  const short =
+    value.length > length ? `${value.slice(0, length - 1)}…` : value;
+  return short.split(unstorable).join('').trim();
+}
+
 export const id = z.guid('Expected a UUID.').toLowerCase();
 
 /** A few words, possibly none. */

@@ -11,6 +11,7 @@ export * from './dispatch';
 export * from './invoices';
 export * from './jobs';
 export * from './markup';
+export * from './money';
 export * from './payments';
 export * from './people';
 export * from './phones';

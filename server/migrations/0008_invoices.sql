@@ -12,6 +12,20 @@ create table tax_rates (
 );
 call store_entity('tax_rates', $$ (select sees_prices()) $$);
 
+create table price_items (
+  shop_id uuid not null references shops (shop_id) deferrable initially deferred,
+  id uuid not null,
+  name text not null,
+  category line_category not null,
+  price_cents integer not null check (price_cents >= 0),
+  past_prices_cents integer[] not null,
+  taxable boolean not null,
+  pinned boolean not null,
+  archived boolean not null,
+  primary key (shop_id, id)
+);
+call store_entity('price_items', $$ (select sees_prices()) $$);
+
 create table document_counters (
   shop_id uuid not null references shops (shop_id) deferrable initially deferred,
   id uuid not null check (id = shop_id),
@@ -31,6 +45,7 @@ create table documents (
   number integer not null,
   tax_rates jsonb not null,
   tax_exempt boolean not null,
+  discount jsonb,
   total_cents bigint not null check (total_cents >= 0),
   tax_cents bigint not null,
   paid_cents bigint not null check (paid_cents >= 0),
@@ -46,6 +61,7 @@ create table documents (
   accepted_by text,
   accepted_at timestamptz,
   void_reason text,
+  voided_at timestamptz,
   author_id uuid,
   created_at timestamptz not null,
   updated_at timestamptz not null,
@@ -67,6 +83,9 @@ begin atomic
 end;
 
 call store_entity('documents', $$ (select can('seeAllInvoices')) or id in (select my_documents()) $$);
+-- For searching beyond the working set, so everyday writes do not pay for them.
+create index on documents (shop_id, created_at) where seq = 0;
+create index on documents (shop_id, total_cents) where seq = 0;
 
 create table line_items (
   shop_id uuid not null,
@@ -77,14 +96,19 @@ create table line_items (
   qty numeric not null check (qty > 0),
   unit_cents integer not null,
   taxable boolean not null,
+  kind text not null check (kind in ('charge', 'return', 'discount', 'diagnosticCredit', 'allowance')),
   part_id uuid,
+  price_item_id uuid,
+  return_of_id uuid,
   position integer not null,
   covered boolean not null,
   locked boolean not null,
   primary key (shop_id, id),
-  foreign key (shop_id, document_id) references documents deferrable initially deferred
+  foreign key (shop_id, document_id) references documents deferrable initially deferred,
+  foreign key (shop_id, price_item_id) references price_items deferrable initially deferred
 );
 create index on line_items (document_id);
+create index on line_items (price_item_id) where price_item_id is not null;
 call store_entity('line_items', $$ (select can('seeAllInvoices')) or document_id in (select my_documents()) $$);
 
 create table reviews (

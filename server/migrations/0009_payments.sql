@@ -26,6 +26,7 @@ create table refunds (
   kind text not null check (kind in ('refund', 'bouncedCheck')),
   amount_cents integer not null check (amount_cents > 0),
   reason text not null,
+  line_ids uuid[] not null,
   status text not null check (status in ('pending', 'succeeded', 'failed')),
   given_by_id uuid,
   at timestamptz not null,

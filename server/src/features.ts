@@ -2,6 +2,8 @@ import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
 import type { ServerFeature } from './feature';
+import { invoicesFeature } from './invoices';
+import { moneyFeature } from './money';
 import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
@@ -12,6 +14,8 @@ export const features: ServerFeature[] = [
   addOnsFeature,
   alertsFeature,
   authFeature,
+  invoicesFeature,
+  moneyFeature,
   paymentsFeature,
   peopleFeature,
   photosFeature,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { can, seesPrices, type Actor } from '../access';
 import { defineEntity, field, type Reach, type RowOf } from '../core';
 import { Customer } from '../customers';
+import { daysBetween } from '../dates';
 import { Job } from '../jobs';
 import { lineCategories } from './categories';
 
@@ -27,6 +28,23 @@ export function documentReach(actor: Actor): Reach {
   return seesPrices(actor) ? 'some' : 'none';
 }
 
+const discountScope = {
+  /** Null for the whole bill. */
+  category: z.enum(lineCategories).nullable().default(null),
+  reason: field.label.default(''),
+};
+
+export const discountPct = field.percent.positive('Must be more than zero.');
+
+export const discountTerms = z.union(
+  [
+    z.object({ pct: discountPct, ...discountScope }),
+    z.object({ cents: field.positiveCents, ...discountScope }),
+  ],
+  'Give either a percentage up to 100 or an amount.',
+);
+export type Discount = z.output<typeof discountTerms>;
+
 /** An estimate or an invoice. */
 export const Document = defineEntity({
   name: 'document',
@@ -42,6 +60,8 @@ export const Document = defineEntity({
     number: z.int().nullable(),
     taxRates: z.record(z.enum(lineCategories), field.percent),
     taxExempt: z.boolean(),
+    /** It shows as a negative line in each category that it reaches. */
+    discount: discountTerms.nullable(),
     totalCents: field.cents,
     taxCents: field.signedCents,
     paidCents: field.cents,
@@ -59,6 +79,7 @@ export const Document = defineEntity({
     acceptedBy: field.label.nullable(),
     acceptedAt: field.instant.nullable(),
     voidReason: field.line.nullable(),
+    voidedAt: field.instant.nullable(),
     authorId: field.id.nullable(),
     createdAt: field.instant,
     updatedAt: field.instant,
@@ -75,6 +96,31 @@ export type Document = RowOf<typeof Document>;
 /** Only these count as receivables. An estimate never does. */
 export function isOwed({ status }: { status: DocumentStatus }): boolean {
   return status === 'Open' || status === 'PartiallyPaid';
+}
+
+export const isIssuedInvoice = ({ kind, status }: Document) =>
+  kind === 'invoice' && status !== 'Draft' && status !== 'Void';
+
+export const daysOverdue = (document: Document, today: string) =>
+  isOwed(document) && document.dueOn
+    ? Math.max(0, daysBetween(document.dueOn, today))
+    : 0;
+
+export const isOverdue = (document: Document, today: string) =>
+  daysOverdue(document, today) > 0;
+
+/** What to ask for now: the rest of the deposit, or else the balance. An estimate asks for nothing. */
+export function amountAskedFor({
+  kind,
+  balanceCents,
+  depositCents,
+  paidCents,
+}: Document): number {
+  if (kind === 'estimate' || balanceCents <= 0) return 0;
+  const restOfDeposit = (depositCents ?? 0) - paidCents;
+  return restOfDeposit > 0
+    ? Math.min(restOfDeposit, balanceCents)
+    : balanceCents;
 }
 
 export const documentNumber = ({ number }: Pick<Document, 'number'>) =>

@@ -5,17 +5,29 @@ import {
   demand,
   field,
   invalid,
-  whenChanged,
   type Change,
   type Rows,
 } from '../core';
 import { Customer } from '../customers';
 import { Job } from '../jobs';
-import { User } from '../people';
-import { demandAuthorship, demandDocumentAccess } from './access';
-import { Document, documentKinds, documentTitle } from './document';
+import { demandAtTheTime, User } from '../people';
+import {
+  checkEditable,
+  checkEditableWhenWritten,
+  demandAuthorship,
+  demandDocumentAccess,
+  offlineMark,
+  writeOver,
+} from './access';
+import { creditDiagnostic } from './diagnosticCredit';
+import {
+  discountTerms,
+  Document,
+  documentKinds,
+  documentTitle,
+} from './document';
+import { copyDocument, insertDraft } from './drafts';
 import { acceptEstimate, declineEstimate } from './estimates';
-import { nextDocumentNumber } from './numbering';
 import { issue, restate, retotal } from './standing';
 import { acceptedTaxRates, seenTaxRates } from './taxRates';
 
@@ -29,18 +41,13 @@ export function describeDocument(rows: Rows, documentId: string): string {
     : documentTitle(document);
 }
 
-function checkPayer(
-  change: Change,
-  job: Job | undefined,
-  payerId: string | null,
-) {
-  if (
-    job &&
-    payerId &&
-    (payerId === job.customerId || payerId === job.billToId)
-  )
-    return;
-  demand(change.actor, 'seeAllInvoices');
+function checkPayer(change: Change, { jobId, customerId }: Document) {
+  const job = change.find(Job, jobId);
+  const isPayerOfJob =
+    !!job &&
+    !!customerId &&
+    [job.customerId, job.billToId].includes(customerId);
+  if (!isPayerOfJob) demand(change.actor, 'seeAllInvoices');
 }
 
 export const startDocument = defineRule({
@@ -57,47 +64,47 @@ export const startDocument = defineRule({
       .default('Draft'),
     taxRates: seenTaxRates.optional(),
     note: field.text.default(''),
+    /** Takes its job, payer, rates and lines from this document. */
+    copyOfId: field.id.optional(),
   }),
   describe: ({ kind }) => `New ${kind}`,
-  apply(change, { status, ...input }) {
-    const job = change.find(Job, input.jobId);
-    const customerId =
-      input.customerId ?? job?.billToId ?? job?.customerId ?? null;
-    const document = change.insert(Document, {
-      ...input,
-      customerId,
-      status: 'Draft',
-      number: nextDocumentNumber(change),
-      taxRates: acceptedTaxRates(change, input.taxRates),
-      taxExempt: change.find(Customer, customerId)?.taxExempt ?? false,
-      totalCents: 0,
-      taxCents: 0,
-      paidCents: 0,
-      balanceCents: 0,
-      depositCents: null,
-      issuedOn: null,
-      dueOn: null,
-      paymentLinkUrl: null,
-      sentAt: null,
-      estimateId: null,
-      acceptedBy: null,
-      acceptedAt: null,
-      voidReason: null,
-      authorId: change.actor.id,
-      createdAt: change.at,
-      updatedAt: change.at,
-    });
-    demandAuthorship(change, document);
-    checkPayer(change, job, customerId);
-    if (status !== 'Draft') issue(change, document.id);
+  apply(change, { status, copyOfId, ...input }) {
+    const { id, kind } = input;
+    if (copyOfId) {
+      demand(change.actor, 'seeAllInvoices');
+      demandAuthorship(
+        change,
+        copyDocument(change, change.get(Document, copyOfId), { id, kind }),
+      );
+    } else {
+      const job = change.find(Job, input.jobId);
+      const customerId =
+        input.customerId ?? job?.billToId ?? job?.customerId ?? null;
+      const document = insertDraft(change, {
+        ...input,
+        customerId,
+        taxRates: acceptedTaxRates(change, input.taxRates),
+        taxExempt: change.find(Customer, customerId)?.taxExempt ?? false,
+      });
+      demandAuthorship(change, document);
+      checkPayer(change, document);
+    }
+    if (status !== 'Draft') issue(change, id);
   },
 });
 
-export function checkEditable({ status, kind }: Document) {
-  if (status === 'Void') throw conflict(`A void ${kind} cannot be changed.`);
-  if (status === 'Accepted')
-    throw conflict('This estimate was accepted. Change its invoice instead.');
-}
+const reasonNeeded = 'Give a reason for voiding it.';
+
+export const documentFields = {
+  acceptedBy: field.name,
+  voidReason: field.line.min(1, reasonNeeded),
+  customerId: field.id,
+  taxExempt: z.boolean(),
+  discount: discountTerms.nullable(),
+  depositCents: field.positiveCents.nullable(),
+  dueOn: field.day,
+  note: field.text,
+};
 
 function voidDocument(
   change: Change,
@@ -108,10 +115,32 @@ function voidDocument(
   demandDocumentAccess(change, document);
   if (document.status === 'Void') return;
   checkEditable(document);
-  if (!voidReason) throw invalid('Give a reason for voiding it.', 'voidReason');
+  writeOver(change, document, Document, document);
+  if (!voidReason) throw invalid(reasonNeeded, 'voidReason');
   if (document.paidCents !== 0)
     throw conflict('This invoice has payments. Refund them before voiding it.');
-  restate(change, document.id, { status: 'Void', voidReason });
+  restate(change, document.id, {
+    status: 'Void',
+    voidReason,
+    voidedAt: change.at,
+  });
+}
+
+function setTerms(
+  change: Change,
+  document: Document,
+  terms: Partial<Document>,
+) {
+  writeOver(change, document, Document, document);
+  if (terms.taxExempt !== undefined || terms.discount !== undefined)
+    demandAtTheTime(change, 'changePrices');
+  const newPayerId =
+    terms.customerId === document.customerId ? undefined : terms.customerId;
+  const taxExempt =
+    terms.taxExempt ?? change.find(Customer, newPayerId)?.taxExempt;
+  const changed = change.patch(Document, document.id, { ...terms, taxExempt });
+  if (newPayerId) checkPayer(change, changed);
+  retotal(change, document.id);
 }
 
 export const editDocument = defineRule({
@@ -123,76 +152,52 @@ export const editDocument = defineRule({
       ['Sent', 'Open', 'Accepted', 'Declined', 'Void'],
       'That status follows from payments and cannot be set.',
     ),
-    acceptedBy: field.name,
-    voidReason: field.line,
-    customerId: field.id,
-    taxExempt: z.boolean(),
-    depositCents: field.positiveCents.nullable(),
-    dueOn: field.day,
-    note: field.text,
+    ...documentFields,
+    /** Credits the job's service call against this document. */
+    diagnosticCredit: z.literal(true),
+    ...offlineMark,
   }),
-  neverMerged: ['status', 'acceptedBy', 'voidReason'],
+  neverMerged: [
+    'status',
+    'acceptedBy',
+    'voidReason',
+    'diagnosticCredit',
+    'recordedOffline',
+  ],
   describe: ({ id, status }, rows) =>
     `${describeDocument(rows, id)}: ${status?.toLowerCase() ?? 'changed'}`,
-  apply(change, { id, status, acceptedBy, voidReason, ...values }) {
+  apply(
+    change,
+    {
+      id,
+      status,
+      acceptedBy,
+      voidReason,
+      diagnosticCredit,
+      recordedOffline,
+      ...terms
+    },
+  ) {
     const document = change.get(Document, id);
     if (status === 'Void') return voidDocument(change, document, voidReason);
 
     demandAuthorship(change, document);
-    if (Object.keys(values).length > 0) {
-      checkEditable(document);
-      if (values.taxExempt !== undefined) demand(change.actor, 'changePrices');
-      if (values.customerId)
-        checkPayer(change, change.find(Job, document.jobId), values.customerId);
-      const taxExempt =
-        values.taxExempt ?? change.find(Customer, values.customerId)?.taxExempt;
-      change.patch(Document, id, { ...values, taxExempt });
-      retotal(change, id);
-    }
+    const hasTerms = Object.keys(terms).length > 0;
+    if (hasTerms || diagnosticCredit)
+      checkEditableWhenWritten(change, document, recordedOffline);
+    if (hasTerms) setTerms(change, document, terms);
+    if (diagnosticCredit) creditDiagnostic(change, id);
 
-    if (status === 'Accepted')
-      acceptEstimate(
-        change,
-        id,
-        acceptedBy ?? change.find(User, change.actor.id)?.name ?? '',
-      );
-    else if (status === 'Declined') declineEstimate(change, id);
-    else if (status) issue(change, id);
+    if (status === 'Sent' || status === 'Open') issue(change, id);
+    else if (status && status !== document.status) {
+      writeOver(change, document, Document, document);
+      if (status === 'Declined') declineEstimate(change, id);
+      else
+        acceptEstimate(
+          change,
+          id,
+          acceptedBy ?? change.find(User, change.actor.id)?.name ?? '',
+        );
+    }
   },
 });
-
-export const documentsAreKept = whenChanged(
-  Customer,
-  (change, before, after) => {
-    if (!before || after) return;
-    const isBilled =
-      change.where(Document, 'customerId', before.id).length > 0 ||
-      change
-        .where(Job, 'customerId', before.id)
-        .some(job => job.billing !== 'none');
-    if (isBilled)
-      throw conflict(
-        'This customer has invoices or estimates, and cannot be deleted. Archive them instead.',
-      );
-  },
-);
-
-const isIssuedInvoice = ({ kind, status }: Document) =>
-  kind === 'invoice' && status !== 'Draft' && status !== 'Void';
-
-export const jobsKnowTheirBilling = whenChanged(
-  Document,
-  (change, before, after) => {
-    if (
-      !after?.jobId ||
-      (before && isIssuedInvoice(before) === isIssuedInvoice(after))
-    )
-      return;
-    const isInvoiced = change
-      .where(Document, 'jobId', after.jobId)
-      .some(isIssuedInvoice);
-    change.patch(Job, after.jobId, {
-      billing: isInvoiced ? 'invoiced' : 'drafted',
-    });
-  },
-);

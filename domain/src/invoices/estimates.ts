@@ -1,8 +1,7 @@
 import { conflict, derivedId, invalid, type Change } from '../core';
 import { Document } from './document';
-import { LineItem, linesOf } from './lineItem';
-import { nextDocumentNumber } from './numbering';
-import { issue, restate, retotal } from './standing';
+import { copyDocument } from './drafts';
+import { issue, restate } from './standing';
 
 /** Known in advance, so that however many people accept an estimate, they make one invoice. */
 export const invoiceIdFor = (estimateId: string) =>
@@ -32,28 +31,12 @@ export function acceptEstimate(
     acceptedBy,
     acceptedAt: change.at,
   });
-  change.insert(Document, {
-    ...estimate,
+  copyDocument(change, estimate, {
     id,
     kind: 'invoice',
-    status: 'Draft',
-    number: nextDocumentNumber(change),
     estimateId,
-    issuedOn: null,
-    dueOn: null,
-    paymentLinkUrl: null,
-    sentAt: null,
-    createdAt: change.at,
-    updatedAt: change.at,
+    authorId: estimate.authorId,
   });
-  for (const line of linesOf(change, estimateId)) {
-    change.insert(LineItem, {
-      ...line,
-      id: derivedId(line.id, 'invoice'),
-      documentId: id,
-    });
-  }
-  retotal(change, id);
   issue(change, id);
   return id;
 }

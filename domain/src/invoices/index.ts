@@ -1,34 +1,40 @@
 import type { Feature } from '../core';
+import { creditedServiceCallsStayBilled } from './diagnosticCredit';
 import { Document } from './document';
-import {
-  documentsAreKept,
-  editDocument,
-  jobsKnowTheirBilling,
-  startDocument,
-} from './documentRules';
+import { editDocument, startDocument } from './documentRules';
 import { LineItem } from './lineItem';
 import { addLine, deleteLine, editLine } from './lineRules';
 import { DocumentCounter } from './numbering';
-import { resolveReview, Review } from './review';
+import { addPriceItem, editPriceItem, PriceItem } from './priceList';
+import { documentsAreKept, jobsKnowTheirBilling } from './reactions';
+import { creditsNeedReview, resolveReview, Review } from './review';
 import { editTaxRate, replaceTaxRate, TaxRate } from './taxRates';
 
 export * from './access';
 export * from './categories';
+export { diagnosticCreditFor } from './diagnosticCredit';
+export { discountLines, discountName } from './discounts';
 export * from './document';
 export * from './documentRules';
 export * from './estimates';
 export * from './lineItem';
 export * from './lineRules';
+export * from './lookups';
+export * from './priceList';
+export * from './reductions';
 export * from './review';
+export * from './search';
 export * from './standing';
 export * from './taxRates';
 export * from './totals';
 
 export const invoicesFeature: Feature = {
-  entities: [TaxRate, Document, LineItem, DocumentCounter, Review],
+  entities: [TaxRate, PriceItem, Document, LineItem, DocumentCounter, Review],
   rules: [
     editTaxRate,
     replaceTaxRate,
+    addPriceItem,
+    editPriceItem,
     startDocument,
     editDocument,
     addLine,
@@ -36,5 +42,10 @@ export const invoicesFeature: Feature = {
     deleteLine,
     resolveReview,
   ],
-  reactions: [documentsAreKept, jobsKnowTheirBilling],
+  reactions: [
+    documentsAreKept,
+    jobsKnowTheirBilling,
+    creditsNeedReview,
+    ...creditedServiceCallsStayBilled,
+  ],
 };

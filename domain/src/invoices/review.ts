@@ -5,6 +5,7 @@ import {
   derivedId,
   field,
   onlyWith,
+  whenChanged,
   type Change,
   type RowOf,
 } from '../core';
@@ -13,7 +14,10 @@ import { Document } from './document';
 export const reviewReasons = [
   'overpaid',
   'paidWhileVoid',
+  'lowered',
+  'changedWhileVoid',
   'reassigned',
+  'notPermitted',
   'noInvoice',
 ] as const;
 export type ReviewReason = (typeof reviewReasons)[number];
@@ -38,6 +42,12 @@ export const Review = defineEntity({
 });
 export type Review = RowOf<typeof Review>;
 
+const reviewId = (
+  reason: ReviewReason,
+  documentId: string | null,
+  paymentId: string | null,
+) => derivedId(reason, documentId ?? '', paymentId ?? '');
+
 export function flagForReview(
   change: Change,
   reason: ReviewReason,
@@ -46,7 +56,7 @@ export function flagForReview(
 ) {
   if (!change.onServer) return;
   change.upsert(Review, {
-    id: derivedId(reason, documentId ?? '', paymentId ?? ''),
+    id: reviewId(reason, documentId, paymentId),
     reason,
     documentId,
     paymentId,
@@ -55,6 +65,41 @@ export function flagForReview(
     resolvedAt: null,
   });
 }
+
+/** Withdraws a review whose cause has been put right. */
+export function clearReview(
+  change: Change,
+  ...flagged: Parameters<typeof reviewId>
+) {
+  const review = change.find(Review, reviewId(...flagged));
+  if (review) change.remove(Review, review.id);
+}
+
+const aboutCredit: readonly ReviewReason[] = [
+  'overpaid',
+  'paidWhileVoid',
+  'lowered',
+];
+
+export const creditsNeedReview = whenChanged(
+  Document,
+  (change, before, after) => {
+    if (!before || !after) return;
+    if (after.balanceCents < 0) {
+      const isLowered =
+        after.totalCents < before.totalCents && after.status !== 'Void';
+      if (isLowered) flagForReview(change, 'lowered', after.id);
+    } else if (before.balanceCents < 0) {
+      for (const { id, reason } of change.where(
+        Review,
+        'documentId',
+        after.id,
+      )) {
+        if (aboutCredit.includes(reason)) change.remove(Review, id);
+      }
+    }
+  },
+);
 
 export const resolveReview = defineRule({
   entity: Review,

@@ -2,6 +2,7 @@ import { formatMoney } from '../amounts';
 import { invalid, limits, type Change } from '../core';
 import { addDays } from '../dates';
 import { shopDay, shopOf } from '../shop';
+import { followDiscount } from './discounts';
 import { Document, type DocumentStatus } from './document';
 import { linesOf } from './lineItem';
 import { totalsOf } from './totals';
@@ -35,13 +36,14 @@ export function restate(
 
 /** Call after changing a document's lines. */
 export function retotal(change: Change, documentId: string): Document {
+  followDiscount(change, change.get(Document, documentId));
   const { totalCents, taxCents } = totalsOf(
     linesOf(change, documentId),
     change.get(Document, documentId),
   );
   if (totalCents < 0)
     throw invalid(
-      'That would make the total negative. Lower the discount first.',
+      'That would make the total negative. Remove the credit or lower the discount first.',
       'unitCents',
     );
   if (totalCents > limits.cents)

@@ -4,7 +4,7 @@ import { lineCategories, type LineCategory } from './categories';
 import type { Document } from './document';
 import type { LineItem } from './lineItem';
 
-type PricedLine = Pick<
+export type PricedLine = Pick<
   LineItem,
   'category' | 'qty' | 'unitCents' | 'taxable'
 > & { covered?: boolean };

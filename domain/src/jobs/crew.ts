@@ -5,7 +5,7 @@ import type { Job } from './job';
 type Crewed = Pick<Job, 'techId' | 'helperIds'>;
 
 /** A phone can stay out of signal, and so not know of a reassignment, for about this long. */
-const lateWorkMs = 14 * 86_400_000;
+export const lateWorkMs = 14 * 86_400_000;
 
 export const crewOf = ({ techId, helperIds }: Crewed): string[] =>
   techId ? [techId, ...helperIds] : helperIds;

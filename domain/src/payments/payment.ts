@@ -33,8 +33,10 @@ export const Payment = defineEntity({
   }),
   links: { documentId: Document },
   travelsWith: 'documentId',
-  settledOn: payment =>
-    payment.status === 'pending' || !payment.documentId ? null : payment.day,
+  settledOn: ({ status, documentId, day }) =>
+    status === 'pending' || (status === 'succeeded' && !documentId)
+      ? null
+      : day,
   reach: onlyWith('seeAllInvoices'),
   audited: true,
 });
@@ -43,3 +45,16 @@ export type Payment = RowOf<typeof Payment>;
 /** Whether the money came in. A refund is its own row, on its own day. */
 export const wasTaken = ({ status }: Payment) =>
   status === 'succeeded' || status === 'refunded';
+
+/** What the shop still has of a payment. */
+export const keptCents = (payment: Payment) =>
+  wasTaken(payment) ? payment.amountCents - payment.refundedCents : 0;
+
+/** `Cash`, `Check 1042` */
+export const paymentName = ({
+  method,
+  checkNo,
+}: Pick<Payment, 'method' | 'checkNo'>) =>
+  checkNo
+    ? `${paymentMethodLabels[method]} ${checkNo}`
+    : paymentMethodLabels[method];

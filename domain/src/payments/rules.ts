@@ -9,8 +9,8 @@ import {
   movePaid,
   notYourInvoice,
 } from '../invoices';
-import { isOnCrew, Job, leftCrewAt } from '../jobs';
-import { demandAtTheTime } from '../people';
+import { isOnCrew, Job, lateWorkMs, leftCrewAt } from '../jobs';
+import { demandAtTheTime, User } from '../people';
 import { shopDay } from '../shop';
 import { Payment, paymentMethodLabels, paymentMethods } from './payment';
 
@@ -38,6 +38,17 @@ function isReassigned(change: Change, document: Document): boolean {
   throw notYourInvoice();
 }
 
+/** A phone without signal has not heard that its owner may no longer take payments. */
+function lostPermissionLately(change: Change): boolean {
+  if (!change.onServer || can(change.actor, 'takePayments')) return false;
+  const revokedAt = change.find(User, change.actor.id)?.revokedAt.takePayments;
+  return (
+    !!revokedAt &&
+    revokedAt <= change.at &&
+    Date.parse(change.at) < Date.parse(revokedAt) + lateWorkMs
+  );
+}
+
 /**
  * Records cash, a check, or a card run on the shop's own terminal. The money is already
  * in someone's hand, so an odd state is a matter for review and not for refusal.
@@ -59,7 +70,8 @@ export const recordPayment = defineRule({
   describe: ({ method, amountCents, documentId }, rows) =>
     `${paymentMethodLabels[method]} payment of ${formatMoney(amountCents)} on ${describeDocument(rows, documentId)}`,
   apply(change, input) {
-    demandAtTheTime(change, 'takePayments');
+    const isUnwitting = input.recordedOffline && lostPermissionLately(change);
+    if (!isUnwitting) demandAtTheTime(change, 'takePayments');
     const document = change.find(Document, input.documentId);
     const at = input.at && input.at < change.at ? input.at : change.at;
     const payment = change.insert(Payment, {
@@ -74,6 +86,8 @@ export const recordPayment = defineRule({
     });
     if (!document) return flagForReview(change, 'noInvoice', null, payment.id);
 
+    if (isUnwitting)
+      flagForReview(change, 'notPermitted', document.id, payment.id);
     if (isReassigned(change, document))
       flagForReview(change, 'reassigned', document.id, payment.id);
     if (document.kind === 'estimate')

@@ -1,0 +1,4 @@
+export * from './periods';
+export * from './receivables';
+export * from './summary';
+export * from './takings';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { raiseAlert } from '../alerts';
 import {
   defineEntity,
   defineRule,
@@ -21,6 +22,16 @@ export const reviewReasons = [
   'noInvoice',
 ] as const;
 export type ReviewReason = (typeof reviewReasons)[number];
+
+export const reviewReasonLabels: Record<ReviewReason, string> = {
+  overpaid: 'Paid more than the bill',
+  paidWhileVoid: 'Paid on a void invoice',
+  lowered: 'Bill lowered after it was paid',
+  changedWhileVoid: 'Work written on a void invoice',
+  reassigned: 'From someone no longer on the job',
+  notPermitted: 'Taken without the permission',
+  noInvoice: 'Paid with no invoice',
+};
 
 /** Money, or an invoice, that arrived in an odd state and was kept for the office to look at. */
 export const Review = defineEntity({
@@ -63,6 +74,13 @@ export function flagForReview(
     personId: change.actor.id,
     at: change.at,
     resolvedAt: null,
+  });
+  if (!paymentId) return;
+  raiseAlert(change, {
+    to: 'seeAllInvoices',
+    topic: 'review',
+    title: 'A payment needs review',
+    body: `${reviewReasonLabels[reason]}.`,
   });
 }
 

@@ -10,11 +10,16 @@ export function answerPermissions(onCheck, onRequest = onCheck) {
   jest.mocked(requestMultiple).mockImplementation(answer(onRequest));
 }
 
+/** React Native's mocks record their listeners but cannot call them. */
+export function listenersOf(source, event: string) {
+  const { calls, results } = source.addEventListener.mock;
+  const isLive = index => results[index].value.remove.mock.calls.length === 0;
+  return calls
+    .filter(([name], index) => name === event && isLive(index))
+    .map(([, listener]) => listener);
+}
+
 export const returnToForeground = () =>
   act(async () => {
-    const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-    calls.forEach(([event, listener], index) => {
-      const removed = results[index].value.remove.mock.calls.length > 0;
-      if (event === 'change' && !removed) listener('active');
-    });
+    for (const listener of listenersOf(AppState, 'change')) listener('active');
   });

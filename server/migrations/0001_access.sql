@@ -59,6 +59,8 @@ end $$;
 --   seq         the commit that last changed the row, or 0 once it has left the working set
 --   stamps      when each field was last set
 --   settled_at  when the row stopped needing attention
+-- Give any other index that starts with shop_id a WHERE, even `day is not null`. Otherwise the planner
+-- may take it for the primary key while the table is small, and then scan the shop for each row.
 create procedure store_entity(target regclass, readable text default 'false') language plpgsql as $$
 begin
   execute format(

@@ -35,7 +35,7 @@ create table jobs (
 );
 create index on jobs (customer_id);
 create index on jobs (address_id);
-create index on jobs (shop_id, date);
+create index on jobs (shop_id, date) where date is not null;
 create index on jobs (appliance_id) where appliance_id is not null;
 create index on jobs (tech_id, date) where tech_id is not null;
 create index on jobs (bill_to_id) where bill_to_id is not null;

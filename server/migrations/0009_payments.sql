@@ -16,7 +16,7 @@ create table payments (
   foreign key (shop_id, document_id) references documents deferrable initially deferred
 );
 create index on payments (document_id);
-create index on payments (shop_id, day);
+create index on payments (shop_id, day) where day is not null;
 call store_entity('payments', $$ (select can('seeAllInvoices')) $$);
 
 create table refunds (
@@ -35,5 +35,5 @@ create table refunds (
   foreign key (shop_id, payment_id) references payments deferrable initially deferred
 );
 create index on refunds (payment_id);
-create index on refunds (shop_id, day);
+create index on refunds (shop_id, day) where day is not null;
 call store_entity('refunds', $$ (select can('seeAllInvoices')) $$);

@@ -2,10 +2,13 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { field } from '../core';
 
 const international = /^\+[1-9]\d{9,14}$/;
+/** Nearly every number is typed like this, and the library takes a hundred times as long over it. */
+const tenDigits = /^\(?[2-9]\d{2}\)?[ .-]?\d{3}[ .-]?\d{4}$/;
 
 /** The number in E.164, or null when it could not be dialled from anywhere. */
 export function dialableNumber(typed: string): string | null {
   if (international.test(typed)) return typed;
+  if (tenDigits.test(typed)) return `+1${typed.replace(/\D/g, '')}`;
   const parsed = parsePhoneNumberFromString(typed, 'US');
   return parsed?.isPossible() && !parsed.ext ? parsed.number : null;
 }

@@ -104,11 +104,14 @@ export class Loader implements Rows {
     const values: string[][] = [];
     const queries = lookups.map(({ entity, field, wanted }) => {
       const keys = wanted.splice(0);
-      const filter =
-        field === wholeTable
-          ? ''
-          : `where ${columnOf(field)} = any ($${values.push(keys)})`;
-      return `select json_agg(r) from (select ${columnsOf(entity)}, stamps, seq from ${tableOf(entity)} ${filter}) r`;
+      const table = tableOf(entity);
+      const rows = `select ${columnsOf(entity)}, stamps, seq from ${table}`;
+      if (field === wholeTable) return `select json_agg(r) from (${rows}) r`;
+      // One index probe for each id. Given `= any (…)`, the planner may read the whole shop instead.
+      return field === 'id' || field.endsWith('Id')
+        ? `select json_agg(r) from unnest($${values.push(keys)}::uuid[]) as wanted (value),
+           lateral (${rows} where ${table}.${columnOf(field)} = wanted.value offset 0) r`
+        : `select json_agg(r) from (${rows} where ${columnOf(field)} = any ($${values.push(keys)})) r`;
     });
     const results = await valuesOf<(Row & { seq: number })[] | null>(
       this.sql,

@@ -94,7 +94,7 @@ async function applyItems(
 ): Promise<ItemResult[]> {
   const { commit, loader } = writing;
   const { rows: receipts } = await commit.sql.query<{ id: string }>(
-    'select item_id as id from receipts where item_id = any ($1)',
+    'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
     [items.map(keyOf).filter(Boolean)],
   );
   const now = new Date().toISOString();

@@ -1,6 +1,7 @@
 import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
+import { dispatchFeature } from './dispatch';
 import type { ServerFeature } from './feature';
 import { invoicesFeature } from './invoices';
 import { moneyFeature } from './money';
@@ -16,6 +17,7 @@ export const features: ServerFeature[] = [
   authFeature,
   invoicesFeature,
   moneyFeature,
+  dispatchFeature,
   paymentsFeature,
   peopleFeature,
   photosFeature,

@@ -115,6 +115,16 @@ export interface TechDay {
   PM: Lane;
 }
 
+export const techDayOf = (
+  bookings: Bookings<Job>,
+  user: User,
+  date: string,
+): TechDay => ({
+  user,
+  AM: laneOf(bookings, user, { date, window: 'AM' }),
+  PM: laneOf(bookings, user, { date, window: 'PM' }),
+});
+
 /** By name: everyone who takes jobs, and anyone else who has one that day. */
 export function techDaysOf(bookings: Bookings<Job>, date: string): TechDay[] {
   return sortedBy(
@@ -122,11 +132,7 @@ export function techDaysOf(bookings: Bookings<Job>, date: string): TechDay[] {
     user => user.name.toLowerCase(),
     user => user.id,
   )
-    .map(user => ({
-      user,
-      AM: laneOf(bookings, user, { date, window: 'AM' }),
-      PM: laneOf(bookings, user, { date, window: 'PM' }),
-    }))
+    .map(user => techDayOf(bookings, user, date))
     .filter(
       ({ user, AM, PM }) =>
         takesJobs(user) || AM.jobs.length + PM.jobs.length > 0,

@@ -4,9 +4,10 @@ import {
   defineRule,
   field,
   ownUnless,
+  sortedBy,
   type RowOf,
 } from '../core';
-import { formatDate } from '../dates';
+import { addDays, daysBetween, formatDate } from '../dates';
 import { jobFields } from '../jobs';
 import { User } from '../people';
 
@@ -60,3 +61,43 @@ export const removeDayOff = defineRule({
     if (change.find(DayOff, id)) change.remove(DayOff, id);
   },
 });
+
+const mostDaysAtOnce = 92;
+
+/** What the form takes. Each of its days becomes a row. */
+export const timeOffInput = z
+  .object({ from: field.day, to: field.day, part: z.enum(['day', 'AM', 'PM']) })
+  .refine(({ from, to }) => from <= to, {
+    error: 'The last day cannot be before the first.',
+    path: ['to'],
+  })
+  .refine(({ from, to }) => daysBetween(from, to) < mostDaysAtOnce, {
+    error: `Plan at most ${mostDaysAtOnce} days at a time.`,
+    path: ['to'],
+  });
+
+export interface SpellOff extends Pick<DayOff, 'window'> {
+  from: string;
+  to: string;
+  days: DayOff[];
+}
+
+/** Joins one person's days off into unbroken spells, earliest first. */
+export function spellsOff(daysOff: readonly DayOff[]): SpellOff[] {
+  const spells: SpellOff[] = [];
+  for (const day of sortedBy(daysOff, ({ date }) => date)) {
+    const last = spells.at(-1);
+    if (last?.window === day.window && addDays(last.to, 1) === day.date) {
+      last.to = day.date;
+      last.days.push(day);
+    } else {
+      spells.push({
+        from: day.date,
+        to: day.date,
+        window: day.window,
+        days: [day],
+      });
+    }
+  }
+  return spells;
+}

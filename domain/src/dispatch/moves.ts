@@ -118,18 +118,17 @@ export function overbookings(
     .filter(isPresent);
 }
 
-/** The jobs of a day that somebody still has to drive to. */
+export const isStillToDo = (job: Job) =>
+  job.status === 'Scheduled' || isUnderWay(job);
+
 export const jobsLeftIn = ({ AM, PM }: TechDay) =>
-  [...AM.jobs, ...PM.jobs].filter(
-    job => job.status === 'Scheduled' || isUnderWay(job),
-  );
+  [...AM.jobs, ...PM.jobs].filter(isStillToDo);
 
 /**
  * Shares what is left of a person's day among the others. Each customer keeps their window,
  * nobody is overbooked, and what does not fit goes to the tray.
  */
-export function shareOut(rows: Rows, day: TechDay): Move[] {
-  const { date } = day.AM;
+export function shareOut(rows: Rows, day: TechDay, date: string): Move[] {
   const others = techDaysOf(bookingsOn(rows, date), date).filter(
     ({ user }) => user.id !== day.user.id,
   );

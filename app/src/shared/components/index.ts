@@ -6,6 +6,7 @@ export { confirm } from './feedback/confirm';
 export { Feedback } from './feedback/Feedback';
 export { notify, notifyError } from './feedback/notify';
 export { useNoSheetIsOpen } from './feedback/layers';
+export { useSnackClearance } from './feedback/snackClearance';
 
 export { DateInput, TimeInput } from './form/DateInputs';
 export { DraftNotice } from './form/DraftNotice';

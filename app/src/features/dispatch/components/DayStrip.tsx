@@ -6,23 +6,30 @@ import {
   type ComponentType,
   type RefObject,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { DateTimeInput } from '../../../services/device/DateTimeInput';
 import { Icon, Row } from '../../../shared/components';
 import { colors, radius, touchTarget } from '../../../theme';
 import { DayTile, dayTileWidth, type DayTileProps } from './DayTile';
 
-interface Props {
+export interface DayStripProps {
   date: string;
   today: string;
   onChange: (date: string) => void;
   /** The earliest day on offer. */
   min?: string;
   Tile?: ComponentType<DayTileProps>;
-  scrollRef?: RefObject<ScrollView | null>;
+  Scroller?: ComponentType<
+    ScrollViewProps & { ref?: RefObject<ScrollView | null> }
+  >;
 }
 
-const daysBefore = 3;
+const daysBefore = 1;
 const daysShown = 28;
 
 /** Four weeks to swipe through, each day with how full it is, and a date picker for the rest. */
@@ -32,10 +39,9 @@ export function DayStrip({
   onChange,
   min,
   Tile = DayTile,
-  scrollRef,
-}: Props) {
-  const ownRef = useRef<ScrollView>(null);
-  const scroller = scrollRef ?? ownRef;
+  Scroller = ScrollView,
+}: DayStripProps) {
+  const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [anchor, setAnchor] = useState(today);
   const earlier = addDays(anchor, -daysBefore);
@@ -43,22 +49,18 @@ export function DayStrip({
   const index = daysBetween(first, date);
   if ((index < 0 || index >= daysShown) && anchor !== date) setAnchor(date);
 
+  // A day that shows even in part stays put: a job may be held over it.
   useEffect(() => {
-    const shownFrom = scroller.current?.getNativeScrollRef()?.scrollLeft ?? 0;
     const left = index * dayTileWidth;
-    if (
-      width > 0 &&
-      (left < shownFrom || left + dayTileWidth > shownFrom + width)
-    )
-      scroller.current?.scrollTo({
-        x: Math.max(0, left - dayTileWidth),
-        animated: false,
-      });
+    const inView =
+      left - (scroller.current?.getNativeScrollRef()?.scrollLeft ?? 0);
+    if (width > 0 && (inView <= -dayTileWidth || inView >= width))
+      scroller.current?.scrollTo({ x: left - dayTileWidth, animated: false });
   }, [scroller, index, width]);
 
   return (
     <Row gap="xs">
-      <ScrollView
+      <Scroller
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -75,7 +77,7 @@ export function DayStrip({
             />
           ))}
         </View>
-      </ScrollView>
+      </Scroller>
       <DateTimeInput
         mode="date"
         label="Pick a date"

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme';
 import { ConfirmCard } from './ConfirmCard';
 import { failure, snack } from './notify';
+import { snackClearance } from './snackClearance';
 import { Toast } from './Toast';
 
 /** Clears a tab bar or an action bar. */
@@ -13,11 +14,12 @@ const snackLift = 88;
 /** Draws messages and questions. Only the top layer may render it. */
 export function Feedback() {
   const { bottom } = useSafeAreaInsets();
+  const clearance = snackClearance.useValue();
   return (
     <>
       <Toast
         source={snack}
-        style={[styles.snack, { bottom: bottom + snackLift }]}
+        style={[styles.snack, { bottom: bottom + snackLift + clearance }]}
       />
       <ErrorFlash />
       <ConfirmCard />

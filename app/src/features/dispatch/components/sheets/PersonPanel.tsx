@@ -1,0 +1,147 @@
+import {
+  bookingsOn,
+  DayOff,
+  formatDay,
+  jobsLeftIn,
+  spellsOff,
+  techDayOf,
+  type SpellOff,
+  type User,
+} from '@pilotlight/domain';
+import { useState } from 'react';
+import { useRows, useToday } from '../../../../services/sync';
+import {
+  Button,
+  Card,
+  ListRow,
+  Section,
+  Sheet,
+} from '../../../../shared/components';
+import { moveJobs } from '../../moving';
+import { endTimeOff, timeOff } from '../../timeOff';
+import { jobCount, spokenDay } from '../../words';
+import { MoveDaySheet } from './MoveDaySheet';
+import { TimeOffSheet } from './TimeOffSheet';
+
+interface Props {
+  user: User;
+  date: string;
+  onClose: () => void;
+}
+
+/** One person's day as a whole, and their time off. */
+export function PersonPanel({ user, date, onClose }: Props) {
+  const today = useToday();
+  const day = useRows(
+    rows => techDayOf(bookingsOn(rows, date), user, date),
+    [user, date],
+  );
+  const daysOff = useRows(
+    rows => rows.where(DayOff, 'userId', user.id),
+    [user.id],
+  );
+  const [task, setTask] = useState<'cover' | 'move' | 'plan'>();
+
+  const left = jobsLeftIn(day).length;
+  const dayOff = daysOff.find(off => off.date === date);
+  const spells = spellsOff(daysOff.filter(off => off.date >= today));
+  const datesOf = ({ from, to }: SpellOff) =>
+    from === to
+      ? formatDay(from, today)
+      : `${formatDay(from, today)} to ${formatDay(to, today)}`;
+
+  async function markOff() {
+    if (left > 0) return setTask('cover');
+    await moveJobs(
+      [],
+      `${user.name} is off on ${spokenDay(date)}`,
+      timeOff(user.id, [date], null),
+    );
+    onClose();
+  }
+
+  return (
+    <Sheet title={user.name} subtitle={spokenDay(date)} onClose={onClose}>
+      <Card rows>
+        {user.active && dayOff?.window !== null && (
+          <ListRow
+            icon="bed-outline"
+            tone="warning"
+            title="Off sick or away"
+            subtitle={
+              left > 0
+                ? `Mark this day off, and find cover for ${jobCount(left)}.`
+                : 'Mark this day off.'
+            }
+            onPress={markOff}
+          />
+        )}
+        {dayOff && (
+          <ListRow
+            icon="sunny-outline"
+            tone="success"
+            title="Working after all"
+            subtitle="Open this day for jobs again."
+            onPress={() => endTimeOff([dayOff]).then(onClose)}
+          />
+        )}
+        {left > 0 && (
+          <ListRow
+            icon="swap-horizontal"
+            title="Move the whole day"
+            subtitle={`Give ${jobCount(left)} to others, or to another date.`}
+            onPress={() => setTask('move')}
+          />
+        )}
+        {user.active ? (
+          <ListRow
+            icon="airplane-outline"
+            tone="info"
+            title="Plan time off"
+            subtitle="A half day, a day or a vacation."
+            onPress={() => setTask('plan')}
+          />
+        ) : (
+          <ListRow
+            icon="person-remove-outline"
+            tone="neutral"
+            title="Deactivated"
+            subtitle="This column shows only on days when it has jobs."
+          />
+        )}
+      </Card>
+      {spells.length > 0 && (
+        <Section title="Time off">
+          <Card rows>
+            {spells.map(spell => (
+              <ListRow
+                key={spell.from}
+                title={datesOf(spell)}
+                subtitle={spell.window ? `${spell.window} only` : 'All day'}
+                actions={
+                  <Button
+                    compact
+                    variant="quiet"
+                    label="Remove"
+                    accessibilityLabel={`Remove ${datesOf(spell)}`}
+                    onPress={() => endTimeOff(spell.days)}
+                  />
+                }
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {task === 'plan' && (
+        <TimeOffSheet
+          user={user}
+          date={date}
+          onClose={() => setTask(undefined)}
+        />
+      )}
+      {(task === 'cover' || task === 'move') && (
+        <MoveDaySheet day={day} markOff={task === 'cover'} onClose={onClose} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  addDayOff,
+  DayOff,
+  removeDayOff,
+  type ArrivalWindow,
+} from '@pilotlight/domain';
+import { currentRows, newId, save } from '../../services/sync';
+import { notify } from '../../shared/components';
+import type { SideEffect } from './moving';
+
+const restore = (dayOff: DayOff) => addDayOff.with({ ...dayOff, id: newId() });
+
+/** Gives a person these days off. Its undoing brings back any half days that they replace. */
+export function timeOff(
+  userId: string,
+  dates: string[],
+  window: ArrivalWindow | null,
+): SideEffect {
+  const added = dates.map(date => ({ id: newId(), userId, date, window }));
+  const replaced = currentRows()
+    .where(DayOff, 'userId', userId)
+    .filter(({ date }) => dates.includes(date));
+  return {
+    intents: added.map(addDayOff.with),
+    undo: [
+      ...added.map(({ id }) => removeDayOff.with({ id })),
+      ...replaced.map(restore),
+    ],
+  };
+}
+
+export async function endTimeOff(daysOff: DayOff[]) {
+  await save(...daysOff.map(({ id }) => removeDayOff.with({ id })));
+  notify('Time off removed', {
+    label: 'Undo',
+    onPress: () => save(...daysOff.map(restore)),
+  });
+}

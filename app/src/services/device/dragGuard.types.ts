@@ -1,0 +1,5 @@
+/** Keeps the page still under a drag, and lets Escape end it, until the returned function is called. */
+export type DragGuard = (drag: {
+  isActive(): boolean;
+  cancel(): void;
+}) => () => void;

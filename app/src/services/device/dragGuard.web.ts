@@ -1,0 +1,23 @@
+import type { DragGuard } from './dragGuard.types';
+
+export const guardDrag: DragGuard = drag => {
+  const listening = new AbortController();
+  const { signal } = listening;
+  // A browser waits for this listener only if it was there before the touch began.
+  window.addEventListener(
+    'touchmove',
+    event => drag.isActive() && event.cancelable && event.preventDefault(),
+    { passive: false, capture: true, signal },
+  );
+  window.addEventListener(
+    'contextmenu',
+    event => drag.isActive() && event.preventDefault(),
+    { signal },
+  );
+  window.addEventListener(
+    'keydown',
+    event => event.key === 'Escape' && drag.cancel(),
+    { signal },
+  );
+  return () => listening.abort();
+};

@@ -3,6 +3,7 @@ export * from './addons';
 export * from './alerts';
 export * from './amounts';
 export * from './auth';
+export * from './booking';
 export * from './brand';
 export * from './core';
 export * from './customers';

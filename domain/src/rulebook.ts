@@ -1,5 +1,6 @@
 import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
+import { bookingFeature } from './booking';
 import { Rulebook } from './core';
 import { customersFeature } from './customers';
 import { dispatchFeature } from './dispatch';
@@ -24,4 +25,5 @@ export const rulebook = new Rulebook([
   alertsFeature,
   addOnsFeature,
   textsFeature,
+  bookingFeature,
 ]);

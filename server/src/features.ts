@@ -2,6 +2,7 @@ import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
 import { dispatchFeature } from './dispatch';
+import { bookingFeature } from './booking';
 import type { ServerFeature } from './feature';
 import { invoicesFeature } from './invoices';
 import { moneyFeature } from './money';
@@ -18,6 +19,7 @@ export const features: ServerFeature[] = [
   invoicesFeature,
   moneyFeature,
   dispatchFeature,
+  bookingFeature,
   paymentsFeature,
   peopleFeature,
   photosFeature,

@@ -11,6 +11,7 @@ import {
 
 export * from './directory';
 export * from './entities';
+export * from './forms';
 export * from './matches';
 export * from './rules';
 export { isSameAddress, isSameName, plainCode } from './spelling';

@@ -10,6 +10,27 @@ export const newShopInput = z.object({
   hours: weekHours.default(usualHours),
 });
 
+export const shopSettingsInput = z
+  .object(shopFields)
+  .pick({
+    name: true,
+    phone: true,
+    email: true,
+    shopAddress: true,
+    lat: true,
+    lng: true,
+    timezone: true,
+    windows: true,
+    guaranteeDays: true,
+  })
+  .extend({
+    hours: weekHours,
+    jobTypes: z
+      .array(z.string())
+      .transform(types => types.filter(type => type.trim()))
+      .pipe(shopFields.jobTypes),
+  });
+
 function slugFor(name: string, shopId: string): string {
   const words =
     name

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   defineEntity,
+  distinct,
   everyone,
   field,
   notFound,
@@ -37,8 +38,17 @@ export const shopFields = {
   shopAddress: field.line,
   lat: field.latitude.nullable(),
   lng: field.longitude.nullable(),
-  windows: z.object({ AM: timeSpan, PM: timeSpan }),
-  jobTypes: z.array(field.name).min(1, 'Keep at least one job type.').max(50),
+  windows: z
+    .object({ AM: timeSpan, PM: timeSpan })
+    .refine(({ AM, PM }) => AM.from < PM.from, {
+      error: 'PM must start later than AM does.',
+      path: ['PM', 'from'],
+    }),
+  jobTypes: z
+    .array(field.name)
+    .min(1, 'Keep at least one job type.')
+    .max(50, 'Keep at most 50 job types.')
+    .overwrite(distinct),
   guaranteeDays: field.count.max(3650),
   bookingSlug: field
     .textUpTo(80)

@@ -1,0 +1,146 @@
+import {
+  Address,
+  Appliance,
+  bookingInput,
+  Customer,
+  detailsInSearch,
+  isSameAddress,
+  searchHits,
+} from '@pilotlight/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { currentRows, useRow } from '../../../services/sync';
+import { useDraftForm } from '../../../shared/components';
+import type { Routes } from '../../../shared/navigation';
+import {
+  answersAt,
+  answersFor,
+  chosenId,
+  firstAnswers,
+  newAddress,
+  unchosen,
+  type Answers,
+} from '../answers';
+
+export const steps = ['Customer', 'Job', 'When'] as const;
+type Step = (typeof steps)[number];
+
+const fieldsByStep: Record<Step, (keyof Answers)[]> = {
+  Customer: ['customer', 'address'],
+  Job: ['appliance', 'problem', 'jobType', 'notes'],
+  When: ['appointment'],
+};
+
+export type BookingForm = ReturnType<typeof useBookingForm>;
+
+/** The answers so far, and how each one leads to the next. */
+export function useBookingForm(params: Routes['BookJob'] = {}) {
+  const [first] = useState(() => firstAnswers(currentRows(), params));
+  const draftKey = [
+    'book-job',
+    params.customerId,
+    params.applianceId,
+    params.techId,
+    params.date,
+    params.window,
+  ].join('/');
+  const form = useDraftForm({
+    schema: bookingInput,
+    defaultValues: first,
+    draftKey,
+  });
+  const [step, setStep] = useState<Step>(
+    chosenId(first.address) ? 'Job' : 'Customer',
+  );
+  const [query, setQuery] = useState('');
+
+  const [who, where, what] = useWatch({
+    control: form.control,
+    name: ['customer', 'address', 'appliance'],
+  });
+  const customer = useRow(Customer, chosenId(who));
+  const address = useRow(Address, chosenId(where));
+  const appliance = useRow(Appliance, chosenId(what));
+
+  function answer(answers: Partial<Answers>) {
+    for (const [name, value] of Object.entries(answers) as [
+      keyof Answers,
+      Answers[keyof Answers],
+    ][]) {
+      form.clearErrors(name);
+      form.setValue(name, value);
+    }
+  }
+
+  function answerAndGoOn(answers: Partial<Answers> & Pick<Answers, 'address'>) {
+    answer(answers);
+    if (chosenId(answers.address)) setStep('Job');
+  }
+
+  /** Swaps a half-typed new customer for a known one, and keeps the address if that is new to the shop. */
+  function pickLookalike({ id }: Customer) {
+    const rows = currentRows();
+    const line = where.kind === 'new' ? where.line : '';
+    const same = rows
+      .where(Address, 'customerId', id)
+      .find(other => isSameAddress(other.line, line));
+    const answers = answersFor(rows, id, { address: same });
+    if (line && !same) answer({ customer: answers.customer });
+    else answerAndGoOn(answers);
+  }
+
+  function addCustomer() {
+    const { name, phone, line } = detailsInSearch(query);
+    answer({
+      customer: { kind: 'new', name, phone, email: '' },
+      ...answersAt(currentRows(), { ...newAddress, line }),
+    });
+  }
+
+  return {
+    form,
+    step,
+    setStep,
+    query,
+    setQuery,
+    who,
+    where,
+    what,
+    customer,
+    address,
+    appliance,
+    isSearching: who.kind === 'known' && !customer,
+    answer,
+    addCustomer,
+    pickLookalike,
+    pickCustomer: (found: Customer) =>
+      answerAndGoOn(
+        answersFor(
+          currentRows(),
+          found.id,
+          searchHits(currentRows(), found, query),
+        ),
+      ),
+    pickAddress: (choice: Answers['address']) =>
+      answerAndGoOn(
+        chosenId(choice) === chosenId(where) && choice.kind === where.kind
+          ? { address: where }
+          : answersAt(currentRows(), choice),
+      ),
+    searchAgain: () => answer(answersFor(currentRows(), unchosen.id, {})),
+    startOver() {
+      form.discardDraft();
+      setStep('Customer');
+    },
+    async next() {
+      if (await form.trigger(fieldsByStep[step], { shouldFocus: true }))
+        setStep(step === 'Customer' ? 'Job' : 'When');
+    },
+    returnToFault() {
+      const atFault = steps.find(name =>
+        fieldsByStep[name].some(field => form.getFieldState(field).invalid),
+      );
+      if (atFault) setStep(atFault);
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import { FormProvider } from 'react-hook-form';
+import { useHasDirectory } from '../../../services/sync';
+import {
+  Button,
+  Card,
+  Columns,
+  DraftNotice,
+  Icon,
+  Row,
+  Screen,
+  Section,
+  Skeleton,
+  Stack,
+  Steps,
+  SubmitButton,
+  Text,
+  useIsWide,
+} from '../../../shared/components';
+import type { Routes, ScreenProps } from '../../../shared/navigation';
+import { AppointmentPicker } from '../../dispatch';
+import { AppliancePart } from '../components/AppliancePart';
+import { CustomerPart } from '../components/CustomerPart';
+import { ProblemPart } from '../components/ProblemPart';
+import { useAppointment } from '../hooks/useAppointment';
+import { steps, useBookingForm } from '../hooks/useBookingForm';
+
+const title = 'Book a job';
+
+export default function BookJobScreen({
+  route: { params },
+}: ScreenProps<'BookJob'>) {
+  const hasDirectory = useHasDirectory();
+  if (!hasDirectory && (params?.customerId || params?.applianceId)) {
+    return (
+      <Screen title={title}>
+        <Skeleton />
+      </Screen>
+    );
+  }
+  return <Booking key={JSON.stringify(params)} params={params} />;
+}
+
+function Booking({ params }: { params: Routes['BookJob'] }) {
+  const wide = useIsWide();
+  const booking = useBookingForm(params);
+  const { appointment, point, summary, book } = useAppointment(booking);
+  const { form, step, setStep, who, where, customer, address, isSearching } =
+    booking;
+  const name = who.kind === 'new' ? who.name : customer?.name;
+  const line = where.kind === 'new' ? where.line : address?.line;
+
+  const parts = {
+    Customer: <CustomerPart booking={booking} />,
+    Job: (
+      <Stack gap="lg">
+        {!isSearching && line !== undefined && (
+          <AppliancePart booking={booking} />
+        )}
+        <ProblemPart booking={booking} />
+      </Stack>
+    ),
+    When: (
+      <AppointmentPicker
+        value={appointment}
+        point={point}
+        onChange={chosen => booking.answer({ appointment: chosen })}
+      />
+    ),
+  };
+  const draftNotice = (
+    <DraftNotice
+      form={{ restored: form.restored, discardDraft: booking.startOver }}
+    />
+  );
+  const promise = (
+    <Row justify="center">
+      <Icon name="calendar-outline" size={18} tone="brand" />
+      <Text variant="strong">{summary}</Text>
+    </Row>
+  );
+  const bookButton = (
+    <SubmitButton form={form} label="Book job" onPress={book} />
+  );
+
+  if (wide) {
+    return (
+      <Screen
+        title={title}
+        width="wide"
+        footer={
+          <Row gap="xl">
+            {promise}
+            {bookButton}
+          </Row>
+        }
+      >
+        {draftNotice}
+        <FormProvider {...form}>
+          <Columns gap="xl">
+            {parts.Customer}
+            {parts.Job}
+            <Section title="When">
+              <Card>{parts.When}</Card>
+            </Section>
+          </Columns>
+        </FormProvider>
+      </Screen>
+    );
+  }
+
+  const current = steps.indexOf(step);
+  const goTo = (index: number) => setStep(steps[index] ?? step);
+  return (
+    <Screen
+      // Each step starts at its top.
+      key={step}
+      title={title}
+      subtitle={
+        current > 0 ? [name, line].filter(Boolean).join(' · ') : undefined
+      }
+      onBack={current > 0 ? () => goTo(current - 1) : undefined}
+      pinned={<Steps steps={steps} current={current} onSelect={goTo} />}
+      footer={
+        step === 'When' ? (
+          <Stack gap="sm">
+            {promise}
+            {bookButton}
+          </Stack>
+        ) : (
+          !isSearching && (
+            <SubmitButton form={form} label="Continue" onPress={booking.next} />
+          )
+        )
+      }
+    >
+      {step !== 'When' && draftNotice}
+      <FormProvider {...form}>{parts[step]}</FormProvider>
+    </Screen>
+  );
+}

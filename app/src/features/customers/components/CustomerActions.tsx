@@ -1,0 +1,65 @@
+import type { Customer } from '@pilotlight/domain';
+import { useState } from 'react';
+import { Card, confirm, ListRow, Section } from '../../../shared/components';
+import { useCustomerRemoval } from '../hooks/useRemoval';
+import { CustomerPicker } from './CustomerPicker';
+import { mergeInto } from './SameCustomerNotice';
+
+export function CustomerActions({
+  customer,
+  onDeleted,
+}: {
+  customer: Customer;
+  onDeleted: () => void;
+}) {
+  const { archive, remove } = useCustomerRemoval(customer);
+  const [merging, setMerging] = useState(false);
+
+  async function merge(kept: Customer) {
+    const sure = await confirm({
+      title: `Merge into ${kept.name}?`,
+      message: `${customer.name}’s numbers, addresses, appliances, jobs and invoices move over. This cannot be undone.`,
+      confirmLabel: 'Merge',
+      icon: 'git-merge-outline',
+    });
+    if (sure) await mergeInto(customer, kept);
+  }
+
+  return (
+    <Section title="Manage">
+      <Card rows>
+        <ListRow
+          icon="git-merge-outline"
+          tone="neutral"
+          title="Merge into another customer"
+          onPress={() => setMerging(true)}
+        />
+        {!customer.archived && (
+          <ListRow
+            icon="archive-outline"
+            tone="neutral"
+            title="Archive customer"
+            chevron={false}
+            onPress={archive}
+          />
+        )}
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="Delete customer"
+          chevron={false}
+          onPress={async () => (await remove()) && onDeleted()}
+        />
+      </Card>
+      {merging && (
+        <CustomerPicker
+          existingOnly
+          title="Which customer is kept?"
+          exceptId={customer.id}
+          onPick={merge}
+          onClose={() => setMerging(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  Customer,
+  isSelfBooked,
+  settleDuplicate,
+  suggestedMatches,
+} from '@pilotlight/domain';
+import { useCan } from '../../../services/session';
+import { newId, save, useRows } from '../../../services/sync';
+import { Button, Notice, notify } from '../../../shared/components';
+import { useDirectory } from '../hooks/useDirectory';
+import { LookalikeCard, mostLookalikesShown } from './LookalikeCard';
+
+const answer = (customer: Customer, existing: Customer, same: boolean) =>
+  save(
+    settleDuplicate.with({
+      id: newId(),
+      customerId: customer.id,
+      existingId: existing.id,
+      same,
+    }),
+  );
+
+export async function mergeInto(customer: Customer, existing: Customer) {
+  await answer(customer, existing, true);
+  notify(`Merged into ${existing.name}`);
+}
+
+/** Asks staff whether someone who booked by themselves is a customer whom the shop already has. */
+export function SameCustomerNotice({ customerId }: { customerId: string }) {
+  const mayMerge = useCan('dispatch');
+  const newcomer = useRows(
+    rows =>
+      isSelfBooked(rows, customerId)
+        ? rows.find(Customer, customerId)
+        : undefined,
+    [customerId],
+  );
+  // Only a newcomer is worth opening the whole directory for.
+  return mayMerge && newcomer ? <Matches customer={newcomer} /> : null;
+}
+
+function Matches({ customer }: { customer: Customer }) {
+  const current = useDirectory();
+  const matches = useRows(
+    rows => suggestedMatches(rows, current.directory, customer),
+    [current, customer],
+  );
+  if (matches.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="people"
+      title="Same as existing customer?"
+      message="Merging puts this booking with their history."
+    >
+      {matches
+        .slice(0, mostLookalikesShown)
+        .map(({ customer: existing, shares }) => (
+          <LookalikeCard key={existing.id} customer={existing} shares={shares}>
+            <Button
+              grow
+              compact
+              label="Merge"
+              accessibilityLabel={`Merge into ${existing.name}`}
+              onPress={() => mergeInto(customer, existing)}
+            />
+            <Button
+              grow
+              compact
+              variant="secondary"
+              label="Not the same"
+              accessibilityLabel={`Not the same as ${existing.name}`}
+              onPress={() => answer(customer, existing, false)}
+            />
+          </LookalikeCard>
+        ))}
+    </Notice>
+  );
+}

@@ -1,0 +1,44 @@
+import { CustomerDirectory, type Person } from '@pilotlight/domain';
+import { useEffect, useMemo } from 'react';
+import { usePerson } from '../../../services/session';
+import { useHasDirectory, useRows } from '../../../services/sync';
+
+/** One for all screens. Held weakly, so that it goes when its person signs out. */
+const directories = new WeakMap<Person, CustomerDirectory>();
+
+const customersPerSlice = 500;
+
+function directoryOf(person: Person) {
+  const directory = directories.get(person) ?? new CustomerDirectory();
+  directories.set(person, directory);
+  return directory;
+}
+
+/** The directory, in a wrapper that is new whenever what it holds may have changed. */
+export function useDirectory() {
+  const person = usePerson();
+  const current = useRows(
+    rows => ({ directory: directoryOf(person).follow(rows) }),
+    [person],
+  );
+
+  // In slices between frames, so that neither opening the list nor the first keystroke waits for it.
+  useEffect(() => {
+    let timer = setTimeout(function prepare() {
+      if (!current.directory.prepare(customersPerSlice))
+        timer = setTimeout(prepare, 0);
+    }, 0);
+    return () => clearTimeout(timer);
+  }, [current]);
+
+  return current;
+}
+
+export function useCustomerSearch(query: string) {
+  const current = useDirectory();
+  const found = useMemo(
+    () => current.directory.search(query),
+    [current, query],
+  );
+  return { found, loading: !useHasDirectory() };
+}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { FirstSyncScreen, ServerAddressScreen } from '../features/auth';
 import { session, useSession } from '../services/session';
+import { clearFeedback } from '../shared/components';
 import { AppNavigator } from './navigation/AppNavigator';
 import { tabsOf } from './navigation/tabs';
 import { QueryProvider } from './providers/QueryProvider';
@@ -16,6 +17,10 @@ export function SessionGate() {
   useEffect(() => {
     session.start().catch(showBoundary);
   }, [showBoundary]);
+
+  useEffect(() => {
+    if (status === 'signedOut') clearFeedback();
+  }, [status]);
 
   if (status === 'starting') return null;
   if (status === 'needsServer') return <ServerAddressScreen fallback={null} />;

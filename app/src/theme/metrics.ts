@@ -27,6 +27,8 @@ export const touchTarget = 44;
 /** From this width the app has a top bar, and lists stand beside their detail. */
 export const wideFrom = 900;
 
+export const topBarHeight = touchTarget + 2 * space.sm;
+
 export const contentWidth = {
   narrow: 640,
   regular: 880,

@@ -49,11 +49,16 @@ export async function signIn(
   await expect(heading(page, 'Opening your shop')).toBeHidden();
 }
 
+export const untilStored = (page: Page) =>
+  page.waitForFunction(
+    () => navigator.serviceWorker.controller?.state === 'activated',
+    null,
+    { timeout: 90_000 },
+  );
+
 /** Cuts the signal, once the app has stored itself and so can reload without any. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction(
-    () => navigator.serviceWorker.controller?.state === 'activated',
-  );
+  await untilStored(page);
   await page.context().setOffline(true);
 }
 

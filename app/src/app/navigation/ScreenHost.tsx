@@ -1,3 +1,4 @@
+import { valueOf } from '@pilotlight/domain';
 import {
   useIsFocused,
   type ParamListBase,
@@ -8,6 +9,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SyncIndicator } from '../../features/sync';
 import { Frame, Screen, Skeleton, useIsWide } from '../../shared/components';
+import { paramsIn } from '../../shared/navigation';
 import { Crashed, NotFound, Refused } from './DeadEnds';
 import { signInRoute } from './reroute';
 import { mayOpen, screenNamed } from './screens';
@@ -19,8 +21,9 @@ export function ScreenHost(props: { route: RouteProp<ParamListBase> }) {
   const person = use(Visitor);
   const focused = useIsFocused();
   const wide = useIsWide();
-  const { name } = props.route;
+  const { name, params = {} } = props.route;
   const isTab = isTabOf(person, name);
+  const belowTopBar = !!person && wide;
   const showsSync = !!person && !wide && name !== 'Sync';
 
   const frame = useMemo(
@@ -28,9 +31,10 @@ export function ScreenHost(props: { route: RouteProp<ParamListBase> }) {
       focused,
       hasBack: !isTab,
       aboveTabBar: isTab && !wide,
+      belowTopBar,
       indicator: showsSync && <SyncIndicator />,
     }),
-    [focused, isTab, wide, showsSync],
+    [focused, isTab, wide, belowTopBar, showsSync],
   );
 
   // Sign-in stands in at the same address, so that a link is resumed afterwards.
@@ -38,12 +42,17 @@ export function ScreenHost(props: { route: RouteProp<ParamListBase> }) {
     person || mayOpen(null, name) ? name : signInRoute,
   );
   if (!screen) return <NotFound />;
-  const { title, Component } = screen;
+  const { title, path, Component } = screen;
+  // Another record is another screen: nothing typed for one may carry over to the next.
+  const record = paramsIn(path)
+    .map(param => valueOf(params, param))
+    .join();
 
   return (
     <Frame value={frame}>
       <View role="main" style={[styles.host, !focused && styles.covered]}>
         <ErrorBoundary
+          key={record}
           fallbackRender={crash => (
             <Screen title={title}>
               <Crashed {...crash} />

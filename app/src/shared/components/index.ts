@@ -3,7 +3,7 @@ export { useIsWide } from '../hooks/useIsWide';
 export { messageOf } from '../utils/messageOf';
 
 export { confirm } from './feedback/confirm';
-export { Feedback } from './feedback/Feedback';
+export { clearFeedback, Feedback } from './feedback/Feedback';
 export { notify, notifyError } from './feedback/notify';
 export { useNoSheetIsOpen } from './feedback/layers';
 export { useSnackClearance } from './feedback/snackClearance';

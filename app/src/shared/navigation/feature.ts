@@ -53,7 +53,7 @@ export interface ScreenEntry<Props> {
   signedOut?: true;
   /** Lists it on the More screen, for those who do not have it as a tab. */
   menu?: MenuEntry;
-  /** It shows one such row, named by its `id` param. Lists of changes link to it. */
+  /** It shows the one such row that its path names. Lists of changes link to it. */
   shows?: Entity;
 }
 
@@ -63,3 +63,7 @@ export interface Feature {
   /** Stays mounted for as long as someone is signed in. */
   background?: Loader<object>;
 }
+
+/** The params that are part of a path: `jobs/:jobId` has `jobId`. */
+export const paramsIn = (path: string) =>
+  (path.match(/:\w+/g) ?? []).map(param => param.slice(1));

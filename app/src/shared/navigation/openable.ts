@@ -1,10 +1,11 @@
 import type { Entity } from '@pilotlight/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
+import { paramsIn } from './feature';
 
 /** The screens that this person may open. */
 export const Openable = createContext<
-  readonly { name: string; shows?: Entity }[]
+  readonly { name: string; path: string; shows?: Entity }[]
 >([]);
 
 /** Tells whether this person may open a screen, so that no link ends in a refusal. */
@@ -19,9 +20,9 @@ export function useRecordOpener() {
   const navigation = useNavigation();
   return (entity: Entity, id: string) => {
     const screen = screens.find(({ shows }) => shows === entity);
-    return (
-      screen &&
-      (() => navigation.dispatch(CommonActions.navigate(screen.name, { id })))
-    );
+    if (!screen) return undefined;
+    const [param = 'id'] = paramsIn(screen.path);
+    return () =>
+      navigation.dispatch(CommonActions.navigate(screen.name, { [param]: id }));
   };
 }

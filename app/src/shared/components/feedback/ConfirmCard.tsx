@@ -1,5 +1,6 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../../theme';
+import { Overlay } from '../layout/Overlay';
 import { Stack } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
@@ -20,13 +21,7 @@ export function ConfirmCard() {
   } = question;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay aria-label={title} onRequestClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.card}>
           <Stack align="center" gap="sm">
@@ -55,7 +50,7 @@ export function ConfirmCard() {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme';
+import { openQuestion } from './confirm';
 import { ConfirmCard } from './ConfirmCard';
 import { failure, snack } from './notify';
 import { snackClearance } from './snackClearance';
@@ -25,6 +26,13 @@ export function Feedback() {
       <ConfirmCard />
     </>
   );
+}
+
+/** Takes down every message, and answers an open question with no. */
+export function clearFeedback() {
+  snack.set(null);
+  failure.set(null);
+  openQuestion.get()?.answer(false);
 }
 
 function ErrorFlash() {

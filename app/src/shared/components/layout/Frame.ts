@@ -5,6 +5,8 @@ interface FrameValue {
   hasBack: boolean;
   /** A tab bar under the screen already clears the home bar. */
   aboveTabBar: boolean;
+  /** A top bar over the screen already clears the status bar. */
+  belowTopBar: boolean;
   /** False while another screen covers this one. */
   focused: boolean;
   /** The app's sync and signal indicator. */
@@ -15,5 +17,6 @@ interface FrameValue {
 export const Frame = createContext<FrameValue>({
   hasBack: false,
   aboveTabBar: false,
+  belowTopBar: false,
   focused: true,
 });

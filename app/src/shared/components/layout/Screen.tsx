@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space, type ContentWidth } from '../../../theme';
+import { colors, space, topBarHeight, type ContentWidth } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
@@ -39,7 +39,8 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
-  const bottomInset = use(Frame).aboveTabBar ? 0 : insets.bottom;
+  const { aboveTabBar, belowTopBar } = use(Frame);
+  const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const clearOfHomeBar = { paddingBottom: footer ? 0 : bottomInset };
 
   const band = !!hero && (
@@ -53,6 +54,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={belowTopBar ? insets.top + topBarHeight : 0}
       style={[
         styles.screen,
         { paddingLeft: insets.left, paddingRight: insets.right },
@@ -61,7 +63,7 @@ export function Screen({
       <View
         style={[
           hero ? styles.blue : !wide && styles.bar,
-          { paddingTop: wide ? space.md : insets.top },
+          { paddingTop: belowTopBar ? space.md : insets.top },
         ]}
       >
         <Centered width={width}>

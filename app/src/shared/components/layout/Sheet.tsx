@@ -1,7 +1,7 @@
 import { use } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -15,6 +15,7 @@ import { useLayer } from '../feedback/layers';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
 import { Frame } from './Frame';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { SheetHeader, type SheetContent } from './SheetHeader';
 
@@ -52,12 +53,10 @@ function OpenSheet({ dirty, onClose, ...content }: Props) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <Overlay
       aria-label={content.title}
-      aria-hidden={!onTop || asking}
+      // On a phone, what covers the sheet is inside it, and the system does the hiding.
+      aria-hidden={Platform.OS === 'web' && (!onTop || asking)}
       onRequestClose={close}
     >
       <OnBrand value={false}>
@@ -75,7 +74,7 @@ function OpenSheet({ dirty, onClose, ...content }: Props) {
         </KeyboardAvoidingView>
         {onTop && <Feedback />}
       </OnBrand>
-    </Modal>
+    </Overlay>
   );
 }
 

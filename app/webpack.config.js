@@ -8,6 +8,7 @@ const HtmlPlugin = require('html-webpack-plugin');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
 const { DefinePlugin, IgnorePlugin } = require('webpack');
 const { GenerateSW } = require('workbox-webpack-plugin');
+const buildMap = require('./map/build');
 
 const publicPath = '/app/';
 
@@ -123,6 +124,7 @@ module.exports = (_env, { mode = 'production' } = {}) => {
       new HtmlPlugin({ template: 'public/index.html' }),
       new CopyPlugin({
         patterns: [
+          { from: buildMap(), to: 'assets', info: { minimized: true } },
           { from: 'public', globOptions: { ignore: ['**/index.html'] } },
         ],
       }),

@@ -6,6 +6,7 @@ import { bookingFeature } from './booking';
 import type { ServerFeature } from './feature';
 import { invoicesFeature } from './invoices';
 import { moneyFeature } from './money';
+import { jobsFeature } from './jobs';
 import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
@@ -20,6 +21,7 @@ export const features: ServerFeature[] = [
   moneyFeature,
   dispatchFeature,
   bookingFeature,
+  jobsFeature,
   paymentsFeature,
   peopleFeature,
   photosFeature,

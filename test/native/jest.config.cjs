@@ -2,8 +2,11 @@
 // CommonJS and the other projects run as ES modules.
 const { join } = require('node:path');
 const preset = require('@react-native/jest-preset');
+const buildMap = require('../../app/map/build');
 
 const rootDir = join(__dirname, '../..');
+
+buildMap();
 
 const untranspiled = [
   '@gorhom',

@@ -14,7 +14,7 @@ export * from './entities';
 export * from './forms';
 export * from './matches';
 export * from './rules';
-export { isSameAddress, isSameName, plainCode } from './spelling';
+export { isSameAddress, isSameName, plainCode, plainWords } from './spelling';
 export * from './trade';
 
 export const customersFeature: Feature = {

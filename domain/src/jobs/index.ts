@@ -12,6 +12,7 @@ export * from './notes';
 export * from './onSite';
 export * from './pastJobs';
 export * from './rules';
+export * from './search';
 export * from './steps';
 export * from './visits';
 

@@ -10,7 +10,7 @@ import { demandWorkOn, leftCrewLately } from './crew';
 import { Job } from './job';
 import { jobTitle } from './rules';
 
-const text = field.text.min(1, 'Write the note first.');
+export const jobNoteText = field.text.min(1, 'Write the note first.');
 
 /** Notes are only ever added, so two people never overwrite each other. */
 export const JobNote = defineEntity({
@@ -20,7 +20,7 @@ export const JobNote = defineEntity({
     id: field.id,
     jobId: field.id,
     authorId: field.id.nullable(),
-    text,
+    text: jobNoteText,
     at: field.instant,
   }),
   links: { jobId: Job },
@@ -34,7 +34,7 @@ export const addJobNote = defineRule({
   entity: JobNote,
   op: 'create',
   needs: 'signedIn',
-  input: z.object({ id: field.id, jobId: field.id, text }),
+  input: z.object({ id: field.id, jobId: field.id, text: jobNoteText }),
   describe: ({ jobId }, rows) => `Note on ${jobTitle(rows, jobId)}`,
   apply(change, input) {
     const job = change.get(Job, input.jobId);

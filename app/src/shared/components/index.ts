@@ -45,6 +45,7 @@ export { Card, Divider } from './ui/Card';
 export { Chip } from './ui/Chip';
 export { ChoiceChips } from './ui/ChoiceChips';
 export { DayStepper } from './ui/DayStepper';
+export { DenialNotice } from './ui/DenialNotice';
 export { EmptyState, ErrorState } from './ui/EmptyState';
 export { Icon, type IconName } from './ui/Icon';
 export { IconButton } from './ui/IconButton';

@@ -1,0 +1,75 @@
+import { formatAppointment, mayWorkOn, type Job } from '@pilotlight/domain';
+import { useState } from 'react';
+import { usePerson } from '../../../services/session';
+import { useRows, useShop, useToday } from '../../../services/sync';
+import {
+  Columns,
+  IconButton,
+  Notice,
+  Screen,
+  Stack,
+} from '../../../shared/components';
+import { JobSuggestions } from '../../customers';
+import { JobPhotos } from '../../photos';
+import { useJobSteps, type JobSheet } from '../hooks/useJobSteps';
+import { jobFacts } from '../jobFacts';
+import { JobAppliance } from './JobAppliance';
+import { JobNotes } from './JobNotes';
+import { JobSite } from './JobSite';
+import { JobSummary } from './JobSummary';
+import { PastVisits } from './PastVisits';
+import { JobSheets } from './sheets/JobSheets';
+import { StepBar, stepsForBar } from './StepBar';
+import { UnsentText } from './UnsentText';
+
+interface Props {
+  job: Job;
+  hasWholeHistory: boolean;
+  wasTakenAway: boolean;
+}
+
+export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
+  const person = usePerson();
+  const facts = useRows(rows => jobFacts(rows, job), [job]);
+  const appointment = formatAppointment(job, useShop(), useToday());
+  const [sheet, setSheet] = useState<JobSheet | null>(null);
+  const steps = useJobSteps(job, setSheet);
+  const [next, other] = stepsForBar(steps);
+
+  return (
+    <Screen
+      title={facts.name}
+      subtitle={`${job.jobType} · ${appointment}`}
+      width="wide"
+      actions={
+        mayWorkOn(person, job) && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => setSheet('more')}
+          />
+        )
+      }
+      footer={next && <StepBar next={next} other={other} />}
+    >
+      {wasTakenAway && (
+        <Notice tone="warning" title="This job is no longer yours" />
+      )}
+      <UnsentText job={job} />
+      <JobSuggestions job={job} />
+      <Columns minWidth={380}>
+        <Stack gap="lg">
+          <JobSummary job={job} onOpen={setSheet} />
+          <JobSite job={job} facts={facts} />
+          <JobAppliance job={job} appliance={facts.appliance} />
+          <PastVisits job={job} isWhole={hasWholeHistory} />
+        </Stack>
+        <Stack gap="lg">
+          <JobNotes job={job} />
+          <JobPhotos job={job} />
+        </Stack>
+      </Columns>
+      <JobSheets job={job} steps={steps} sheet={sheet} onChange={setSheet} />
+    </Screen>
+  );
+}

@@ -1,0 +1,133 @@
+import {
+  editJob,
+  jobStepsFor,
+  reportNobodyHome,
+  type Job,
+  type JobStatus,
+  type JobStep,
+} from '@pilotlight/domain';
+import { usePerson } from '../../../services/session';
+import { newId, save } from '../../../services/sync';
+import {
+  confirm,
+  notify,
+  type Action,
+  type IconName,
+} from '../../../shared/components';
+import { setOff } from '../onMyWay';
+
+export type JobSheet =
+  'more' | 'edit' | 'schedule' | 'move' | 'return' | 'helpers' | 'cancel';
+
+interface StepLook {
+  label: string;
+  icon: IconName;
+  onPress: Action;
+}
+
+export interface StepAction extends StepLook {
+  step: JobStep;
+}
+
+const mayReportNobodyHome = () =>
+  confirm({
+    title: 'Nobody home?',
+    message:
+      'The trip is recorded, and the job goes back to the office for a new time.',
+    confirmLabel: 'Report nobody home',
+    tone: 'warning',
+    icon: 'home-outline',
+  });
+
+/** What this person can do with the job, the likeliest first. */
+export function useJobSteps(
+  job: Job,
+  openSheet: (sheet: JobSheet) => void,
+): StepAction[] {
+  const person = usePerson();
+  const { id, date, window } = job;
+  const mark = (status: JobStatus) => () => save(editJob.with({ id, status }));
+  const markWithUndo = (status: JobStatus, report: string) => async () => {
+    await mark(status)();
+    notify(report, { label: 'Undo', onPress: mark(job.status) });
+  };
+
+  const looks: Partial<Record<JobStep, StepLook>> = {
+    schedule: {
+      label: job.techId ? 'Book a new time' : 'Schedule',
+      icon: 'calendar-outline',
+      onPress: () => openSheet('schedule'),
+    },
+    restore: {
+      label: 'Book again',
+      icon: 'calendar-outline',
+      onPress: () => openSheet('schedule'),
+    },
+    move: {
+      label: 'Reschedule',
+      icon: 'calendar-outline',
+      onPress: () => openSheet('move'),
+    },
+    bookReturn: {
+      label: 'Book return visit',
+      icon: 'calendar-outline',
+      onPress: () => openSheet('return'),
+    },
+    onMyWay: {
+      label: 'On my way',
+      icon: 'car-outline',
+      onPress: () => setOff(job),
+    },
+    markOnTheWay: {
+      label: 'Mark as on the way',
+      icon: 'car-outline',
+      onPress: mark('EnRoute'),
+    },
+    start: {
+      label: 'Start job',
+      icon: 'play-outline',
+      onPress: mark('InProgress'),
+    },
+    resume: {
+      label: 'Resume job',
+      icon: 'play-outline',
+      onPress: mark('InProgress'),
+    },
+    reopen: {
+      label: 'Reopen job',
+      icon: 'arrow-undo-outline',
+      onPress: mark('InProgress'),
+    },
+    unstart: {
+      label: 'Mark as not started',
+      icon: 'arrow-undo-outline',
+      onPress: mark(job.techId ? 'Scheduled' : 'Requested'),
+    },
+    needsParts: {
+      label: 'Needs parts',
+      icon: 'cube-outline',
+      onPress: mark('NeedsParts'),
+    },
+    finish: {
+      label: 'Finish job',
+      icon: 'checkmark',
+      onPress: markWithUndo('Completed', 'Job finished'),
+    },
+    nobodyHome: {
+      label: 'Nobody home',
+      icon: 'home-outline',
+      onPress: async () =>
+        (await mayReportNobodyHome()) &&
+        save(reportNobodyHome.with({ id: newId(), jobId: id, date, window })),
+    },
+    cancel: {
+      label: 'Cancel job',
+      icon: 'close-circle-outline',
+      onPress: () => openSheet('cancel'),
+    },
+  };
+  return jobStepsFor(person, job).flatMap(step => {
+    const look = looks[step];
+    return look ? { step, ...look } : [];
+  });
+}

@@ -1,12 +1,10 @@
 import * as z from 'zod';
 import {
+  conflict,
   defineEntity,
   defineRule,
   field,
   onlyWith,
-  whenChanged,
-  type Entity,
-  type Reaction,
   type RowOf,
   type Rows,
 } from '../core';
@@ -20,32 +18,24 @@ import {
 import { Job } from '../jobs';
 import { mergeCustomer } from './merge';
 
+const answer = z.object({
+  id: field.id,
+  /** The customer who was suspected of being a duplicate. */
+  duplicateId: field.id,
+  existingId: field.id,
+  same: z.boolean(),
+});
+
 /** Someone's answer to "Same as existing customer?". Its ids are not links, since it outlives a merged customer. */
 export const DuplicateCheck = defineEntity({
   name: 'duplicateCheck',
   noun: 'duplicate check',
-  schema: z.object({
-    id: field.id,
-    customerId: field.id,
-    existingId: field.id,
-    same: z.boolean(),
-    at: field.instant,
-  }),
+  schema: answer.extend({ at: field.instant }),
   reach: onlyWith('seeAllJobs'),
   // A "no" is rare, and stays so that the question does not come back.
   settledOn: check => (check.same ? check.at : null),
 });
 export type DuplicateCheck = RowOf<typeof DuplicateCheck>;
-
-/** Moves an entity's rows along when their customer is merged into another. */
-export const followsMerges = (
-  entity: Entity<{ id: string; customerId: string | null }>,
-): Reaction =>
-  whenChanged(DuplicateCheck, (change, _before, check) => {
-    if (!check?.same) return;
-    for (const { id } of change.where(entity, 'customerId', check.customerId))
-      change.patch(entity, id, { customerId: check.existingId });
-  });
 
 /** The id under which a customer lives on after any merges. */
 export function survivingCustomerId(rows: Rows, customerId: string): string {
@@ -54,7 +44,7 @@ export function survivingCustomerId(rows: Rows, customerId: string): string {
   for (const id of trail) {
     last = id;
     const merge = rows
-      .where(DuplicateCheck, 'customerId', id)
+      .where(DuplicateCheck, 'duplicateId', id)
       .find(check => check.same);
     if (merge && !rows.find(Customer, id)) trail.add(merge.existingId);
   }
@@ -65,17 +55,10 @@ export const settleDuplicate = defineRule({
   entity: DuplicateCheck,
   op: 'create',
   needs: 'dispatch',
-  input: z
-    .object({
-      id: field.id,
-      customerId: field.id,
-      existingId: field.id,
-      same: z.boolean(),
-    })
-    .refine(
-      check => check.customerId !== check.existingId,
-      'Choose another customer.',
-    ),
+  input: answer.refine(
+    check => check.duplicateId !== check.existingId,
+    'Choose another customer.',
+  ),
   describe({ existingId, same }, rows) {
     const name = rows.find(Customer, existingId)?.name ?? 'another';
     return same
@@ -84,14 +67,17 @@ export const settleDuplicate = defineRule({
   },
   apply(change, input) {
     // Two people may make the same merge, in either direction, before hearing of each other's.
-    const customerId = survivingCustomerId(change, input.customerId);
+    const duplicateId = survivingCustomerId(change, input.duplicateId);
     const existingId = survivingCustomerId(change, input.existingId);
-    if (customerId === existingId) return;
+    if (duplicateId === existingId && input.same) return;
+    if (duplicateId === existingId || duplicateId !== input.duplicateId)
+      throw conflict('Someone has already merged this customer.');
+
     change.insert(DuplicateCheck, { ...input, existingId, at: change.at });
     if (input.same)
       mergeCustomer(
         change,
-        change.get(Customer, input.customerId),
+        change.get(Customer, duplicateId),
         change.get(Customer, existingId),
       );
   },
@@ -112,7 +98,7 @@ export function suggestedMatches(
   const ruledOut = [
     customer.id,
     ...rows
-      .where(DuplicateCheck, 'customerId', customer.id)
+      .where(DuplicateCheck, 'duplicateId', customer.id)
       .map(check => check.existingId),
   ];
   return findLookalikes(

@@ -1,12 +1,6 @@
-import { Alert } from '../alerts';
 import type { Feature } from '../core';
-import { Conversation } from '../texts';
 import { bookingRestoresCustomer } from './booking';
-import {
-  DuplicateCheck,
-  followsMerges,
-  settleDuplicate,
-} from './duplicateCheck';
+import { DuplicateCheck, settleDuplicate } from './duplicateCheck';
 
 export * from './booking';
 export * from './duplicateCheck';
@@ -16,9 +10,5 @@ export * from './requests';
 export const bookingFeature: Feature = {
   entities: [DuplicateCheck],
   rules: [settleDuplicate],
-  reactions: [
-    bookingRestoresCustomer,
-    followsMerges(Alert),
-    followsMerges(Conversation),
-  ],
+  reactions: [bookingRestoresCustomer],
 };

@@ -12,7 +12,6 @@ import {
   Address,
   Appliance,
   Customer,
-  deleteCustomer,
   editCustomer,
   isSameAddress,
   isSameName,
@@ -156,19 +155,23 @@ export function mergeCustomer(
 
   combineDetails(change, duplicate, kept);
   const successors = copyHousehold(change, duplicate.id, kept.id);
-  for (const { id, addressId, applianceId, billToId } of jobs) {
+  for (const { id, addressId, applianceId } of jobs) {
+    // In one step, so that nothing that follows jobs sees one at another customer's address.
     change.patch(Job, id, {
       customerId: kept.id,
       addressId: successors.get(addressId),
       applianceId: applianceId && successors.get(applianceId),
-      billToId: billToId === kept.id ? null : billToId,
     });
   }
-  for (const job of change.where(Job, 'billToId', duplicate.id))
-    change.patch(Job, job.id, {
-      billToId: job.customerId === kept.id ? null : kept.id,
-    });
-  for (const { id } of documents)
-    change.patch(Document, id, { customerId: kept.id });
-  perform(change, deleteCustomer, { id: duplicate.id });
+  for (const entity of [Appliance, Address] as Entity[]) {
+    for (const { id } of change.where(entity, 'customerId', duplicate.id)) {
+      change.remove(entity, id);
+      change.relink(entity, id, successors.get(id) ?? id);
+    }
+  }
+  change.relink(Customer, duplicate.id, kept.id);
+  for (const job of change.where(Job, 'billToId', kept.id))
+    if (job.customerId === kept.id)
+      change.patch(Job, job.id, { billToId: null });
+  change.remove(Customer, duplicate.id);
 }

@@ -30,6 +30,7 @@ export function whenChanged<R extends Row>(
 }
 
 export interface Model {
+  entities: readonly Entity[];
   linksTo(entity: Entity): readonly Link[];
   reactionsTo(entity: Entity): readonly Reaction[];
 }
@@ -115,6 +116,21 @@ export class Change extends Overlay {
       if (source.travelsWith !== field) continue;
       for (const row of this.where(source, field, id))
         this.remove(source, row.id);
+    }
+  }
+
+  /** Makes all that names one row name another: every link, and any plain field such as an alert's `customerId`. */
+  relink(entity: Entity, fromId: string, toId: string) {
+    const plain = `${entity.name}Id`;
+    const mentions = this.model.entities
+      .filter(source => source.fields.includes(plain))
+      .map((source): Link => [plain, source]);
+    for (const [field, source] of [
+      ...this.model.linksTo(entity),
+      ...mentions,
+    ]) {
+      for (const { id } of this.where(source, field, fromId))
+        this.patch(source, id, { [field]: toId });
     }
   }
 

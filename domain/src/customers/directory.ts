@@ -11,7 +11,7 @@ interface Entry {
   customer: Customer;
   /** In plain words, each after a space. */
   name: string;
-  /** All by which the customer can be found, written the same way. It is made when first needed. */
+  /** All by which the customer can be found, each word between spaces. It is made when first needed. */
   text: string | undefined;
 }
 
@@ -44,6 +44,7 @@ export class CustomerDirectory {
 
   /** Catches up with the rows, and reworks only the customers whose own have changed. */
   follow(rows: Rows): this {
+    const isFirstTime = !this.rows;
     this.rows = rows;
     const stale = new Set<Entry>();
     const added: Entry[] = [];
@@ -66,10 +67,11 @@ export class CustomerDirectory {
     if (added.length > 0)
       this.inOrder = merged(this.inOrder, added.sort(byName));
 
-    for (const { customerId } of [
-      ...this.changedRows(rows, Address),
-      ...this.changedRows(rows, Appliance),
-    ]) {
+    const belongings = [
+      this.changedRows(rows, Address),
+      this.changedRows(rows, Appliance),
+    ];
+    for (const { customerId } of isFirstTime ? [] : belongings.flat()) {
       const entry = this.byId.get(customerId);
       if (entry) entry.text = undefined;
     }
@@ -106,6 +108,14 @@ export class CustomerDirectory {
     return named.concat(close, loose);
   }
 
+  /** Those who have each of these plain words, whole. */
+  withWords(words: readonly string[]): Customer[] {
+    const whole = words.map(word => ` ${word} `);
+    return this.inOrder
+      .filter(entry => hasAll(this.textOf(entry), whole))
+      .map(entry => entry.customer);
+  }
+
   private textOf(entry: Entry): string {
     if (entry.text !== undefined) return entry.text;
     const { id, phones } = entry.customer;
@@ -118,7 +128,7 @@ export class CustomerDirectory {
     for (const { serial } of this.rows?.where(Appliance, 'customerId', id) ??
       [])
       words.push(plainCode(serial));
-    return (entry.text = words.join(' '));
+    return (entry.text = [...words, ''].join(' '));
   }
 
   /** The rows that have come and gone since last time. A row is never edited in place, so an edit is one of each. */

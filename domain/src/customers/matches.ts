@@ -82,15 +82,14 @@ export function findLookalikes(
     .filter(digits => digits.length >= 7);
   const lines = details.lines.filter(line => plainWords(line).length >= 3);
   const names = plainWords(details.name).length >= 2 ? [details.name] : [];
-  const queries = [
-    ...phones,
-    ...names,
-    ...lines.map(line => plainWords(line).slice(0, 2).join(' ')),
+  const candidates = [
+    ...phones.flatMap(digits => directory.search(digits)),
+    ...[...names, ...lines].flatMap(text =>
+      directory.withWords(plainWords(text).slice(0, 3)),
+    ),
   ];
 
-  const lookalikes = distinct(
-    queries.flatMap(query => directory.search(query)),
-  ).map(customer => {
+  const lookalikes = distinct(candidates).map(customer => {
     const theirs = contactDetailsOf(rows, customer);
     const shares: Lookalike['shares'] = [];
     if (theirs.phones.some(phone => phones.includes(nationalDigits(phone))))

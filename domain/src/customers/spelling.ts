@@ -1,3 +1,5 @@
+import { isPresent } from '../core';
+
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
 const plainLetters: Record<string, string> = {
   ł: 'l',
@@ -66,14 +68,16 @@ const inFull = new Map(
 export function addressSpellings(line: string): string[] {
   const words = plainWords(line);
   return words.concat(
-    words.flatMap(word => abbreviations.get(word) ?? inFull.get(word) ?? []),
+    words
+      .map(word => abbreviations.get(word) ?? inFull.get(word))
+      .filter(isPresent),
   );
 }
 
 const unitMarks = new Set(['apt', 'ste', 'unit']);
 
 const addressWords = (line: string) =>
-  plainWords(line)
+  plainWords(line.replace(/(\d{5})-\d{4}\b/, '$1'))
     .map(word => abbreviations.get(word) ?? word)
     .filter(word => !unitMarks.has(word));
 

@@ -1,5 +1,13 @@
-import { bookingLinkInput, editShop, perform } from '@pilotlight/domain';
+import {
+  bookingLinkInput,
+  editShop,
+  perform,
+  Refusal,
+} from '@pilotlight/domain';
 import { route } from '../http/route';
+import { refusalFrom } from '../store';
+
+const taken = 'Another shop has that link. Try adding your town.';
 
 export const bookingSite = route({
   method: 'get',
@@ -22,9 +30,15 @@ export const renameBookingPage = route({
   access: 'manageShop',
   body: bookingLinkInput,
   async handle({ caller, body, services }) {
-    await services.writer.change(caller, change =>
-      perform(change, editShop, { id: caller.shopId, ...body }),
-    );
+    await services.writer
+      .change(caller, change =>
+        perform(change, editShop, { id: caller.shopId, ...body }),
+      )
+      .catch(error => {
+        throw refusalFrom(error)?.code === 'taken'
+          ? new Refusal(409, 'taken', taken, { bookingSlug: taken })
+          : error;
+      });
     return body;
   },
 });

@@ -12,6 +12,7 @@ declare global {
 }
 
 export const customers: Feature = {
+  background: () => import('./components/DirectoryKeeper'),
   screens: {
     Customers: {
       path: 'customers',

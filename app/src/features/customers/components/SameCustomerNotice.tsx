@@ -14,7 +14,7 @@ const answer = (customer: Customer, existing: Customer, same: boolean) =>
   save(
     settleDuplicate.with({
       id: newId(),
-      customerId: customer.id,
+      duplicateId: customer.id,
       existingId: existing.id,
       same,
     }),

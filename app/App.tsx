@@ -1,10 +1,13 @@
 import { AppProviders } from './src/app/providers/AppProviders';
 import { SessionGate } from './src/app/SessionGate';
+import { Push, type PushGateway } from './src/services/push/PushGateway';
 
-export default function App() {
+export default function App({ pushGateway }: { pushGateway?: PushGateway }) {
   return (
     <AppProviders>
-      <SessionGate />
+      <Push value={pushGateway}>
+        <SessionGate />
+      </Push>
     </AppProviders>
   );
 }

@@ -1,19 +1,3 @@
-/* eslint-env browser */
-import './src/config/zod.web.js';
-import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { AppRegistry } from 'react-native';
-import App from './App';
-import app from './app.json';
-import { keepAppOffline } from './src/app/serviceWorker.web';
+import { launch } from './launch.web';
 
-const icons = new FontFace('Ionicons', `url(${iconFont})`, {
-  display: 'block',
-});
-document.fonts.add(icons);
-
-AppRegistry.registerComponent(app.name, () => App);
-AppRegistry.runApplication(app.name, {
-  rootTag: document.getElementById('root'),
-});
-
-keepAppOffline();
+launch();

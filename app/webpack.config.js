@@ -77,20 +77,27 @@ const compressed = (algorithm, ending, compressionOptions) =>
     compressionOptions,
   });
 
-module.exports = (_env, { mode = 'production' } = {}) => {
+module.exports = (
+  { entry = './index.web.js', output = 'dist' } = {},
+  { mode = 'production' } = {},
+) => {
   const production = mode === 'production';
   return {
     mode,
     context: __dirname,
-    entry: './index.web.js',
+    entry,
     target: ['web', 'es2022'],
     // The default for development uses `eval`, which the content policy forbids.
     devtool: false,
-    cache: { type: 'filesystem', buildDependencies: { config: [__filename] } },
+    cache: {
+      type: 'filesystem',
+      name: `${path.basename(output)}-${mode}`,
+      buildDependencies: { config: [__filename] },
+    },
     stats: 'errors-warnings',
     performance: false,
     output: {
-      path: path.join(__dirname, 'dist'),
+      path: path.resolve(__dirname, output),
       publicPath,
       filename: 'assets/[name].[contenthash:10].js',
       assetModuleFilename: 'assets/[name].[contenthash:10][ext]',

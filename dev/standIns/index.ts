@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { ServiceName, SignedIn } from '@pilotlight/domain';
 import express from 'express';
 import { CardProcessor } from './cardProcessor';
+import { FileStore } from './fileStore';
 import { MailServer } from './mailServer';
 import { controlPage } from './page';
 import { PhoneLine, type ShopLine } from './phoneLine';
@@ -24,6 +25,7 @@ export async function startStandIns({ port = 0 } = {}) {
   const texts = new PhoneLine(`${url}/texts`);
   const cards = new CardProcessor(`${url}/cards`);
   const accounting = new SignedService(`${url}/accounting`);
+  const files = new FileStore(`${url}/files`);
   const push = new PushRelay(`${url}/push`);
   const mail = await new MailServer().start();
   const byService = {
@@ -31,11 +33,12 @@ export async function startStandIns({ port = 0 } = {}) {
     phoneLine: texts,
     cardProcessor: cards,
     accounting,
+    fileStore: files,
     push,
   };
   let line: ShopLine | undefined;
 
-  for (const service of [texts, cards, accounting, push])
+  for (const service of [texts, cards, accounting, files, push])
     app.use(new URL(service.url).pathname, service.router);
   app.use(
     controlPage({
@@ -44,6 +47,7 @@ export async function startStandIns({ port = 0 } = {}) {
         Mail: mail,
         Cards: cards,
         Accounting: accounting,
+        Files: files,
         Push: push,
       },
       mail,
@@ -58,6 +62,7 @@ export async function startStandIns({ port = 0 } = {}) {
     texts,
     cards,
     accounting,
+    files,
     push,
 
     /** Enters the stand-ins in an owner's settings, through the API. The page then calls and texts that shop. */

@@ -37,9 +37,12 @@ export class PhoneLine extends SignedService {
     };
   }
 
-  sentTo(phone: string): string[] {
+  /** Name the shop when an earlier one may still be sending in the background. */
+  sentTo(phone: string, byShopId?: string): string[] {
     return this.received
-      .filter(({ to }) => to === phone)
+      .filter(
+        ({ to, shopId }) => to === phone && shopId === (byShopId ?? shopId),
+      )
       .map(({ body }) => body);
   }
 }

@@ -1,4 +1,5 @@
 export * from './access';
+export * from './accounting';
 export * from './addons';
 export * from './alerts';
 export * from './amounts';
@@ -11,6 +12,7 @@ export * from './dates';
 export * from './dispatch';
 export * from './invoices';
 export * from './jobs';
+export * from './leads';
 export * from './markup';
 export * from './money';
 export * from './payments';

@@ -6,6 +6,7 @@ import { customersFeature } from './customers';
 import { dispatchFeature } from './dispatch';
 import { invoicesFeature } from './invoices';
 import { jobsFeature } from './jobs';
+import { leadsFeature } from './leads';
 import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
@@ -26,4 +27,5 @@ export const rulebook = new Rulebook([
   addOnsFeature,
   textsFeature,
   bookingFeature,
+  leadsFeature,
 ]);

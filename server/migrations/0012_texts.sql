@@ -8,7 +8,7 @@ create table conversations (
   replies_read integer not null check (replies_read between 0 and replies_received),
   last_at timestamptz not null,
   primary key (shop_id, id),
-  unique (shop_id, phone),
+  unique (phone, shop_id),
   foreign key (shop_id, customer_id) references customers deferrable initially deferred
 );
 create index on conversations (customer_id);
@@ -19,7 +19,7 @@ create table text_messages (
   id uuid not null,
   conversation_id uuid not null,
   body text not null,
-  status text not null check (status in ('received', 'queued', 'sent', 'failed')),
+  status text not null check (status in ('missedCall', 'received', 'queued', 'sent', 'failed')),
   problem text,
   author_id uuid,
   at timestamptz not null,

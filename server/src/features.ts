@@ -1,3 +1,4 @@
+import { accountingFeature } from './accounting';
 import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
@@ -5,6 +6,7 @@ import { dispatchFeature } from './dispatch';
 import { bookingFeature } from './booking';
 import type { ServerFeature } from './feature';
 import { invoicesFeature } from './invoices';
+import { leadsFeature } from './leads';
 import { moneyFeature } from './money';
 import { jobsFeature } from './jobs';
 import { paymentsFeature } from './payments';
@@ -14,14 +16,16 @@ import { syncFeature } from './sync';
 import { textsFeature } from './texts';
 
 export const features: ServerFeature[] = [
+  accountingFeature,
   addOnsFeature,
   alertsFeature,
   authFeature,
-  invoicesFeature,
-  moneyFeature,
-  dispatchFeature,
   bookingFeature,
   jobsFeature,
+  dispatchFeature,
+  invoicesFeature,
+  leadsFeature,
+  moneyFeature,
   paymentsFeature,
   peopleFeature,
   photosFeature,

@@ -49,7 +49,7 @@ export type Connection = RowOf<typeof Connection>;
 export const connectionTo = (rows: Rows, service: ServiceName) =>
   rows.all(Connection).find(connection => connection.service === service);
 
-const switchOf = (service: ServiceName) =>
+export const switchOf = (service: ServiceName) =>
   addOnNames.find(name => name === service);
 
 export const isSwitchedOn = (shop: Shop, addOn: AddOn) =>
@@ -69,14 +69,16 @@ export function isConnected(rows: Rows, service: ServiceName): boolean {
   );
 }
 
-function flipSwitch(change: Change, service: ServiceName, isOn: boolean) {
-  const [shop, addOn] = [shopOf(change), switchOf(service)];
+function flipSwitch(change: Change, addOn: AddOn | undefined, isOn: boolean) {
+  const shop = shopOf(change);
   if (addOn)
     change.patch(Shop, shop.id, { addOns: addOnsWith(shop, addOn, isOn) });
+  if (addOn === 'phoneLine') flipSwitch(change, 'missedCallTextBack', isOn);
 }
 
 export function noteConnected(change: Change, service: ServiceName) {
-  if (!connectionTo(change, service)) flipSwitch(change, service, true);
+  if (!connectionTo(change, service))
+    flipSwitch(change, switchOf(service), true);
   change.upsert(Connection, {
     id: derivedId(shopOf(change).id, 'connection', service),
     service,
@@ -89,7 +91,7 @@ export function noteConnected(change: Change, service: ServiceName) {
 export function noteDisconnected(change: Change, service: ServiceName) {
   const connection = connectionTo(change, service);
   if (connection) change.remove(Connection, connection.id);
-  flipSwitch(change, service, false);
+  flipSwitch(change, switchOf(service), false);
 }
 
 export function noteAnswer(

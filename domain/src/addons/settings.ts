@@ -67,3 +67,5 @@ export const cardFormMessage = z.object({
   type: z.literal('card.token'),
   token: field.line.min(1),
 });
+
+export const textBackTest = z.object({ to: mobileNumber });

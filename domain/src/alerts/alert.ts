@@ -6,9 +6,11 @@ import {
   field,
   limits,
   notFound,
+  whenChanged,
   type Change,
   type RowOf,
 } from '../core';
+import { Customer } from '../customers';
 
 /** What an alert leads to. With a `recordId`, that is one record of the kind. */
 export const alertTopics = [
@@ -112,3 +114,12 @@ export const readAlert = defineRule({
       change.patch(Alert, id, { readBy: [...alert.readBy, readerId] });
   },
 });
+
+export const alertsLeaveWithTheirCustomer = whenChanged(
+  Customer,
+  (change, before, after) => {
+    if (!before || (after && !after.erased)) return;
+    for (const { id } of change.where(Alert, 'customerId', before.id))
+      change.remove(Alert, id);
+  },
+);

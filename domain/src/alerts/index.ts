@@ -1,6 +1,10 @@
 import type { Feature } from '../core';
-import { Alert, readAlert } from './alert';
+import { Alert, alertsLeaveWithTheirCustomer, readAlert } from './alert';
 
 export * from './alert';
 
-export const alertsFeature: Feature = { entities: [Alert], rules: [readAlert] };
+export const alertsFeature: Feature = {
+  entities: [Alert],
+  rules: [readAlert],
+  reactions: [alertsLeaveWithTheirCustomer],
+};

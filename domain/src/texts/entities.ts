@@ -1,6 +1,14 @@
 import * as z from 'zod';
-import { defineEntity, field, onlyWith, type RowOf, type Rows } from '../core';
+import {
+  defineEntity,
+  field,
+  onlyWith,
+  sortedBy,
+  type RowOf,
+  type Rows,
+} from '../core';
 import { Customer } from '../customers';
+import { formatPhone } from '../phones';
 
 /** Ten SMS segments, the most that carriers join into one message. */
 export const longestText = 1600;
@@ -33,7 +41,7 @@ export const TextMessage = defineEntity({
     id: field.id,
     conversationId: field.id,
     body: field.textUpTo(longestText),
-    status: z.enum(['received', 'queued', 'sent', 'failed']),
+    status: z.enum(['missedCall', 'received', 'queued', 'sent', 'failed']),
     problem: field.line.nullable(),
     authorId: field.id.nullable(),
     at: field.instant,
@@ -55,3 +63,17 @@ export const conversationWith = (
   rows: Rows,
   phone: string,
 ): Conversation | undefined => rows.where(Conversation, 'phone', phone)[0];
+
+export const correspondentOf = (
+  rows: Rows,
+  { customerId, phone }: Conversation,
+): string => rows.find(Customer, customerId)?.name ?? formatPhone(phone);
+
+/** Oldest first. An automatic reply can share its moment with what it answers. */
+export const textsOf = (rows: Rows, conversationId: string) =>
+  sortedBy(
+    rows.where(TextMessage, 'conversationId', conversationId),
+    text => text.at,
+    text =>
+      text.status === 'missedCall' || text.status === 'received' ? 0 : 1,
+  );

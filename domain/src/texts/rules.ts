@@ -59,7 +59,7 @@ export function addText(
 ) {
   const { id, lastAt } = change.get(Conversation, text.conversationId);
   if (at > lastAt) change.patch(Conversation, id, { lastAt: at });
-  change.insert(TextMessage, {
+  return change.insert(TextMessage, {
     ...text,
     body: field.clipped(body, longestText),
     authorId: text.authorId ?? change.actor.id,
@@ -68,6 +68,14 @@ export function addText(
   });
 }
 
+export const textBody = field
+  .textUpTo(longestText)
+  .min(1, 'Write the text first.')
+  .refine(
+    body => withoutBilling(body) === body,
+    'Send a payment link from its invoice, so that it stays private.',
+  );
+
 export const answerByText = defineRule({
   entity: TextMessage,
   op: 'create',
@@ -75,13 +83,7 @@ export const answerByText = defineRule({
   input: z.object({
     id: field.id,
     to: mobileNumber,
-    body: field
-      .textUpTo(longestText)
-      .min(1, 'Write the text first.')
-      .refine(
-        body => withoutBilling(body) === body,
-        'Send a payment link from its invoice, so that it stays private.',
-      ),
+    body: textBody,
   }),
   describe: ({ to }) => `Text to ${formatPhone(to)}`,
   apply(change, { id, to, body }) {

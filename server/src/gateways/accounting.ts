@@ -1,7 +1,7 @@
 import { derivedId, type Row } from '@pilotlight/domain';
 import { ping, tell, type Gateway, type SignedEndpoint } from './signedJson';
 
-export type BookKind = 'invoice' | 'payment' | 'refund';
+export type BookKind = 'invoice' | 'payment';
 
 export interface AccountingGateway extends Gateway {
   /** Gives a record as it now stands. Of two with the same id, the higher version holds. */

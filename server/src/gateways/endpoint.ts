@@ -12,7 +12,10 @@ export interface Endpoint<Settings> {
   settings: Settings;
   allowPrivate: boolean;
   /** Runs one exchange within the time limit, and keeps the connection's status true. */
-  exchange<T>(work: (signal: AbortSignal) => Promise<T>): Promise<T>;
+  exchange<T>(
+    work: (signal: AbortSignal) => Promise<T>,
+    timeLimitMs?: number,
+  ): Promise<T>;
 }
 
 const globalUnicastV6 = ipaddr.parseCIDR('2000::/3');

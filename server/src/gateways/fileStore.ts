@@ -16,6 +16,8 @@ export interface FileStore extends Gateway {
   put(file: StoredFile): Promise<void>;
 }
 
+/** Nobody waits for a copy, and a shop's uplink can be slow. */
+const uploadLimitMs = 120_000;
 const alreadyThere = 405;
 const noSuchFolder = [404, 409];
 
@@ -40,7 +42,10 @@ export function fileStore(
     if (status >= 400) throw unexpectedStatus(endpoint, status);
   }
 
-  const put = ({ path, content, contentType }: StoredFile) =>
+  const put = (
+    { path, content, contentType }: StoredFile,
+    timeLimitMs?: number,
+  ) =>
     endpoint.exchange(async signal => {
       // WebDAV makes one folder at a time, and none for a PUT.
       for (let depth = 1; depth < path.length; depth++) {
@@ -62,10 +67,10 @@ export function fileStore(
         signal,
       });
       demandSuccess(status);
-    });
+    }, timeLimitMs);
 
   return {
-    put,
+    put: file => put(file, uploadLimitMs),
     test: () =>
       put({
         path: ['Pilotlight test.txt'],

@@ -25,7 +25,7 @@ import { loadSettings } from './settings';
 import { textGateway } from './texts';
 
 /** The app waits 15 seconds, and must hear why a call failed before then. */
-const timeLimitMs = 10_000;
+const usualTimeLimitMs = 10_000;
 
 function watchedExchange(
   { writer, log }: Services,
@@ -48,7 +48,7 @@ function watchedExchange(
       );
   }
 
-  return async work => {
+  return async (work, timeLimitMs = usualTimeLimitMs) => {
     try {
       const result = await work(AbortSignal.timeout(timeLimitMs));
       await note(null);

@@ -9,9 +9,6 @@ const formula = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 /** Without it, Excel takes the file for Latin-1. */
 export const csvStart = Papa.BYTE_ORDER_MARK;
 
-/** `1234.50`, which every spreadsheet reads as a number. */
-export const csvAmount = (cents: number) => (cents / 100).toFixed(2);
-
 /** Whole lines, so that a long file can be written in pieces. */
 export const csvLines = (rows: Cell[][]): string =>
   rows.length > 0

@@ -8,11 +8,14 @@ import {
 import type { Account } from '../../support/account';
 import { startTestServer, type TestServer } from '../../support/server';
 import { signUpShop, type TestShop } from '../../support/shop';
+import { startStandIns, type StandIns } from '../../support/standIns';
 import { signIn } from './actions';
 
 interface Fixtures {
   /** A new shop, with only its owner in it. */
   shop: TestShop;
+  /** This test's own outside services, for `connectStandIns`. */
+  standIns: StandIns;
   /**
    * A new device, signed in as the account if there is one. A path is taken from /app/.
    * The test fails if its pages log an error, or call anything but this machine.
@@ -56,6 +59,12 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   baseURL: ({ server }, provide) => provide(`${server.url}/app/`),
 
   shop: async ({ server }, provide) => provide(await signUpShop(server)),
+
+  async standIns({}, provide) {
+    const standIns = await startStandIns();
+    await provide(standIns);
+    await standIns.close();
+  },
 
   async open({ browser, server }, provide) {
     const contexts: BrowserContext[] = [];

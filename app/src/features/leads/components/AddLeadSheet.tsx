@@ -1,0 +1,63 @@
+import { addLead, newLeadInput } from '@pilotlight/domain';
+import { newId, save } from '../../../services/sync';
+import {
+  Sheet,
+  SubmitButton,
+  TextField,
+  useDraftForm,
+} from '../../../shared/components';
+
+export function AddLeadSheet({
+  onAdded,
+  onClose,
+}: {
+  onAdded: () => void;
+  onClose: () => void;
+}) {
+  const form = useDraftForm({
+    schema: newLeadInput,
+    defaultValues: { fromPhone: '', callerName: '', problem: '', address: '' },
+  });
+  const add = form.submit(async values => {
+    await save(addLead.with({ id: newId(), ...values }));
+    onAdded();
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title="New lead"
+      subtitle="Someone to call back, such as from a voicemail."
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={<SubmitButton form={form} label="Add lead" onPress={add} />}
+    >
+      <TextField
+        control={form.control}
+        name="fromPhone"
+        label="Phone"
+        kind="phone"
+      />
+      <TextField
+        control={form.control}
+        name="callerName"
+        label="Name"
+        kind="name"
+        optional
+      />
+      <TextField
+        control={form.control}
+        name="problem"
+        label="Problem"
+        kind="multiline"
+        optional
+      />
+      <TextField
+        control={form.control}
+        name="address"
+        label="Address"
+        optional
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatPhone, mobileNumber, optOutNumber } from '@pilotlight/domain';
+import * as z from 'zod';
+import { newId, save } from '../../../services/sync';
+import {
+  notify,
+  Sheet,
+  SubmitButton,
+  TextField,
+  useDraftForm,
+} from '../../../shared/components';
+
+const schema = z.object({ phone: mobileNumber });
+
+export function OptOutSheet({
+  phone = '',
+  onClose,
+}: {
+  phone?: string;
+  onClose: () => void;
+}) {
+  const form = useDraftForm({
+    schema,
+    defaultValues: { phone: formatPhone(phone) },
+  });
+  const stop = form.submit(async values => {
+    await save(optOutNumber.with({ id: newId(), ...values, optedOut: true }));
+    notify(`${formatPhone(values.phone)} will get no more texts.`);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title="Stop texts to a number"
+      subtitle="It will get no invoices, arrival texts or replies by text."
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={<SubmitButton form={form} label="Stop texts" onPress={stop} />}
+    >
+      <TextField
+        control={form.control}
+        name="phone"
+        label="Phone"
+        kind="phone"
+        onEnter={stop}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { followsMerges } from '../booking';
+import type { Feature } from '../core';
+import { Lead } from './lead';
+import {
+  addLead,
+  editLead,
+  leadsKeepTheirTexts,
+  leadsLeaveWithTheirCustomer,
+} from './rules';
+
+export * from './lead';
+export * from './phoneEvents';
+export { missedCallReply, usualClosedMessage } from './replies';
+export * from './rules';
+
+export const leadsFeature: Feature = {
+  entities: [Lead],
+  rules: [addLead, editLead],
+  reactions: [
+    leadsKeepTheirTexts,
+    leadsLeaveWithTheirCustomer,
+    followsMerges(Lead),
+  ],
+};

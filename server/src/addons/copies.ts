@@ -1,0 +1,75 @@
+import {
+  changesOf,
+  Customer,
+  Job,
+  localTime,
+  Photo,
+  shopDay,
+  shopOf,
+  type Rows,
+} from '@pilotlight/domain';
+import { asShop } from '../db/transaction';
+import type { Written } from '../feature';
+import { connectedServices, defineDelivery } from '../gateways';
+import { readPhotoFile } from '../photos';
+import { Loader } from '../store';
+
+/** Only letters and digits, which every file system takes and none reads as a path. */
+const plainName = (name: string) =>
+  (name.slice(0, 60).match(/[\p{L}\p{N}]+/gu) ?? []).join(' ');
+
+const short = (id: string) => id.slice(-8);
+
+function placeOfPhoto(rows: Rows, id: string) {
+  const photo = rows.find(Photo, id);
+  if (!photo) return undefined;
+  const customer = rows.find(Customer, rows.find(Job, photo.jobId)?.customerId);
+  const day = shopDay(rows, photo.at);
+  const time = localTime(photo.at, shopOf(rows).timezone).replace(':', '');
+  return {
+    folders: [
+      'Photos',
+      day.slice(0, 4),
+      `${plainName(customer?.name ?? '')} ${short(photo.jobId)}`.trim(),
+    ],
+    name: `${day} ${time} ${short(id)}`,
+  };
+}
+
+const copyPhoto = defineDelivery({
+  name: 'copy-photo',
+  through: 'files',
+  ids: ['id'],
+  summary: 'A photo for the file store',
+  async deliver(files, { shopId, id }, { database }) {
+    const { file, place } = await asShop(database, shopId, async sql => ({
+      file: await readPhotoFile(sql, shopId, id),
+      place: await new Loader(sql).settle(rows => placeOfPhoto(rows, id)),
+    }));
+    if (!file || !place) return;
+    const { bytes, contentType } = file;
+    const ending = contentType === 'image/png' ? 'png' : 'jpg';
+    await files.put({
+      path: [...place.folders, `${place.name}.${ending}`],
+      content: bytes,
+      contentType,
+    });
+  },
+});
+
+export const copyDeliveries = [copyPhoto];
+
+export async function queueCopies({ sql, shopId, changes, services }: Written) {
+  const due = [
+    ...changesOf(Photo, changes)
+      .filter(({ before, after }) => after?.uploaded && !before?.uploaded)
+      .map(({ id }) => ({ delivery: copyPhoto, id })),
+  ];
+  if (
+    due.length === 0 ||
+    !(await connectedServices(sql, shopId)).includes('fileStore')
+  )
+    return;
+  for (const { delivery, id } of due)
+    await services.tasks.queue(sql, delivery, { shopId, id });
+}

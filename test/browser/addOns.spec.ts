@@ -10,8 +10,6 @@ import {
   text,
 } from './support';
 
-test.skip(({ isMobile }) => !isMobile, 'The desktop shows the same screens.');
-
 test('an owner connects a phone line and a mail server, and sees their true status', async ({
   shop,
   open,

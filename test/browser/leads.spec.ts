@@ -15,11 +15,6 @@ import {
 
 const [caller, other] = ['+16145550177', '+16145550188'];
 
-test.skip(
-  ({ isMobile }) => !isMobile,
-  'The desktop shows the same screens side by side.',
-);
-
 test('leads are accepted and dismissed without signal', async ({
   shop,
   open,

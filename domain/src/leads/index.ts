@@ -1,4 +1,3 @@
-import { followsMerges } from '../booking';
 import type { Feature } from '../core';
 import { Lead } from './lead';
 import {
@@ -16,9 +15,5 @@ export * from './rules';
 export const leadsFeature: Feature = {
   entities: [Lead],
   rules: [addLead, editLead],
-  reactions: [
-    leadsKeepTheirTexts,
-    leadsLeaveWithTheirCustomer,
-    followsMerges(Lead),
-  ],
+  reactions: [leadsKeepTheirTexts, leadsLeaveWithTheirCustomer],
 };

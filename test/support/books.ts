@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   addLine,
   addPriceItem,
   Document,
@@ -12,6 +13,8 @@ import {
   summarizeTakings,
   takingsIn,
 } from '@pilotlight/domain';
+import { queued } from './account';
+import { newDocument, newHousehold, type TestShop } from './shop';
 import { ShopInMemory } from './shopInMemory';
 
 export const cash = (
@@ -46,6 +49,20 @@ export const listed = (
     priceCents,
     ...values,
   });
+
+/** A repair that was billed and paid so long ago that it has left the devices. */
+export async function paidLongAgo(shop: TestShop, name: string) {
+  const day = addDays(shop.today, -200);
+  const household = newHousehold({ name });
+  const { id, intents } = newDocument({ customerId: household.ids.customerId });
+  const payment = cash(id, 15_400);
+  await shop.owner.save(
+    ...[...household.intents, ...intents, payment].map(intent =>
+      queued(intent, `${day}T18:00:00.000Z`),
+    ),
+  );
+  return { id, day, paymentId: payment.payload.id };
+}
 
 /** A shop in memory with one technician on one job, and short ways to read its books. */
 export class Books extends ShopInMemory {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { can } from '../access';
+import { can, seesPrices, type Actor } from '../access';
 import {
   conflict,
   forbidden,
@@ -16,6 +16,10 @@ type OnAJob = Pick<Document, 'id' | 'jobId'>;
 
 export const notYourInvoice = () =>
   forbidden('You can only work with the invoices of your own jobs.');
+
+export const seesDocumentsOf = (actor: Actor, job: Job) =>
+  can(actor, 'seeAllInvoices') ||
+  (seesPrices(actor) && isOnCrew(job, actor.id));
 
 const takenOver = () =>
   forbidden(

@@ -3,18 +3,17 @@ import { derivedId, type Change } from '../core';
 import type { Discount, Document } from './document';
 import { appendLine, LineItem, linesOf } from './lineItem';
 import { centsIn, deduction, portionsOf, spread } from './portions';
-import type { PricedLine } from './totals';
+import { totalsOf, type PricedLine } from './totals';
 
-export function discountName({ reason, ...size }: Discount): string {
+type Line = PricedLine & Pick<LineItem, 'kind'>;
+
+function discountName({ reason, ...size }: Discount): string {
   const name = reason || 'Discount';
   return 'pct' in size ? `${name} (${size.pct}%)` : name;
 }
 
 /** The negative lines that a discount comes to. It never takes off more than was charged. */
-export function discountLines(
-  lines: readonly (PricedLine & Pick<LineItem, 'kind'>)[],
-  discount: Discount | null,
-) {
+function discountLines(lines: readonly Line[], discount: Discount | null) {
   if (!discount) return [];
   const portions = portionsOf(
     lines.filter(
@@ -31,6 +30,18 @@ export function discountLines(
     ...deduction(share),
     description: discountName(discount),
   }));
+}
+
+/** What a document would come to with these lines, once its discount had followed them. */
+export function totalWithDiscount(
+  lines: readonly Line[],
+  document: Document,
+): number {
+  const kept = lines.filter(line => line.kind !== 'discount');
+  return totalsOf(
+    [...kept, ...discountLines(kept, document.discount)],
+    document,
+  ).totalCents;
 }
 
 /** Keeps a document's discount lines in step with its charges. */

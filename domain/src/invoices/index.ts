@@ -13,7 +13,7 @@ import { editTaxRate, replaceTaxRate, TaxRate } from './taxRates';
 export * from './access';
 export * from './categories';
 export { diagnosticCreditFor } from './diagnosticCredit';
-export { discountLines, discountName } from './discounts';
+export { totalWithDiscount } from './discounts';
 export * from './document';
 export * from './documentRules';
 export * from './estimates';

@@ -1,6 +1,9 @@
+import { percentOf } from '../amounts';
 import { sortedBy, sumOf, type Rows } from '../core';
 import { Customer } from '../customers';
 import { Document, isOwed } from './document';
+import { linesOf, type LineItem } from './lineItem';
+import { totalsOf } from './totals';
 
 export const newestFirst = (documents: readonly Document[]) =>
   sortedBy(
@@ -24,10 +27,48 @@ export const payerName = (
     ? (rows.find(Customer, customerId)?.name ?? 'Customer')
     : 'Walk-in';
 
-/** The job's invoice that is still being written or paid, if it has one. */
-export const unsettledInvoiceOf = (rows: Rows, jobId: string) =>
-  newestFirst(rows.where(Document, 'jobId', jobId)).find(
-    document =>
-      document.kind === 'invoice' &&
-      (document.status === 'Draft' || isOwed(document)),
+const isUnsettledInvoice = (document: Document) =>
+  document.kind === 'invoice' &&
+  (document.status === 'Draft' || isOwed(document));
+
+export const awaitsPayment = (document: Document) =>
+  isUnsettledInvoice(document) && document.balanceCents > 0;
+
+export const awaitsAnswer = ({ kind, status }: Document) =>
+  kind === 'estimate' && (status === 'Draft' || status === 'Sent');
+
+/**
+ * Where billing a job carries on: its unpaid invoice, else the one that already paid for the
+ * repair, else an estimate to accept. With none of these, it needs a new invoice.
+ */
+export function documentToCarryOn(
+  rows: Rows,
+  jobId: string,
+): Document | undefined {
+  const documents = newestFirst(rows.where(Document, 'jobId', jobId));
+  const paidForRepair = ({ id, status }: Document) =>
+    status === 'Paid' &&
+    linesOf(rows, id).some(line => line.category === 'labor');
+  return (
+    documents.find(isUnsettledInvoice) ??
+    documents.find(paidForRepair) ??
+    documents.find(
+      document => awaitsAnswer(document) && document.totalCents > 0,
+    )
   );
+}
+
+/** The deposits that shops usually ask for: the goods that must be ordered, or half the bill. */
+export function likelyDeposits(document: Document, lines: readonly LineItem[]) {
+  const goods = lines.filter(
+    ({ category }) => category === 'part' || category === 'appliance',
+  );
+  const parts = {
+    name: 'Parts',
+    cents: totalsOf(goods, document).subtotalCents,
+  };
+  const half = { name: 'Half', cents: percentOf(document.totalCents, 50) };
+  return (parts.cents === half.cents ? [half] : [parts, half]).filter(
+    ({ cents }) => cents > 0 && cents < document.totalCents,
+  );
+}

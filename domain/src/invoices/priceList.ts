@@ -10,8 +10,9 @@ import {
   type RowOf,
   type Rows,
 } from '../core';
+import { plainWords } from '../customers';
 import { demandAtTheTime } from '../people';
-import { lineCategories } from './categories';
+import { lineCategories, lineCategoryLabels } from './categories';
 
 /** Anything that the shop sells at a set price. */
 export interface Listing {
@@ -66,13 +67,26 @@ export const PriceItem = defineEntity({
 });
 export type PriceItem = RowOf<typeof PriceItem>;
 
-/** Archived items too, by category and name. */
+/** What is on offer, by category and name. */
 export const priceList = (rows: Rows) =>
   sortedBy(
-    rows.all(PriceItem),
+    rows.all(PriceItem).filter(item => !item.archived),
     item => lineCategories.indexOf(item.category),
     item => item.name.toLowerCase(),
   );
+
+export function pricesMatching(
+  items: readonly PriceItem[],
+  typed: string,
+): PriceItem[] {
+  const words = plainWords(typed);
+  return items.filter(({ name, category }) => {
+    const text = plainWords(`${name} ${lineCategoryLabels[category]}`).join(
+      ' ',
+    );
+    return words.every(word => text.includes(word));
+  });
+}
 
 export const addPriceItem = defineRule({
   entity: PriceItem,

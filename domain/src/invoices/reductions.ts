@@ -1,6 +1,5 @@
 import { shareOf } from '../amounts';
 import { invalid, sumOf } from '../core';
-import { discountLines } from './discounts';
 import type { Document } from './document';
 import { lineName, type LineItem } from './lineItem';
 import { centsIn, deduction, portionsOf, spread } from './portions';
@@ -54,20 +53,6 @@ export function returnOf(
     taxable: line.taxable,
     returnOfId: line.id,
   };
-}
-
-/** What returns take off the total, with their tax and less any discount that goes with them. */
-export function worthOfReturns(
-  document: Document,
-  lines: readonly LineItem[],
-  returns: readonly Reduction[],
-): number {
-  const kept = [...lines.filter(line => line.kind !== 'discount'), ...returns];
-  return (
-    document.totalCents -
-    totalsOf([...kept, ...discountLines(kept, document.discount)], document)
-      .totalCents
-  );
 }
 
 /** Lines that lower the total by exactly this much, with tax coming off in proportion. */

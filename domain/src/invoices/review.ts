@@ -12,6 +12,7 @@ import {
 } from '../core';
 import { Document } from './document';
 
+/** When an invoice is flagged for several, the first of them is shown. */
 export const reviewReasons = [
   'overpaid',
   'paidWhileVoid',

@@ -22,7 +22,7 @@ import {
   movePaid,
   retotal,
   returnOf,
-  worthOfReturns,
+  totalWithDiscount,
   type Reduction,
 } from '../invoices';
 import { demandAtTheTime } from '../people';
@@ -90,7 +90,8 @@ export function planRefund(
     };
 
   const reductions = returned.map(line => returnOf(lines, line));
-  const loweredByCents = worthOfReturns(invoice, lines, reductions);
+  const loweredByCents =
+    invoice.totalCents - totalWithDiscount([...lines, ...reductions], invoice);
   if (loweredByCents <= 0)
     throw invalid('Nothing was charged for those lines.', 'returned');
   if (loweredByCents > invoice.totalCents)

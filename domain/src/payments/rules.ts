@@ -49,6 +49,11 @@ function lostPermissionLately(change: Change): boolean {
   );
 }
 
+export const paymentFields = {
+  amountCents: field.positiveCents,
+  checkNo: field.orBlank(field.label).default(null),
+};
+
 /**
  * Records cash, a check, or a card run on the shop's own terminal. The money is already
  * in someone's hand, so an odd state is a matter for review and not for refusal.
@@ -62,8 +67,7 @@ export const recordPayment = defineRule({
     id: field.id,
     documentId: field.id,
     method: z.enum(paymentMethods),
-    amountCents: field.positiveCents,
-    checkNo: field.orBlank(field.label).default(null),
+    ...paymentFields,
     recordedOffline: z.boolean().default(false),
     at: field.instant.optional(),
   }),

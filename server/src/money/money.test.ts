@@ -20,11 +20,16 @@ import {
 } from '@pilotlight/domain';
 import fc from 'fast-check';
 import { queued, succeeded } from '../../../test/support/account';
-import { cash, charge, listed, refund } from '../../../test/support/books';
+import {
+  cash,
+  charge,
+  listed,
+  paidLongAgo,
+  refund,
+} from '../../../test/support/books';
 import { serverForThisFile } from '../../../test/support/server';
 import {
   newDocument,
-  newHousehold,
   signUpShop,
   type TestShop,
 } from '../../../test/support/shop';
@@ -36,20 +41,6 @@ const sum = (amounts: number[]) =>
 
 const takingsOf = async ({ owner }: TestShop, from: string, to = from) =>
   succeeded(await owner.get(`/money/takings?from=${from}&to=${to}`)).takings;
-
-/** A repair that was billed and paid so long ago that it has left the devices. */
-async function paidLongAgo(shop: TestShop, name: string) {
-  const day = addDays(shop.today, -200);
-  const household = newHousehold({ name });
-  const { id, intents } = newDocument({ customerId: household.ids.customerId });
-  const payment = cash(id, 15_400);
-  await shop.owner.save(
-    ...[...household.intents, ...intents, payment].map(intent =>
-      queued(intent, `${day}T18:00:00.000Z`),
-    ),
-  );
-  return { id, day, paymentId: payment.payload.id };
-}
 
 test('takings need the permission, and a sensible period', async () => {
   const shop = await signUpShop(server);

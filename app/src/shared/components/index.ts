@@ -52,6 +52,7 @@ export { IconButton } from './ui/IconButton';
 export { IconTile } from './ui/IconTile';
 export { KeyValue } from './ui/KeyValue';
 export { ListRow } from './ui/ListRow';
+export { LongCard } from './ui/LongCard';
 export { Notice } from './ui/Notice';
 export type { Option } from './ui/Option';
 export { PillSwitch } from './ui/PillSwitch';

@@ -1,0 +1,77 @@
+import {
+  can,
+  Document,
+  newestFirst,
+  seesDocumentsOf,
+  type Job,
+} from '@pilotlight/domain';
+import { usePerson } from '../../../services/session';
+import { useRows } from '../../../services/sync';
+import { Button, Card, Row, Section, Text } from '../../../shared/components';
+import { useOpenDocument, useStartDocument } from '../hooks/useStartDocument';
+import { DocumentRow } from './DocumentRow';
+
+/** A job's estimates and invoices. Draws nothing for someone who may not see them. */
+export function JobDocuments({ job }: { job: Job }) {
+  const person = usePerson();
+  const open = useOpenDocument();
+  const start = useStartDocument();
+  const documents = useRows(
+    rows => newestFirst(rows.where(Document, 'jobId', job.id)),
+    [job.id],
+  );
+  if (!seesDocumentsOf(person, job)) return null;
+
+  // Numbers are never reused, so a draft that was left empty is taken up again.
+  const begin = (kind: Document['kind']) => () => {
+    const blank = documents.find(
+      other =>
+        other.kind === kind &&
+        other.status === 'Draft' &&
+        other.totalCents === 0,
+    );
+    return blank ? open(blank.id) : start(kind, { jobId: job.id });
+  };
+
+  return (
+    <Section title="Estimates and invoices">
+      {documents.length > 0 && (
+        <Card rows>
+          {documents.map(document => (
+            <DocumentRow
+              key={document.id}
+              document={document}
+              onPress={() => open(document.id)}
+            />
+          ))}
+        </Card>
+      )}
+      {can(person, 'writeInvoices') ? (
+        <Row wrap>
+          <Button
+            grow
+            compact
+            variant="secondary"
+            icon="add"
+            label="Estimate"
+            accessibilityLabel="New estimate"
+            onPress={begin('estimate')}
+          />
+          <Button
+            grow
+            compact
+            variant="secondary"
+            icon="add"
+            label="Invoice"
+            accessibilityLabel="New invoice"
+            onPress={begin('invoice')}
+          />
+        </Row>
+      ) : (
+        documents.length === 0 && (
+          <Text tone="muted">The office has not written one yet.</Text>
+        )
+      )}
+    </Section>
+  );
+}

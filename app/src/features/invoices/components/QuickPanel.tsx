@@ -1,0 +1,60 @@
+import {
+  awaitsPayment,
+  Document,
+  documentTitle,
+  payerName,
+} from '@pilotlight/domain';
+import { useCan } from '../../../services/session';
+import { useRow, useRows } from '../../../services/sync';
+import { Button, Row, Sheet } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import { Bill } from './Bill';
+import { DocumentSummary } from './DocumentSummary';
+
+/** A look at a document, and its next step, without leaving the list. */
+export function QuickPanel({
+  documentId,
+  onClose,
+}: {
+  documentId: string;
+  onClose: () => void;
+}) {
+  const navigation = useAppNavigation();
+  const document = useRow(Document, documentId);
+  const payer = useRows(
+    rows => document && payerName(rows, document),
+    [document],
+  );
+  const takesPayments = useCan('takePayments');
+  if (!document) return null;
+
+  const isPayable = takesPayments && awaitsPayment(document);
+  const goTo = (screen: 'Document' | 'TakePayment') => () => {
+    onClose();
+    navigation.navigate(screen, { documentId });
+  };
+
+  return (
+    <Sheet
+      title={documentTitle(document)}
+      subtitle={payer}
+      onClose={onClose}
+      footer={
+        <Row wrap>
+          <Button
+            grow
+            variant={isPayable ? 'secondary' : 'primary'}
+            label={`Open ${document.kind}`}
+            onPress={goTo('Document')}
+          />
+          {isPayable && (
+            <Button grow label="Take payment" onPress={goTo('TakePayment')} />
+          )}
+        </Row>
+      }
+    >
+      <DocumentSummary document={document} />
+      <Bill document={document} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,117 @@
+import {
+  diagnosticCreditFor,
+  editDocument,
+  formatMoney,
+  linesOf,
+  type Document,
+} from '@pilotlight/domain';
+import { useCan } from '../../../../services/session';
+import { save, useRows } from '../../../../services/sync';
+import {
+  Button,
+  Card,
+  Icon,
+  ListRow,
+  Notice,
+  Row,
+  Section,
+} from '../../../../shared/components';
+import { useAppNavigation } from '../../../../shared/navigation';
+import { useEditing } from '../../hooks/useEditing';
+import { useListedPrices } from '../../hooks/useListedPrices';
+
+export type LinesSheet = 'line' | 'prices' | 'discount';
+
+interface Props {
+  document: Document;
+  onOpen: (sheet: LinesSheet) => void;
+}
+
+const mostOffered = 6;
+
+/** Every way to add to a bill, with the usual lines one tap away. */
+export function AddLines({ document, onOpen }: Props) {
+  const { id, kind, status, discount, totalCents } = document;
+  const navigation = useAppNavigation();
+  const managesShop = useCan('manageShop');
+  const { mayReprice, mark } = useEditing(document);
+  const { items, add } = useListedPrices(document);
+  const credit = useRows(
+    rows => diagnosticCreditFor(rows, document),
+    [document],
+  );
+  const lines = useRows(rows => linesOf(rows, id), [id]);
+  const isSettled = status === 'Paid';
+  const usual = items
+    .filter(
+      item => item.pinned && !lines.some(line => line.priceItemId === item.id),
+    )
+    .slice(0, status === 'Draft' ? mostOffered : 0);
+
+  return (
+    <Section title={`Add to this ${kind}`}>
+      <Row wrap>
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          label="Line"
+          accessibilityLabel="Add line"
+          onPress={() => onOpen('line')}
+        />
+        {items.length > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            label="Price list"
+            onPress={() => onOpen('prices')}
+          />
+        )}
+        {mayReprice && !discount && totalCents > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            label="Discount"
+            onPress={() => onOpen('discount')}
+          />
+        )}
+      </Row>
+      {!isSettled && (credit || usual.length > 0) && (
+        <Card rows>
+          {credit && (
+            <ListRow
+              title="Credit the service call"
+              leading={<Icon name="remove-circle" size={24} tone="success" />}
+              value={formatMoney(credit.unitCents)}
+              chevron={false}
+              onPress={() =>
+                save(editDocument.with({ id, diagnosticCredit: true, ...mark }))
+              }
+            />
+          )}
+          {usual.map(item => (
+            <ListRow
+              key={item.id}
+              title={item.name}
+              accessibilityLabel={`Add ${item.name}, ${formatMoney(item.priceCents)}`}
+              leading={<Icon name="add-circle" size={24} tone="brand" />}
+              value={formatMoney(item.priceCents)}
+              chevron={false}
+              onPress={() => add(item)}
+            />
+          ))}
+        </Card>
+      )}
+      {managesShop && items.length === 0 && status === 'Draft' && (
+        <Notice
+          icon="pricetags-outline"
+          message="List your usual fees and repairs, and each is one tap from here."
+          action={{
+            label: 'Set up prices',
+            onPress: () => navigation.navigate('PriceList'),
+          }}
+        />
+      )}
+    </Section>
+  );
+}

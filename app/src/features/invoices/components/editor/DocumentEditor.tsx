@@ -1,0 +1,70 @@
+import { documentTitle, payerName, type Document } from '@pilotlight/domain';
+import { useState } from 'react';
+import { useRows } from '../../../../services/sync';
+import {
+  Columns,
+  IconButton,
+  Screen,
+  Stack,
+} from '../../../../shared/components';
+import { PaymentHistory } from '../../../payments';
+import {
+  useDocumentSteps,
+  type DocumentSheet,
+} from '../../hooks/useDocumentSteps';
+import { DocumentSummary } from '../DocumentSummary';
+import { AcceptSheet } from '../sheets/AcceptSheet';
+import { MoreSheet } from '../sheets/MoreSheet';
+import { VoidSheet } from '../sheets/VoidSheet';
+import { Details } from './Details';
+import { Lines } from './Lines';
+import { NextSteps } from './NextSteps';
+import { Standing } from './Standing';
+
+export function DocumentEditor({ document }: { document: Document }) {
+  const payer = useRows(rows => payerName(rows, document), [document]);
+  const [sheet, setSheet] = useState<DocumentSheet | null>(null);
+  const { next, others } = useDocumentSteps(document, setSheet);
+  const close = () => setSheet(null);
+
+  return (
+    <Screen
+      title={documentTitle(document)}
+      subtitle={payer}
+      width="wide"
+      actions={
+        others.length > 0 && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => setSheet('more')}
+          />
+        )
+      }
+      footer={next && <NextSteps document={document} next={next} />}
+    >
+      <Columns minWidth={380}>
+        <Stack gap="lg">
+          <DocumentSummary document={document} />
+          <Standing document={document} />
+          <Lines document={document} />
+        </Stack>
+        <Stack gap="lg">
+          <PaymentHistory documentId={document.id} />
+          <Details document={document} />
+        </Stack>
+      </Columns>
+      {sheet === 'more' && (
+        <MoreSheet
+          title={documentTitle(document)}
+          steps={others}
+          onClose={close}
+        />
+      )}
+      {sheet === 'accept' && (
+        <AcceptSheet estimate={document} onClose={close} />
+      )}
+      {sheet === 'void' && <VoidSheet document={document} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  amountAskedFor,
+  formatInstant,
+  formatMoney,
+  Review,
+  reviewReasonLabels,
+  type Document,
+} from '@pilotlight/domain';
+import { useRows, useShop, useToday } from '../../../../services/sync';
+import { Notice } from '../../../../shared/components';
+import { useAppNavigation } from '../../../../shared/navigation';
+
+/** What has happened to a document that its status alone does not tell. */
+export function Standing({ document }: { document: Document }) {
+  const navigation = useAppNavigation();
+  const { timezone } = useShop();
+  const today = useToday();
+  const { id, acceptedAt, acceptedBy, voidedAt, voidReason, balanceCents } =
+    document;
+  const review = useRows(
+    rows =>
+      rows
+        .where(Review, 'documentId', id)
+        .find(({ resolvedAt }) => !resolvedAt),
+    [id],
+  );
+  const askedCents = amountAskedFor(document);
+  return (
+    <>
+      {review && (
+        <Notice
+          tone="warning"
+          message={reviewReasonLabels[review.reason]}
+          action={{
+            label: 'Review',
+            onPress: () => navigation.navigate('NeedsReview'),
+          }}
+        />
+      )}
+      {!!acceptedAt && (
+        <Notice
+          tone="success"
+          title={`Accepted by ${acceptedBy || 'the customer'}`}
+          message={formatInstant(acceptedAt, timezone, today)}
+        />
+      )}
+      {!!voidedAt && (
+        <Notice
+          tone="neutral"
+          icon="ban-outline"
+          title={`Voided: ${voidReason}`}
+          message={formatInstant(voidedAt, timezone, today)}
+        />
+      )}
+      {askedCents > 0 && askedCents < balanceCents && (
+        <Notice
+          icon="wallet-outline"
+          message={`A deposit of ${formatMoney(askedCents)} is due first.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import {
+  addLine,
+  deleteLine,
+  editLine,
+  formatMoney,
+  lineCategoryLabels,
+  lineCents,
+  lineFields,
+  type Document,
+  type LineItem,
+} from '@pilotlight/domain';
+import * as z from 'zod';
+import { newId, save } from '../../../../services/sync';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  Columns,
+  DraftNotice,
+  MoneyField,
+  NumberField,
+  Sheet,
+  SubmitButton,
+  SwitchField,
+  TextField,
+  useDraftForm,
+} from '../../../../shared/components';
+import { saveChanges } from '../../../../shared/utils/saveChanges';
+import { useEditing } from '../../hooks/useEditing';
+import { categoryOptions } from '../../looks';
+
+interface Props {
+  document: Document;
+  /** Leave out for a new line. */
+  line?: LineItem;
+  onClose: () => void;
+}
+
+const schema = z.object(lineFields);
+
+export function LineSheet({ document, line, onClose }: Props) {
+  const { mayReprice, mark } = useEditing(document);
+  const form = useDraftForm({
+    schema,
+    defaultValues: line ?? {
+      category: 'labor',
+      description: '',
+      qty: 1,
+      taxable: true,
+    },
+    draftKey: `line/${line?.id ?? document.id}`,
+  });
+  const { control } = form;
+  const typed = form.watch();
+  const ratePct = document.taxExempt ? 0 : document.taxRates[typed.category];
+  const isPriceFixed = !mayReprice && !!line?.priceItemId;
+  const priced = schema.safeParse(typed).data;
+
+  const submit = form.submit(async values => {
+    if (line) await saveChanges(editLine, line, { ...values, ...mark });
+    else
+      await save(
+        addLine.with({
+          id: newId(),
+          documentId: document.id,
+          ...values,
+          ...mark,
+        }),
+      );
+    onClose();
+  });
+
+  function abandon() {
+    form.discardDraft();
+    onClose();
+  }
+
+  const removal = line && (
+    <Button
+      variant="quietDanger"
+      label="Remove"
+      onPress={async () => {
+        await save(deleteLine.with({ id: line.id, ...mark }));
+        abandon();
+      }}
+    />
+  );
+
+  return (
+    <Sheet
+      title={line ? 'Edit line' : 'New line'}
+      dirty={form.formState.isDirty}
+      onClose={abandon}
+      footer={
+        <SubmitButton
+          form={form}
+          label={line ? 'Save line' : `Add to ${document.kind}`}
+          beside={removal}
+          onPress={submit}
+        />
+      }
+    >
+      <DraftNotice form={form} />
+      <Card gap="lg">
+        <ChoiceField
+          control={control}
+          name="category"
+          label="Category"
+          options={categoryOptions}
+        />
+        <TextField
+          control={control}
+          name="description"
+          label="Description"
+          optional
+          placeholder={lineCategoryLabels[typed.category]}
+        />
+        <Columns minWidth={120} gap="md">
+          <NumberField
+            control={control}
+            name="qty"
+            label="Quantity"
+            hint={
+              priced && priced.qty !== 1
+                ? `Comes to ${formatMoney(lineCents(priced))}`
+                : undefined
+            }
+          />
+          <MoneyField
+            control={control}
+            name="unitCents"
+            label="Price"
+            disabled={isPriceFixed}
+            hint={isPriceFixed ? 'Set by the price list' : undefined}
+            onEnter={submit}
+          />
+        </Columns>
+        <SwitchField
+          control={control}
+          name="taxable"
+          label="Taxable"
+          hint={`Tax on ${lineCategoryLabels[typed.category].toLowerCase()} is ${ratePct}% on this ${document.kind}.`}
+        />
+      </Card>
+    </Sheet>
+  );
+}

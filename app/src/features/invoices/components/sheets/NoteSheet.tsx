@@ -1,0 +1,55 @@
+import {
+  documentFields,
+  editDocument,
+  type Document,
+} from '@pilotlight/domain';
+import * as z from 'zod';
+import { save } from '../../../../services/sync';
+import {
+  DraftNotice,
+  Sheet,
+  SubmitButton,
+  TextField,
+  useDraftForm,
+} from '../../../../shared/components';
+import { useEditing } from '../../hooks/useEditing';
+
+export const noteTitles = { invoice: 'Work done', estimate: 'Work proposed' };
+
+const schema = z.object({ note: documentFields.note });
+
+export function NoteSheet({
+  document,
+  onClose,
+}: {
+  document: Document;
+  onClose: () => void;
+}) {
+  const { id, kind, note } = document;
+  const { mark } = useEditing(document);
+  const form = useDraftForm({
+    schema,
+    defaultValues: { note },
+    draftKey: `documentNote/${id}`,
+  });
+  const submit = form.submit(values =>
+    save(editDocument.with({ id, ...values, ...mark })).then(onClose),
+  );
+  return (
+    <Sheet
+      title={noteTitles[kind]}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
+    >
+      <DraftNotice form={form} />
+      <TextField
+        control={form.control}
+        name="note"
+        kind="multiline"
+        autoFocus
+        label="Note to the customer"
+        hint={`It appears on the ${kind}.`}
+      />
+    </Sheet>
+  );
+}

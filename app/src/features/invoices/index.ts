@@ -1,0 +1,7 @@
+export {
+  CustomerBalance,
+  CustomerDocuments,
+} from './components/CustomerDocuments';
+export { DocumentRow } from './components/DocumentRow';
+export { JobDocuments } from './components/JobDocuments';
+export { useJobInvoice } from './hooks/useStartDocument';

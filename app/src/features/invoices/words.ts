@@ -1,0 +1,52 @@
+import {
+  daysOverdue,
+  formatDate,
+  formatMoney,
+  isOwed,
+  localDay,
+  type Document,
+} from '@pilotlight/domain';
+
+/** `today`, `Jan 7`, or with the year when it is another. */
+function shortDay(day: string, today: string): string {
+  if (day === today) return 'today';
+  return formatDate(
+    day,
+    day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : undefined,
+  );
+}
+
+/** The date that matters most about a document: `3 days overdue`, `Due Jan 21`, `Issued today`. */
+export function timingOf(
+  document: Document,
+  timezone: string,
+  today: string,
+): string {
+  const { dueOn, issuedOn, createdAt } = document;
+  const late = daysOverdue(document, today);
+  if (late > 0) return late === 1 ? '1 day overdue' : `${late} days overdue`;
+  if (dueOn && isOwed(document)) return `Due ${shortDay(dueOn, today)}`;
+  return issuedOn
+    ? `Issued ${shortDay(issuedOn, today)}`
+    : `Started ${shortDay(localDay(createdAt, timezone), today)}`;
+}
+
+/** The amount that matters most about a document. */
+export function headlineOf(document: Document): {
+  label: string;
+  amount: string;
+} {
+  const { status, balanceCents, totalCents } = document;
+  if (balanceCents < 0)
+    return { label: 'Customer’s credit', amount: formatMoney(-balanceCents) };
+  if (isOwed(document))
+    return { label: 'Amount due', amount: formatMoney(balanceCents) };
+  const kind = document.kind === 'invoice' ? 'Invoice' : 'Estimate';
+  return {
+    label: status === 'Void' ? 'Canceled amount' : `${kind} total`,
+    amount: formatMoney(totalCents),
+  };
+}
+
+export const termsInWords = (days: number) =>
+  days === 0 ? 'On receipt' : `Net ${days}`;

@@ -1,0 +1,57 @@
+import {
+  paymentMethodLabels,
+  paymentMethods,
+  type PaymentMethod,
+} from '@pilotlight/domain';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text, Touchable } from '../../../shared/components';
+import { colors, radius, shadow, space } from '../../../theme';
+import { methodIcons } from '../looks';
+
+interface Props {
+  value: PaymentMethod | null;
+  onChange: (method: PaymentMethod) => void;
+  unavailable: PaymentMethod | null;
+}
+
+export function MethodTiles({ value, onChange, unavailable }: Props) {
+  return (
+    <Row role="radiogroup" aria-label="How are they paying?" align="stretch">
+      {paymentMethods.map(method => {
+        const selected = method === value;
+        return (
+          <Touchable
+            key={method}
+            role="radio"
+            aria-checked={selected}
+            disabled={method === unavailable}
+            onPress={() => onChange(method)}
+            style={[styles.tile, selected && styles.selected]}
+          >
+            <Icon
+              name={methodIcons[method]}
+              size={26}
+              tone={selected ? 'onBrand' : 'brand'}
+            />
+            <Text variant="strong" tone={selected ? 'onBrand' : 'default'}>
+              {paymentMethodLabels[method]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+    ...shadow.card,
+  },
+  selected: { backgroundColor: colors.brand.solid },
+});

@@ -1,0 +1,166 @@
+import {
+  amountAskedFor,
+  formatMoney,
+  likelyTenders,
+  type Document,
+  type PaymentMethod,
+} from '@pilotlight/domain';
+import { useOnline } from '../../../services/sync';
+import {
+  AmountRow,
+  Card,
+  ChoiceChips,
+  MoneyField,
+  Notice,
+  Screen,
+  Stack,
+  SubmitButton,
+  Text,
+  TextField,
+} from '../../../shared/components';
+import { usePaymentForm, type Taken } from '../hooks/usePaymentForm';
+import { MethodTiles } from './MethodTiles';
+
+interface Props {
+  invoice: Document;
+  subtitle: string | undefined;
+  /** None is chosen at first, so that a double tap on the way here records nothing. */
+  method: PaymentMethod | null;
+  onMethod: (method: PaymentMethod) => void;
+  onTaken: (taken: Taken) => void;
+}
+
+const byMethod = { cash: 'in cash', check: 'by check', card: 'by card' };
+
+export function PaymentForm({
+  invoice,
+  subtitle,
+  method,
+  onMethod,
+  onTaken,
+}: Props) {
+  const online = useOnline();
+  const usable = method === 'card' && !online ? null : method;
+  const { form, submit, preview, choose } = usePaymentForm(
+    invoice,
+    usable,
+    onTaken,
+  );
+  const { control } = form;
+  const dueCents = Math.max(0, invoice.balanceCents);
+  const askedCents = amountAskedFor(invoice);
+  const isDeposit = askedCents < dueCents;
+  const amount = choose('amountCents');
+  const label = preview
+    ? `Record ${formatMoney(preview.amountCents)} ${byMethod[preview.method]}`
+    : 'Record payment';
+
+  return (
+    <Screen
+      title="Take payment"
+      subtitle={subtitle}
+      width="narrow"
+      footer={
+        usable && <SubmitButton form={form} label={label} onPress={submit} />
+      }
+    >
+      <Stack gap="xxs" align="center" padding="sm">
+        <Text variant="label" tone="muted">
+          {isDeposit ? `Deposit on ${formatMoney(dueCents)}` : 'Amount due'}
+        </Text>
+        <Text variant="display" numeric>
+          {formatMoney(askedCents)}
+        </Text>
+      </Stack>
+      {dueCents === 0 && (
+        <Notice
+          tone="warning"
+          title="Nothing is owed any more"
+          message="This invoice was just paid or voided. Record only money that you have already taken."
+        />
+      )}
+      <MethodTiles
+        value={usable}
+        onChange={onMethod}
+        unavailable={online ? null : 'card'}
+      />
+      {!online && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="Cards need a connection. Take cash or a check, and it syncs when you have signal."
+        />
+      )}
+      {usable === 'card' && (
+        <Notice
+          icon="card-outline"
+          message="Run the card on the shop’s own terminal, then record it here."
+        />
+      )}
+
+      {usable && (
+        <Card gap="lg">
+          <Stack gap="xs">
+            <MoneyField
+              control={control}
+              name="amountCents"
+              label="Amount"
+              hint="Enter less for a part or split payment."
+            />
+            {isDeposit && (
+              <ChoiceChips
+                label="How much"
+                options={[
+                  { value: askedCents, label: 'Deposit' },
+                  { value: dueCents, label: 'Whole balance' },
+                ]}
+                {...amount}
+              />
+            )}
+          </Stack>
+          {usable === 'cash' && (
+            <Stack gap="xs">
+              <MoneyField
+                control={control}
+                name="tenderedCents"
+                label="Cash handed over"
+                optional
+              />
+              <ChoiceChips
+                label="Usual bills"
+                options={likelyTenders(amount.value ?? 0).map(cents => ({
+                  value: cents,
+                  label: formatMoney(cents),
+                }))}
+                {...choose('tenderedCents')}
+              />
+            </Stack>
+          )}
+          {usable === 'check' && (
+            <TextField
+              control={control}
+              name="checkNo"
+              kind="digits"
+              label="Check number"
+              optional
+            />
+          )}
+          {!!preview?.changeCents && (
+            <AmountRow
+              total
+              tone="success"
+              label="Change due"
+              cents={preview.changeCents}
+            />
+          )}
+          {preview && preview.amountCents < dueCents && (
+            <AmountRow
+              label="Left to pay"
+              cents={dueCents - preview.amountCents}
+            />
+          )}
+        </Card>
+      )}
+    </Screen>
+  );
+}

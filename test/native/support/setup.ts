@@ -18,6 +18,11 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  // Its own mock leaves out the handle, which holds our title and Close.
+  default: ({ handleComponent, children }) => {
+    const { createElement: element, Fragment } = require('react');
+    return element(Fragment, null, element(handleComponent), children);
+  },
 }));
 
 jest.mock('expo-modules-core', () => require('./expoModules'));

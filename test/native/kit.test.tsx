@@ -1,0 +1,95 @@
+import { field, invalid } from '@pilotlight/domain';
+import {
+  act,
+  render,
+  renderAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import * as z from 'zod';
+import {
+  Button,
+  MoneyField,
+  Sheet,
+  Stack,
+  SubmitButton,
+  useDraftForm,
+} from '../../app/src/shared/components';
+
+const press = (name: string) =>
+  userEvent.press(screen.getByRole('button', { name }));
+
+function PriceForm({ save, draftKey }) {
+  const form = useDraftForm({
+    schema: z.object({ cents: field.cents.nullable() }),
+    defaultValues: { cents: null },
+    draftKey,
+  });
+  return (
+    <Stack>
+      <MoneyField control={form.control} name="cents" label="Price" />
+      <SubmitButton form={form} label="Save" onPress={form.submit(save)} />
+    </Stack>
+  );
+}
+
+async function savePrice(typed: string) {
+  await userEvent.paste(screen.getByLabelText('Price'), typed);
+  await press('Save');
+}
+
+test('a second tap does nothing while the first is at work', async () => {
+  let finish;
+  const pay = jest.fn(() => new Promise(resolve => (finish = resolve)));
+  render(<Button label="Pay" onPress={pay} />);
+
+  await press('Pay');
+  await press('Pay');
+  expect(pay).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button')).toBeBusy();
+
+  await act(async () => finish());
+  expect(screen.getByRole('button')).not.toBeBusy();
+});
+
+test('an unclear amount is questioned, even where none is required', async () => {
+  const save = jest.fn();
+  render(<PriceForm save={save} />);
+
+  await savePrice('12,5');
+  expect(await screen.findByText(/Did you mean 12\.5/)).toBeOnTheScreen();
+  await savePrice('$1,250');
+  expect(save.mock.calls).toEqual([[{ cents: 125_000 }]]);
+});
+
+test('a draft outlives a refusal, but not a save', async () => {
+  const save = jest
+    .fn()
+    .mockRejectedValueOnce(invalid('Over the balance.', 'cents'));
+  const open = () => renderAsync(<PriceForm save={save} draftKey="price" />);
+  const reopen = () => screen.unmountAsync().then(open);
+  await open();
+
+  await savePrice('89.5');
+  expect(await screen.findAllByText('Over the balance.')).not.toHaveLength(0);
+  await reopen();
+  expect(await screen.findByDisplayValue('89.50')).toBeOnTheScreen();
+
+  await press('Save');
+  await reopen();
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('');
+});
+
+test('a sheet with typed text asks before it closes', async () => {
+  const onClose = jest.fn();
+  render(<Sheet dirty title="Note" onClose={onClose} />);
+  await screen.findByRole('button', { name: 'Close' });
+
+  await press('Close');
+  await press('Keep editing');
+  expect(onClose).not.toHaveBeenCalled();
+
+  await press('Close');
+  await press('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});

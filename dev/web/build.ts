@@ -1,21 +1,12 @@
-import { join } from 'node:path';
-import { root, run } from '../../scripts/lib/system.mjs';
+import { run } from '../../scripts/lib/system.mjs';
+import { webBuild } from './options.mjs';
 
 /** Builds the web app with the local `PushGateway` in it, and gives the folder to serve as `WEB_ROOT`. */
 export async function buildWebWithPush(
   relayUrl: string,
   { name = 'dev-web', mode = 'development' } = {},
 ) {
-  const folder = join(root, 'dist', name);
-  const entry = `${join(root, 'dev/web/index.js')}?${new URLSearchParams({ relay: relayUrl })}`;
-  const options = [
-    '--mode',
-    mode,
-    '--env',
-    `entry=${entry}`,
-    '--env',
-    `output=${folder}`,
-  ];
+  const { folder, options } = webBuild(relayUrl, { name, mode });
   const code = await run('npm', [
     'exec',
     '--workspace=app',

@@ -1,7 +1,9 @@
 /* global __resourceQuery */
 import { launch } from '../../app/launch.web';
 import { localPushGateway } from './localPushGateway';
+import { reloadOnRebuild } from './reload';
 
-const relayUrl = new URLSearchParams(__resourceQuery).get('relay');
+const options = new URLSearchParams(__resourceQuery);
 
-launch({ pushGateway: localPushGateway(relayUrl) });
+launch({ pushGateway: localPushGateway(options.get('relay')) });
+if (options.get('reload') === 'true') reloadOnRebuild();

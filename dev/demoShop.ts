@@ -1,0 +1,25 @@
+import { Account } from '../test/support/account';
+import { buildSampleShop } from './sampleShop';
+import type { StandIns } from './standIns';
+
+export const demoLogins = {
+  domain: 'northside.example',
+  password: 'blue-flame-demo',
+};
+
+/** Builds the demo shop unless the server already has it, and connects it to the stand-ins. */
+export async function ensureDemoShop(url: string, standIns: StandIns) {
+  const owner = await Account.signIn(
+    url,
+    `dana@${demoLogins.domain}`,
+    demoLogins.password,
+  ).catch(() => undefined);
+  if (owner) return void (await standIns.connect(url, owner.session));
+
+  const shop = await buildSampleShop(url, demoLogins, {
+    days: 35,
+    jobs: 700,
+    customers: 560,
+  });
+  await standIns.connect(url, shop.owner.session);
+}

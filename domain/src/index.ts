@@ -10,6 +10,7 @@ export * from './core';
 export * from './customers';
 export * from './dates';
 export * from './dispatch';
+export * from './history';
 export * from './invoices';
 export * from './jobs';
 export * from './leads';

@@ -5,6 +5,7 @@ import { authFeature } from './auth';
 import { dispatchFeature } from './dispatch';
 import { bookingFeature } from './booking';
 import type { ServerFeature } from './feature';
+import { historyFeature } from './history';
 import { invoicesFeature } from './invoices';
 import { leadsFeature } from './leads';
 import { moneyFeature } from './money';
@@ -23,6 +24,7 @@ export const features: ServerFeature[] = [
   bookingFeature,
   jobsFeature,
   dispatchFeature,
+  historyFeature,
   invoicesFeature,
   leadsFeature,
   moneyFeature,

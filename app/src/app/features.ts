@@ -10,6 +10,8 @@ export { invoices } from '../features/invoices/routes';
 export { jobs } from '../features/jobs/routes';
 export { leads } from '../features/leads/routes';
 export { money } from '../features/money/routes';
+export { people } from '../features/people/routes';
+export { history } from '../features/history/routes';
 export { more } from '../features/more/routes';
 export { payments } from '../features/payments/routes';
 export { photos } from '../features/photos/routes';

@@ -19,6 +19,7 @@ export const alertTopics = [
   'review',
   'lead',
   'addOns',
+  'handIn',
 ] as const;
 export type AlertTopic = (typeof alertTopics)[number];
 

@@ -1,11 +1,13 @@
 import type { Feature } from '../core';
+import { HandIn } from './handIn';
 import { editPerson, editWage } from './rules';
 import { User, Wage } from './user';
 
+export * from './handIn';
 export * from './rules';
 export * from './user';
 
 export const peopleFeature: Feature = {
-  entities: [User, Wage],
+  entities: [User, Wage, HandIn],
   rules: [editPerson, editWage],
 };

@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { permissions, roles } from '../access';
-import { defineEntity, everyone, field, onlyWith, type RowOf } from '../core';
+import {
+  defineEntity,
+  everyone,
+  field,
+  onlyWith,
+  type RowOf,
+  type Rows,
+} from '../core';
 
 const capacity = field.count.max(100, 'That is too many.');
 
@@ -33,8 +40,21 @@ export const User = defineEntity({
 });
 export type User = RowOf<typeof User>;
 
+export const personName = (rows: Rows, id: string) =>
+  rows.find(User, id)?.name ?? 'Someone';
+
+export const personForm = z
+  .object(userFields)
+  .omit({ permissions: true, active: true });
+
 export const payTypes = ['hourly', 'salary', 'salaryPlusCommission'] as const;
 export type PayType = (typeof payTypes)[number];
+
+export const payTypeLabels: Record<PayType, string> = {
+  hourly: 'Hourly',
+  salary: 'Salary',
+  salaryPlusCommission: 'Salary plus commission',
+};
 
 export const wageFields = {
   payType: z.enum(payTypes),
@@ -45,6 +65,8 @@ export const wageFields = {
   /** For hourly people. Salary plus commission always earns it. */
   earnsCommission: z.boolean(),
 };
+
+export const wageForm = z.object(wageFields);
 
 /** A person's pay, under the person's own id. It stands apart so that a row policy can guard it. */
 export const Wage = defineEntity({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import type { User } from '@pilotlight/domain';
 import type { Sql } from '../db/transaction';
+import { cancelCodes } from './codes';
 
 let decoy: Promise<string> | undefined;
 
@@ -27,5 +28,23 @@ export async function storePassword(
     `insert into passwords (shop_id, user_id, hash) values ($1, $2, $3)
      on conflict (shop_id, user_id) do update set hash = excluded.hash`,
     [user.shopId, user.id, passwordHash],
+  );
+}
+
+/**
+ * Ends every other way in: the person's codes, and their devices but for the one named.
+ * After the commit, wake the shop, so that those devices' held pulls end at once.
+ */
+export async function replacePassword(
+  sql: Sql,
+  user: Pick<User, 'id' | 'shopId'>,
+  passwordHash: string,
+  keptSessionId: string | null = null,
+) {
+  await storePassword(sql, user, passwordHash);
+  await cancelCodes(sql, user);
+  await sql.query(
+    'delete from sessions where shop_id = $1 and user_id = $2 and id is distinct from $3',
+    [user.shopId, user.id, keptSessionId],
   );
 }

@@ -24,20 +24,16 @@ import {
   renewSession,
   startSession,
 } from './sessions';
+import { judgeGuess } from './throttle';
 
 const newShops: RateLimit = { name: 'sign-up', most: 300, perSeconds: 3600 };
 
-// Wrong guesses count against the guesser's network, so a stranger cannot lock anyone out.
-const guessesAtOneEmail: RateLimit = {
-  name: 'guess-one',
-  most: 10,
-  perSeconds: 900,
-};
-const guessesAtAnyEmail: RateLimit = {
-  name: 'guess-any',
-  most: 300,
-  perSeconds: 900,
-};
+export const signInOptions = publicRoute({
+  method: 'get',
+  path: '/auth/options',
+  summary: 'Tell whether this server takes new shops',
+  handle: async ({ services }) => ({ signupOpen: services.config.signupOpen }),
+});
 
 export const signUp = publicRoute({
   method: 'post',
@@ -72,29 +68,23 @@ export const signIn = publicRoute({
   body: signInInput,
   async handle(call) {
     const { body, services, request } = call;
-    const network = networkOf(request);
-    const throttle = async (action: 'check' | 'spend') => {
-      await services.rateLimits[action](
-        guessesAtOneEmail,
-        `${network} ${body.email}`,
-      );
-      await services.rateLimits[action](guessesAtAnyEmail, network);
-    };
-
-    await throttle('check');
-    const { rows } = await services.database.pool.query<
-      User & { hash: string }
-    >(
-      `select ${columnsOf(User, 'u')}, p.hash
-       from users u join passwords p on (p.shop_id, p.user_id) = (u.shop_id, u.id)
-       where u.email = $1 and u.active`,
-      [body.email],
+    const user = await judgeGuess(
+      services,
+      networkOf(request),
+      body.email,
+      async () => {
+        const { rows } = await services.database.pool.query<
+          User & { hash: string }
+        >(
+          `select ${columnsOf(User, 'u')}, p.hash
+           from users u join passwords p on (p.shop_id, p.user_id) = (u.shop_id, u.id)
+           where u.email = $1 and u.active`,
+          [body.email],
+        );
+        return (await isPassword(body.password, rows[0]?.hash)) && rows[0];
+      },
     );
-    const [user] = rows;
-    const isRight = await isPassword(body.password, user?.hash);
-    // Checked again, or a burst of guesses would all pass before any had been counted.
-    await throttle(isRight ? 'check' : 'spend');
-    if (!user || !isRight)
+    if (!user)
       throw new Refusal(
         401,
         'wrong_credentials',

@@ -15,6 +15,9 @@ import { issueAccessToken } from './accessTokens';
 
 export const idleDays = 90;
 
+export const signedOut = () =>
+  new Refusal(401, 'signed_out', 'You were signed out. Sign in again.');
+
 const sha256 = (text: string) => createHash('sha256').update(text).digest();
 
 function refreshTokenFor(
@@ -83,8 +86,7 @@ export async function renewSession(
   refreshToken: string,
 ): Promise<SignedIn> {
   const session = await findSession(services, refreshToken);
-  if (!session)
-    throw new Refusal(401, 'signed_out', 'You were signed out. Sign in again.');
+  if (!session) throw signedOut();
   if (!session.user.active)
     throw new Refusal(401, 'deactivated', 'Your account was deactivated.');
   return signedIn(services, session.user, session.sessionId, session.successor);

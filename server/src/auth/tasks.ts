@@ -10,6 +10,9 @@ export const forgetExpiredSignIns = defineTask<object, Services>({
       'delete from sessions where last_seen_at < now() - make_interval(days => $1)',
       [idleDays],
     );
+    await database.pool.query(
+      'delete from sign_in_codes where expires_at < now()',
+    );
     await rateLimits.forgetExpired();
   },
 });

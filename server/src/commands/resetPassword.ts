@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { hashPassword, storePassword } from '../auth';
+import { hashPassword, replacePassword } from '../auth';
 import type { Config } from '../config';
 import { appliedMigrations, pendingAfter } from '../db/migrate';
 import { asServer } from '../db/transaction';
@@ -38,11 +38,7 @@ export function resetPasswordCommand(config: Config, email: string) {
       const [user] = rows;
       if (!user)
         throw new OperatorError(`No active account has the email ${email}.`);
-      await storePassword(sql, user, hash);
-      await sql.query(
-        'delete from sessions where shop_id = $1 and user_id = $2',
-        [user.shopId, user.id],
-      );
+      await replacePassword(sql, user, hash);
       return user;
     });
     console.log(

@@ -19,13 +19,19 @@ export type Authenticate = (
 
 const publicBodyBytes = 64 * 1024;
 
-function bodyParserFor({ kind, bytes, access }: Route): RequestHandler {
+function bodyParserFor({
+  kind,
+  bytes,
+  access,
+  largeBody,
+}: Route): RequestHandler {
   const anyType = () => true;
   if (bytes) return express.raw({ type: anyType, limit: bytes });
   if (kind === 'page') return express.urlencoded({ limit: publicBodyBytes });
   // Another site's form cannot send this content type, which is what protects the sign-in cookie.
   return express.json({
-    limit: access === 'public' ? publicBodyBytes : limits.bodyBytes,
+    limit:
+      access === 'public' && !largeBody ? publicBodyBytes : limits.bodyBytes,
   });
 }
 

@@ -27,6 +27,8 @@ interface Terms<Who, Body, Query, Params> {
   kind?: 'page';
   /** Takes the body as bytes, up to this many. They arrive in `request.body`. */
   bytes?: number;
+  /** Lets a public route take as much JSON as a signed-in one. */
+  largeBody?: true;
   body?: z.ZodType<Body>;
   query?: z.ZodType<Query>;
   params?: z.ZodType<Params>;

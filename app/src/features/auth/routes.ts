@@ -5,6 +5,8 @@ declare global {
     interface RootParamList {
       SignIn: undefined;
       CreateShop: undefined;
+      ResetPassword: undefined;
+      Join: { code?: string } | undefined;
     }
   }
 }
@@ -22,6 +24,18 @@ export const auth: Feature = {
       title: 'Create your shop',
       signedOut: true,
       load: () => import('./screens/CreateShopScreen'),
+    },
+    ResetPassword: {
+      path: 'reset-password',
+      title: 'Reset your password',
+      signedOut: true,
+      load: () => import('./screens/ResetPasswordScreen'),
+    },
+    Join: {
+      path: 'join',
+      title: 'Join your shop',
+      signedOut: true,
+      load: () => import('./screens/JoinScreen'),
     },
   },
 };

@@ -1,4 +1,4 @@
-import type { SignedIn } from '@pilotlight/domain';
+import type { OutboxItem, SignedIn } from '@pilotlight/domain';
 import type { ApiClient } from './client';
 
 export const authApi = (api: ApiClient) => ({
@@ -19,6 +19,17 @@ export const authApi = (api: ApiClient) => ({
       url: '/auth/logout',
       data: { refreshToken },
       timeout: 4000,
+    }),
+
+  handIn: (data: {
+    refreshToken: string | null;
+    userId: string;
+    items: OutboxItem[];
+  }) =>
+    api.anonymous<{ receivedIds: string[] }>({
+      method: 'post',
+      url: '/auth/hand-in',
+      data,
     }),
 
   health: (baseURL: string) =>

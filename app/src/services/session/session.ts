@@ -11,9 +11,11 @@ import type { ApiClient } from '../api/client';
 import { readJson, removeUnder, writeJson } from '../storage/keyValue';
 import { inTurn } from '../sync/inTurn';
 import { Observable } from '../sync/observable';
+import { Repeater } from '../sync/repeater';
 import { cachePrefix } from '../sync/rowCache';
 import { Credentials } from './credentials';
 import type { Device } from './device';
+import { handedIn, handInQueue } from './handIn';
 import { Workspace } from './workspace';
 
 export interface SessionState {
@@ -24,7 +26,12 @@ export interface SessionState {
   signedOutBecause: Problem | null;
 }
 
-const keys = { server: 'server', person: 'person', owedSignOut: 'owedSignOut' };
+const keys = {
+  server: 'server',
+  person: 'person',
+  owedSignOut: 'owedSignOut',
+  owedHandIn: 'owedHandIn',
+};
 
 /** Who is signed in on this device. It opens with no signal. */
 export class Session {
@@ -38,6 +45,10 @@ export class Session {
   private otherTabs = { post() {} };
   private readonly auth;
   private readonly transition = inTurn();
+  private readonly handIns = new Repeater(
+    () => this.transition(() => this.settleHandIn()).then(() => false),
+    () => {},
+  );
 
   constructor(
     private readonly api: ApiClient,
@@ -59,6 +70,7 @@ export class Session {
       await this.followStorage();
       if (!this.workspace && (await readJson(storage, keys.owedSignOut)))
         await this.endOnServer();
+      void this.handIns.run();
     });
   }
 
@@ -88,6 +100,8 @@ export class Session {
   /** Signs in through any route that answers as `/auth/login` does. */
   enter(path: string, input: object): Promise<void> {
     return this.transition(async () => {
+      // The last chance, since signing in replaces the token that it needs.
+      await this.settleHandIn().catch(() => {});
       const signedIn = await this.auth.enter(path, {
         ...input,
         deviceName: this.device.name(),
@@ -96,6 +110,7 @@ export class Session {
       await this.device.storage.setMany({
         [keys.person]: JSON.stringify(signedIn.user),
         [keys.owedSignOut]: '',
+        [keys.owedHandIn]: '',
       });
       await this.open(signedIn.user, signedIn);
       this.otherTabs.post();
@@ -142,7 +157,8 @@ export class Session {
         onLost: reason =>
           void this.transition(
             async () =>
-              this.credentials === credentials && this.close(reason.toJSON()),
+              this.credentials === credentials &&
+              this.expel(person, reason.toJSON()),
           ),
       },
     );
@@ -159,6 +175,27 @@ export class Session {
     );
     this.state.set({ status: status(), person, signedOutBecause: null });
     void workspace.goLive();
+  }
+
+  /** The shop's data leaves the device at once. A deactivated person's queue then goes to an owner. */
+  private async expel(person: User, reason: Problem) {
+    try {
+      if (reason.code === 'deactivated')
+        await writeJson(this.device.storage, keys.owedHandIn, person.id);
+    } finally {
+      await this.close(reason);
+    }
+    void this.handIns.run();
+  }
+
+  private async settleHandIn() {
+    const { auth, device } = this;
+    const personId = await readJson<string>(device.storage, keys.owedHandIn);
+    if (!personId || this.workspace) return;
+    if (await handInQueue(auth, device, personId))
+      this.state.set({ signedOutBecause: handedIn });
+    await this.endOnServer();
+    await device.storage.removeMany([keys.owedHandIn]);
   }
 
   private async close(signedOutBecause: Problem | null) {

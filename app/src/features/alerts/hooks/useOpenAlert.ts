@@ -1,6 +1,7 @@
 import {
   Alert,
   Document,
+  HandIn,
   Job,
   Lead,
   readAlert,
@@ -22,6 +23,7 @@ export const topics: Record<
   document: { icon: 'receipt-outline', entity: Document, screen: 'Invoices' },
   review: { icon: 'alert-circle-outline', screen: 'NeedsReview' },
   lead: { icon: 'call-outline', entity: Lead, screen: 'Leads' },
+  handIn: { icon: 'file-tray-full-outline', entity: HandIn, screen: 'People' },
   addOns: { icon: 'extension-puzzle-outline', screen: 'AddOns' },
 };
 

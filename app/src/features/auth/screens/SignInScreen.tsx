@@ -1,5 +1,7 @@
 import { productName, signInInput } from '@pilotlight/domain';
+import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
+import { accountApi } from '../../../services/api/account.api';
 import { session, useSession } from '../../../services/session';
 import {
   Button,
@@ -21,6 +23,10 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   });
   const submit = form.submit(session.signIn);
   const { signedOutBecause } = useSession();
+  const options = useQuery({
+    queryKey: ['signInOptions'],
+    queryFn: accountApi.options,
+  });
 
   return (
     <WelcomeCard
@@ -28,15 +34,23 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       subtitle="Run the whole shop, signal or not."
       footer={
         <Stack gap="none">
-          <Row wrap gap="none" justify="center">
-            <Text tone="muted">New to {productName}?</Text>
-            <Button
-              compact
-              variant="quiet"
-              label="Create a shop"
-              onPress={() => navigation.navigate('CreateShop')}
-            />
-          </Row>
+          <Button
+            compact
+            variant="quiet"
+            label="I have an invitation"
+            onPress={() => navigation.navigate('Join')}
+          />
+          {(options.data?.signupOpen ?? options.isError) && (
+            <Row wrap gap="none" justify="center">
+              <Text tone="muted">New to {productName}?</Text>
+              <Button
+                compact
+                variant="quiet"
+                label="Create a shop"
+                onPress={() => navigation.navigate('CreateShop')}
+              />
+            </Row>
+          )}
           {Platform.OS !== 'web' && (
             <Button
               compact
@@ -67,6 +81,12 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onEnter={submit}
       />
       <SubmitButton form={form} label="Sign in" onPress={submit} />
+      <Button
+        compact
+        variant="quiet"
+        label="Forgot your password?"
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
     </WelcomeCard>
   );
 }

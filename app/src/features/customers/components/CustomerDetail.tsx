@@ -22,6 +22,7 @@ import {
   Stack,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { HistoryLink } from '../../history';
 import { SyncBadge } from '../../sync';
 import { useCustomerRemoval } from '../hooks/useRemoval';
 import { ContactCard } from './ContactCard';
@@ -110,6 +111,7 @@ function Detail({
         </Stack>
         <Stack gap="lg">
           <CustomerJobs customerId={customerId} older={older} />
+          <HistoryLink recordId={customerId} />
           {mayEdit && (
             <CustomerActions customer={customer} onDeleted={onDeleted} />
           )}

@@ -1,0 +1,73 @@
+import {
+  formatClock,
+  formatInstant,
+  localTime,
+  rulebook,
+  type HistoryAction,
+  type HistoryEntry,
+  type HistoryKind,
+} from '@pilotlight/domain';
+import {
+  Card,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  type IconName,
+} from '../../../shared/components';
+import { useRecordOpener } from '../../../shared/navigation';
+import type { Tone } from '../../../theme';
+import { Particulars } from './Particulars';
+
+const icons: Record<HistoryKind, IconName> = {
+  jobs: 'calendar-outline',
+  prices: 'pricetag-outline',
+  payments: 'cash-outline',
+  customers: 'person-outline',
+  people: 'shield-checkmark-outline',
+  settings: 'settings-outline',
+  other: 'create-outline',
+};
+
+const tones: Record<HistoryAction, Tone> = {
+  added: 'success',
+  changed: 'brand',
+  removed: 'danger',
+  overruled: 'warning',
+};
+
+interface Props {
+  entry: HistoryEntry;
+  timezone: string;
+  today: string;
+}
+
+export function EntryCard({ entry, timezone, today }: Props) {
+  const { who, what, at, syncedAt, kind, action, particulars, records } = entry;
+  const openerOf = useRecordOpener();
+  const open = records
+    .map(record => {
+      const entity = rulebook.entityNamed(record.entity);
+      return entity && openerOf(entity, record.id);
+    })
+    .find(Boolean);
+
+  return (
+    <Card onPress={open}>
+      <Row gap="md" align="flex-start">
+        <IconTile icon={icons[kind]} tone={tones[action]} size={36} />
+        <Stack grow gap="xs">
+          <Text>
+            <Text variant="strong">{who}</Text> {what}
+          </Text>
+          <Particulars of={particulars} />
+          <Text variant="caption" tone="muted">
+            {syncedAt
+              ? `${formatInstant(at, timezone, today)} on the device, synced at ${formatClock(localTime(syncedAt, timezone))}`
+              : formatClock(localTime(at, timezone))}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

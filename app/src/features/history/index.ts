@@ -1,0 +1,2 @@
+export { HistoryLink } from './components/HistoryLink';
+export { Particulars } from './components/Particulars';

@@ -1,0 +1,51 @@
+import { changePasswordInput } from '@pilotlight/domain';
+import { accountApi } from '../../../services/api/account.api';
+import {
+  notify,
+  Sheet,
+  SubmitButton,
+  TextField,
+  useDraftForm,
+} from '../../../shared/components';
+import { useRefreshSignIns } from '../hooks/useInvitations';
+
+export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
+  const form = useDraftForm({
+    schema: changePasswordInput,
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const refreshSignIns = useRefreshSignIns();
+  const submit = form.submit(async values => {
+    await accountApi.changePassword(values);
+    refreshSignIns();
+    onClose();
+    notify('Password changed.');
+  });
+
+  return (
+    <Sheet
+      title="Change password"
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <SubmitButton form={form} label="Save password" onPress={submit} />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        kind="password"
+        onEnter={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label="New password"
+        kind="newPassword"
+        hint="At least 8 characters. Your other devices are signed out."
+        onEnter={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  roleLabels,
+  unusualPermissions,
+  type PendingInvitation,
+  type User,
+} from '@pilotlight/domain';
+import { usePerson } from '../../../services/session';
+import { Avatar, Badge, ListRow, Text } from '../../../shared/components';
+import { capacityOf } from '../words';
+
+export function PersonRow({
+  user,
+  invitation,
+}: {
+  user: User;
+  invitation?: PendingInvitation;
+}) {
+  const isYou = usePerson().id === user.id;
+  const unusual = user.active ? unusualPermissions(user).length : 0;
+  return (
+    <ListRow
+      chevron
+      leading={<Avatar name={user.name} />}
+      title={isYou ? `${user.name} (you)` : user.name}
+      subtitle={[roleLabels[user.role], user.active && capacityOf(user)]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        invitation &&
+        (invitation.expiresAt ? (
+          <Badge tone="info" label="Invited" />
+        ) : (
+          <Badge tone="warning" label="Expired" />
+        ))
+      }
+    >
+      {unusual > 0 && (
+        <Text variant="label" tone="accent">
+          {unusual === 1 ? '1 permission' : `${unusual} permissions`} changed
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,1 @@
+export { PaySheet } from './components/PaySheet';

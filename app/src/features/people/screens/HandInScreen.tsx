@@ -1,0 +1,137 @@
+import {
+  countOfChanges,
+  formatInstant,
+  HandIn,
+  personName,
+  workingSetDays,
+  type HandInDecision,
+} from '@pilotlight/domain';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { peopleApi } from '../../../services/api/people.api';
+import { useRow, useRows, useShop, useToday } from '../../../services/sync';
+import {
+  Button,
+  confirm,
+  EmptyState,
+  ListScreen,
+  Notice,
+  Row,
+  Screen,
+} from '../../../shared/components';
+import type { ScreenProps } from '../../../shared/navigation';
+import { HandedInCard } from '../components/HandedInCard';
+
+const title = 'Handed-in work';
+
+const standings = {
+  waiting: {
+    tone: 'warning',
+    title: 'Waiting for you',
+    message:
+      'This was still on their device when it heard that they were deactivated. None of it counts yet.',
+  },
+  accepted: {
+    tone: 'success',
+    title: 'Accepted',
+    message: 'It was applied in their name.',
+  },
+  rejected: {
+    tone: 'neutral',
+    title: 'Rejected',
+    message: `None of it counts. You can still accept it within ${workingSetDays} days.`,
+  },
+} as const;
+
+const gone = {
+  icon: 'file-tray-outline',
+  title: 'This is no longer here',
+  message: `Handed-in work is kept for ${workingSetDays} days after it is decided.`,
+} as const;
+
+export default function HandInScreen({ route }: ScreenProps<'HandIn'>) {
+  const handIn = useRow(HandIn, route.params.handInId);
+  return handIn ? (
+    <HandedInWork handIn={handIn} />
+  ) : (
+    <Screen title={title}>
+      <EmptyState {...gone} />
+    </Screen>
+  );
+}
+
+function HandedInWork({
+  handIn: { id, userId, status, itemCount },
+}: {
+  handIn: HandIn;
+}) {
+  const name = useRows(rows => personName(rows, userId), [userId]);
+  const { timezone } = useShop();
+  const today = useToday();
+  const client = useQueryClient();
+  const queryKey = ['handIn', id];
+  const { data, error, refetch } = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => peopleApi.handedIn(id, signal),
+  });
+  const refused = data?.items.filter(item => item.problem).length ?? 0;
+
+  const decide = async (decision: HandInDecision) =>
+    client.setQueryData(queryKey, await peopleApi.decideHandIn(id, decision));
+
+  async function reject() {
+    const sure = await confirm({
+      title: `Reject ${countOfChanges(itemCount)}?`,
+      message: data?.items.some(item => item.isMoney)
+        ? `${name} recorded taking money here. It will not be on the books.`
+        : 'None of it will reach the shop’s records.',
+      confirmLabel: 'Reject work',
+      tone: 'danger',
+      icon: 'close-circle-outline',
+    });
+    if (sure) await decide('rejected');
+  }
+
+  const isOpen = !!data && (status !== 'accepted' || refused > 0);
+  return (
+    <ListScreen
+      title={title}
+      subtitle={`${countOfChanges(itemCount)} from ${name}`}
+      items={data?.items}
+      error={error}
+      onRetry={refetch}
+      listHeader={
+        <Notice
+          {...standings[status]}
+          {...(status === 'accepted' &&
+            refused > 0 && {
+              tone: 'warning',
+              message: `${countOfChanges(refused)} could not be applied.`,
+            })}
+        />
+      }
+      renderItem={item => (
+        <HandedInCard
+          item={item}
+          when={formatInstant(item.at, timezone, today)}
+        />
+      )}
+      empty={gone}
+      footer={
+        isOpen && (
+          <Row>
+            {status === 'waiting' && (
+              <Button variant="quietDanger" label="Reject" onPress={reject} />
+            )}
+            <Button
+              grow
+              label={
+                status === 'accepted' ? 'Try the rest again' : 'Accept work'
+              }
+              onPress={() => decide('accepted')}
+            />
+          </Row>
+        )
+      }
+    />
+  );
+}

@@ -141,10 +141,20 @@ describe('following changes', () => {
           ];
           shop.save(shop.owner, intents[kind]);
         }
-        const fresh = new CustomerDirectory().follow(shop.rows);
+        const fresh = () => new CustomerDirectory().follow(shop.rows);
         directory.follow(shop.rows);
-        for (const query of ['', 'abe', 'zoe', 'oak', 'pena', 'zx'])
-          expect(directory.search(query)).toEqual(fresh.search(query));
+        for (const query of [
+          '',
+          'ab',
+          'abe',
+          'o',
+          'o z',
+          'zoe',
+          'oak',
+          'pena',
+          'zx',
+        ])
+          expect(directory.search(query)).toEqual(fresh().search(query));
       }),
       { seed: 4, numRuns: 60 },
     );

@@ -41,11 +41,13 @@ export class CustomerDirectory {
   private readonly byId = new Map<string, Entry>();
   private readonly seen = new Map<Entity, readonly Row[]>();
   private rows: Rows | undefined;
+  private lastSearch: { terms: string[]; found: Entry[] } | undefined;
 
   /** Catches up with the rows, and reworks only the customers whose own have changed. */
   follow(rows: Rows): this {
     const isFirstTime = !this.rows;
     this.rows = rows;
+    this.lastSearch = undefined;
     const stale = new Set<Entry>();
     const added: Entry[] = [];
     for (const { id } of this.changedRows(rows, Customer)) {
@@ -99,11 +101,12 @@ export class CustomerDirectory {
     const named: Customer[] = [];
     const close: Customer[] = [];
     const loose: Customer[] = [];
-    for (const entry of this.inOrder) {
-      const text = this.textOf(entry);
-      if (!hasAll(text, terms)) continue;
+    for (const entry of this.containing(terms)) {
       if (hasAll(entry.name, starts)) named.push(entry.customer);
-      else (hasAll(text, starts) ? close : loose).push(entry.customer);
+      else
+        (hasAll(this.textOf(entry), starts) ? close : loose).push(
+          entry.customer,
+        );
     }
     return named.concat(close, loose);
   }
@@ -114,6 +117,16 @@ export class CustomerDirectory {
     return this.inOrder
       .filter(entry => hasAll(this.textOf(entry), whole))
       .map(entry => entry.customer);
+  }
+
+  /** Another keystroke can only narrow a search, so it looks through the last one's findings alone. */
+  private containing(terms: string[]): Entry[] {
+    const last = this.lastSearch;
+    const among =
+      last && hasAll(terms.join(' '), last.terms) ? last.found : this.inOrder;
+    const found = among.filter(entry => hasAll(this.textOf(entry), terms));
+    this.lastSearch = { terms, found };
+    return found;
   }
 
   private textOf(entry: Entry): string {

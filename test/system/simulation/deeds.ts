@@ -182,6 +182,16 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
   [1, ({ any }) => domain.deleteCustomer.with({ id: any(Customer).id })],
   [
     1,
+    ({ any, id, chance }) =>
+      domain.settleDuplicate.with({
+        id: id(),
+        duplicateId: any(Customer).id,
+        existingId: any(Customer).id,
+        same: chance.bool({ likelihood: 80 }),
+      }),
+  ],
+  [
+    1,
     ({ any, chance }) =>
       domain.editTaxRate.with({
         id: any(domain.TaxRate).id,

@@ -6,6 +6,7 @@ const CompressionPlugin = require('compression-webpack-plugin');
 const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
+const TimezoneDataPlugin = require('moment-timezone-data-webpack-plugin');
 const { DefinePlugin, IgnorePlugin } = require('webpack');
 const { GenerateSW } = require('workbox-webpack-plugin');
 const buildMap = require('./map/build');
@@ -128,6 +129,7 @@ module.exports = (
         resourceRegExp: /^\.\/locale$/,
         contextRegExp: /moment$/,
       }),
+      production && new TimezoneDataPlugin({ startYear: 2000 }),
       new HtmlPlugin({ template: 'public/index.html' }),
       new CopyPlugin({
         patterns: [

@@ -15,10 +15,15 @@ const documentsOfJob = (rows: Rows, { jobId }: Document) =>
 
 /** The service calls that the job's customer is charged: on an invoice already out, or on this very document. */
 function billedServiceCalls(rows: Rows, document: Document): LineItem[] {
+  // This document's discount on the call falls away once the call is credited.
+  const isOwnDiscount = (line: LineItem) =>
+    line.kind === 'discount' && line.documentId === document.id;
   return documentsOfJob(rows, document)
     .filter(other => other.id === document.id || isIssuedInvoice(other))
     .flatMap(other => linesOf(rows, other.id))
-    .filter(line => isServiceCall(line) && !line.covered);
+    .filter(
+      line => isServiceCall(line) && !line.covered && !isOwnDiscount(line),
+    );
 }
 
 /** Each of a job's estimates may promise the credit, but only one invoice gives it. */

@@ -18,7 +18,8 @@ function discountLines(lines: readonly Line[], discount: Discount | null) {
   const portions = portionsOf(
     lines.filter(
       ({ kind, category }) =>
-        (kind === 'charge' || kind === 'return') &&
+        kind !== 'discount' &&
+        kind !== 'allowance' &&
         category === (discount.category ?? category),
     ),
   );

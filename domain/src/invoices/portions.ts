@@ -10,19 +10,22 @@ export interface Portion {
   cents: number;
 }
 
+export const linesIn = <Line extends PricedLine>(
+  { category, taxable }: Omit<Portion, 'cents'>,
+  lines: readonly Line[],
+) =>
+  lines.filter(
+    line =>
+      !line.covered && line.category === category && line.taxable === taxable,
+  );
+
 export function portionsOf(lines: readonly PricedLine[]): Portion[] {
   return lineCategories
-    .flatMap(category =>
-      [true, false].map(taxable => {
-        const alike = lines.filter(
-          line =>
-            !line.covered &&
-            line.category === category &&
-            line.taxable === taxable,
-        );
-        return { category, taxable, cents: sumOf(alike, lineCents) };
-      }),
-    )
+    .flatMap(category => [true, false].map(taxable => ({ category, taxable })))
+    .map(portion => ({
+      ...portion,
+      cents: sumOf(linesIn(portion, lines), lineCents),
+    }))
     .filter(portion => portion.cents > 0);
 }
 

@@ -159,6 +159,19 @@ describe('the diagnostic credit', () => {
     });
   });
 
+  test('and a discount come to the same, whichever is given first', () => {
+    const discount = { discount: { pct: 10 } };
+    for (const steps of [
+      [credit, discount],
+      [discount, credit],
+    ]) {
+      const books = new Books();
+      const { id } = books.invoice([serviceCall, ...repair]);
+      for (const step of steps) books.edit(id, step);
+      expect(books.document(id).totalCents).toBe(29_808);
+    }
+  });
+
   test('cannot outlive the call that it credits', () => {
     const books = new Books();
     const call = books.invoice([serviceCall]);

@@ -2,8 +2,15 @@ import { shareOf } from '../amounts';
 import { invalid, sumOf } from '../core';
 import type { Document } from './document';
 import { lineName, type LineItem } from './lineItem';
-import { centsIn, deduction, portionsOf, spread } from './portions';
-import { totalsOf } from './totals';
+import {
+  centsIn,
+  deduction,
+  linesIn,
+  portionsOf,
+  spread,
+  type Portion,
+} from './portions';
+import { lineCents, totalsOf } from './totals';
 
 // The two ways in which a refund lowers a bill. Both add lines, so the invoice still shows what was sold.
 
@@ -18,6 +25,11 @@ export type Reduction = Pick<
   | 'returnOfId'
 >;
 
+interface Returned {
+  lineId: string;
+  qty?: number;
+}
+
 export function returnableQty(
   lines: readonly LineItem[],
   line: LineItem,
@@ -28,9 +40,9 @@ export function returnableQty(
 }
 
 /** Takes back some of a charge, or all that is left of it. */
-export function returnOf(
+function returnOf(
   lines: readonly LineItem[],
-  { lineId, qty }: { lineId: string; qty?: number },
+  { lineId, qty }: Returned,
 ): Reduction {
   const line = lines.find(({ id }) => id === lineId);
   const left = line ? returnableQty(lines, line) : 0;
@@ -53,6 +65,37 @@ export function returnOf(
     taxable: line.taxable,
     returnOfId: line.id,
   };
+}
+
+const allowance = (share: Portion, description: string): Reduction => ({
+  ...deduction(share),
+  kind: 'allowance',
+  description,
+  returnOfId: null,
+});
+
+/** Lines that take charges back. What an earlier allowance took off those charges is not given twice. */
+export function returnsOf(
+  lines: readonly LineItem[],
+  returned: readonly Returned[],
+): Reduction[] {
+  const returns = returned.map(line => returnOf(lines, line));
+  const goingBack = portionsOf(
+    returns.map(line => ({ ...line, unitCents: -line.unitCents })),
+  );
+  const reversals = goingBack.flatMap(portion => {
+    const centsOf = (...kinds: LineItem['kind'][]) =>
+      sumOf(
+        linesIn(portion, lines).filter(line => kinds.includes(line.kind)),
+        lineCents,
+      );
+    const chargedCents = Math.max(portion.cents, centsOf('charge', 'return'));
+    const cents = shareOf(centsOf('allowance'), portion.cents, chargedCents);
+    return cents < 0
+      ? allowance({ ...portion, cents }, 'Already refunded on it')
+      : [];
+  });
+  return [...returns, ...reversals];
 }
 
 /** Lines that lower the total by exactly this much, with tax coming off in proportion. */
@@ -89,10 +132,5 @@ export function allowanceOf(
 
   return shares
     .filter(share => share.cents !== 0)
-    .map(share => ({
-      ...deduction(share),
-      kind: 'allowance',
-      description: 'Price adjustment',
-      returnOfId: null,
-    }));
+    .map(share => allowance(share, 'Price adjustment'));
 }

@@ -21,7 +21,7 @@ import {
   mostLines,
   movePaid,
   retotal,
-  returnOf,
+  returnsOf,
   totalWithDiscount,
   type Reduction,
 } from '../invoices';
@@ -89,7 +89,7 @@ export function planRefund(
       loweredByCents: amountCents,
     };
 
-  const reductions = returned.map(line => returnOf(lines, line));
+  const reductions = returnsOf(lines, returned);
   const loweredByCents =
     invoice.totalCents - totalWithDiscount([...lines, ...reductions], invoice);
   if (loweredByCents <= 0)

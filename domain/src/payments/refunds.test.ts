@@ -100,6 +100,17 @@ test('lowering the bill by an amount takes tax off in proportion', () => {
   });
 });
 
+test('a part that was half refunded already brings back only the other half', () => {
+  const { books, id, partId, paymentId } = paidRepair();
+  books.add(refund(paymentId, { amountCents: 7700, lowerBill: true }));
+  books.add(refund(paymentId, { returned: [{ lineId: partId }] }));
+  expect(books.document(id)).toMatchObject({
+    totalCents: 5000,
+    taxCents: 0,
+    balanceCents: 0,
+  });
+});
+
 test('any bill goes down by exactly the amount refunded', () => {
   const anyLine = fc.record({
     category: fc.constantFrom('part', 'appliance', ...lineCategories),

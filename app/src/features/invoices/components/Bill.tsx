@@ -59,7 +59,8 @@ function detailsOf(
   { taxRates, taxExempt }: Document,
 ) {
   return [
-    description && lineCategoryLabels[category],
+    lineName({ description, category }) !== lineCategoryLabels[category] &&
+      lineCategoryLabels[category],
     qty !== 1 && `${qty} × ${formatMoney(unitCents)}`,
     covered
       ? 'Not charged'

@@ -4,7 +4,13 @@ import {
   type PaymentMethod,
 } from '@pilotlight/domain';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text, Touchable } from '../../../shared/components';
+import {
+  Icon,
+  Row,
+  Section,
+  Text,
+  Touchable,
+} from '../../../shared/components';
 import { colors, radius, shadow, space } from '../../../theme';
 import { methodIcons } from '../looks';
 
@@ -16,30 +22,32 @@ interface Props {
 
 export function MethodTiles({ value, onChange, unavailable }: Props) {
   return (
-    <Row role="radiogroup" aria-label="How are they paying?" align="stretch">
-      {paymentMethods.map(method => {
-        const selected = method === value;
-        return (
-          <Touchable
-            key={method}
-            role="radio"
-            aria-checked={selected}
-            disabled={method === unavailable}
-            onPress={() => onChange(method)}
-            style={[styles.tile, selected && styles.selected]}
-          >
-            <Icon
-              name={methodIcons[method]}
-              size={26}
-              tone={selected ? 'onBrand' : 'brand'}
-            />
-            <Text variant="strong" tone={selected ? 'onBrand' : 'default'}>
-              {paymentMethodLabels[method]}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <Section title="How are they paying?">
+      <Row role="radiogroup" aria-label="Method" align="stretch">
+        {paymentMethods.map(method => {
+          const selected = method === value;
+          return (
+            <Touchable
+              key={method}
+              role="radio"
+              aria-checked={selected}
+              disabled={method === unavailable}
+              onPress={() => onChange(method)}
+              style={[styles.tile, selected && styles.selected]}
+            >
+              <Icon
+                name={methodIcons[method]}
+                size={26}
+                tone={selected ? 'onBrand' : 'brand'}
+              />
+              <Text variant="strong" tone={selected ? 'onBrand' : 'default'}>
+                {paymentMethodLabels[method]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Section>
   );
 }
 

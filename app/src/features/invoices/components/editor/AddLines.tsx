@@ -1,7 +1,6 @@
 import {
   diagnosticCreditFor,
   editDocument,
-  formatMoney,
   linesOf,
   type Document,
 } from '@pilotlight/domain';
@@ -9,16 +8,15 @@ import { useCan } from '../../../../services/session';
 import { save, useRows } from '../../../../services/sync';
 import {
   Button,
-  Card,
-  Icon,
-  ListRow,
   Notice,
   Row,
   Section,
+  Stack,
 } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { useEditing } from '../../hooks/useEditing';
 import { useListedPrices } from '../../hooks/useListedPrices';
+import { Offer } from './Offer';
 
 export type LinesSheet = 'line' | 'prices' | 'discount';
 
@@ -77,30 +75,25 @@ export function AddLines({ document, onOpen }: Props) {
         )}
       </Row>
       {!isSettled && (credit || usual.length > 0) && (
-        <Card rows>
+        <Stack gap="xs">
           {credit && (
-            <ListRow
-              title="Credit the service call"
-              leading={<Icon name="remove-circle" size={24} tone="success" />}
-              value={formatMoney(credit.unitCents)}
-              chevron={false}
+            <Offer
+              name="Credit the service call"
+              cents={credit.unitCents}
               onPress={() =>
                 save(editDocument.with({ id, diagnosticCredit: true, ...mark }))
               }
             />
           )}
           {usual.map(item => (
-            <ListRow
+            <Offer
               key={item.id}
-              title={item.name}
-              accessibilityLabel={`Add ${item.name}, ${formatMoney(item.priceCents)}`}
-              leading={<Icon name="add-circle" size={24} tone="brand" />}
-              value={formatMoney(item.priceCents)}
-              chevron={false}
+              name={item.name}
+              cents={item.priceCents}
               onPress={() => add(item)}
             />
           ))}
-        </Card>
+        </Stack>
       )}
       {managesShop && items.length === 0 && status === 'Draft' && (
         <Notice

@@ -18,6 +18,14 @@ const readJson = path => JSON.parse(readFileSync(inRoot(path), 'utf8'));
 const NOT_AN_INPUT =
   /^(\..*|node_modules|dist|android|ios)$|\.test\.tsx?$|\.tsbuildinfo$/;
 
+const INSTALL_FLAGS = [
+  '--ignore-scripts',
+  '--prefer-offline',
+  '--no-audit',
+  '--no-fund',
+  '--loglevel=error',
+];
+
 const BUILDS = [
   {
     name: 'server',
@@ -51,7 +59,7 @@ const ownEnv = () =>
     ),
   );
 
-async function step(title, program, args) {
+async function step(title, program, args, cwd = root) {
   const started = Date.now();
   const seconds = () => Math.round((Date.now() - started) / 1000);
   say(`${title}…`);
@@ -60,6 +68,7 @@ async function step(title, program, args) {
     15_000,
   );
   const code = await run(program, args, {
+    cwd,
     env: ownEnv(),
     stdio: ['ignore', process.stderr, process.stderr],
   });
@@ -95,12 +104,20 @@ export async function ensureInstalled() {
   await step('Installing dependencies', 'npm', [
     'ci',
     '--include=dev',
-    '--ignore-scripts',
-    '--prefer-offline',
-    '--no-audit',
-    '--no-fund',
-    '--loglevel=error',
+    ...INSTALL_FLAGS,
   ]);
+}
+
+/** Installs only the packages that stay outside the server's bundle. */
+export async function installRuntimeInto(cwd) {
+  const { dependencies } = readJson('package.json');
+  writeFileSync(join(cwd, 'package.json'), JSON.stringify({ dependencies }));
+  await step(
+    'Installing the runtime',
+    'npm',
+    ['install', '--no-package-lock', ...INSTALL_FLAGS],
+    cwd,
+  );
 }
 
 function filesIn(path) {

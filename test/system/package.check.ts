@@ -44,16 +44,23 @@ const sources = {
 
 describe.each(Object.keys(sources))('installed from %s', source => {
   const folder = join(scratch, source);
-  const installed = join(folder, 'node_modules/pilotlight');
+  const installed = join(folder, 'lib/node_modules/pilotlight');
   const files = () =>
-    readdirSync(installed, { recursive: true, encoding: 'utf8' }).sort();
-  const pilotlight = commandLine([
-    join(folder, 'node_modules/.bin/pilotlight'),
-  ]);
+    readdirSync(installed, { recursive: true, encoding: 'utf8' })
+      .filter(file => !file.startsWith('node_modules'))
+      .sort();
+  const pilotlight = commandLine([join(folder, 'bin/pilotlight')]);
 
   beforeAll(async () => {
     mkdirSync(folder);
-    await npm(folder, 'install', '--prefix', folder, await sources[source]());
+    await npm(
+      folder,
+      'install',
+      '--global',
+      '--prefix',
+      folder,
+      await sources[source](),
+    );
   }, 1_200_000);
 
   test('it books, invoices and is paid for a job, and keeps its data outside the package', async () => {

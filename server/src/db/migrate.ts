@@ -55,8 +55,8 @@ export function migrate(
     const pending = await pendingAfter(applied, 'database');
     if (!pending.length) return;
     if (applied.length) {
-      await beforeUpgrade?.();
       log.info({ migrations: pending }, 'Upgrading the database');
+      await beforeUpgrade?.();
     }
     await runPending(database, log, pending.length);
   });

@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { pino, type Logger } from 'pino';
 import { authenticate } from './auth';
 import { backupShelf, startBackups } from './backups';
@@ -74,21 +71,15 @@ export async function startServer(
       services,
     );
 
-    const server = createServer(
-      { keepAliveTimeout: 65_000 },
+    const server = await listen(
       createApp(services, routes, authenticate),
+      config,
     );
-    await once(server.listen(config.port, config.host), 'listening');
-    cleanUps.push(async () => {
+    cleanUps.push(() => {
       services.wakeups.close();
-      const sweeper = setInterval(() => server.closeIdleConnections(), 20);
-      await once(server.close(), 'close');
-      clearInterval(sweeper);
+      return server.close();
     });
-
-    const { port } = server.address() as AddressInfo;
-    const host = config.host.includes(':') ? `[${config.host}]` : config.host;
-    return { url: `http://${host}:${port}`, services, close };
+    return { url: server.url, services, close };
   } catch (error) {
     await close();
     throw error;

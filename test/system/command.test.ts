@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { Account, call } from '../support/account';
@@ -58,6 +59,8 @@ test('a bad setting, a taken port and a data folder in use each get one line', a
 test('asked to stop, it takes no new request and finishes the write it has begun', async () => {
   const server = await pilotlight.serve(await pilotlight.database());
   const { owner, invoiceId } = await shopWithInvoice(server);
+  const spare = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
+  await once(spare, 'connect');
   const upload = request(`${server.url}/outbox`, {
     method: 'POST',
     headers: {
@@ -69,6 +72,7 @@ test('asked to stop, it takes no new request and finishes the write it has begun
   await once(upload, 'continue');
 
   const stopped = server.stop();
+  await once(spare, 'close');
   await eventually(() =>
     expect(call(`${server.url}/health`, 'GET')).rejects.toBeDefined(),
   );

@@ -12,6 +12,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { Document, Job } from '@pilotlight/domain';
+import { demoLogins } from '../../dev/demoShop';
 import { packagePath } from '../../server/src/paths';
 import { call } from '../support/account';
 import { commandLine, worked } from '../support/command';
@@ -98,6 +99,9 @@ describe.each(Object.keys(sources))('installed from %s', source => {
       .filter(file => /\.(js|html|sql)$/.test(file))
       .map(file => readFileSync(join(installed, file), 'utf8'))
       .join('\n');
+    expect(
+      Object.values(demoLogins).filter(text => code.includes(text)),
+    ).toEqual([]);
     // The bundle names each of its source files in a comment.
     expect(code.match(/^\/\/ server\/src\/cli\.ts$/m)).not.toBeNull();
     expect(code.match(/^\/\/ (dev|test|bench)\/.*/gm)).toBeNull();

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo, Socket } from 'node:net';
+import type { Config } from '../config';
+
+const FINISH_WITHIN_MS = 15_000;
+
+export async function listen(
+  app: RequestListener,
+  { host, port }: Pick<Config, 'host' | 'port'>,
+) {
+  // Longer than a proxy keeps an idle connection, so that it never reuses one as we close it.
+  const server = createServer({ keepAliveTimeout: 125_000 }, app);
+  const sockets = new Set<Socket>();
+  server.on('connection', socket =>
+    sockets.add(socket.once('close', () => sockets.delete(socket))),
+  );
+  await once(server.listen(port, host), 'listening');
+
+  function closeUnused() {
+    server.closeIdleConnections();
+    // Clients open spare connections, which Node counts as busy until they send a request.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
+  const address = server.address() as AddressInfo;
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${address.port}`,
+    /** Takes no new request, and gives those under way some time to finish. */
+    async close() {
+      const sweeper = setInterval(closeUnused, 20);
+      const deadline = setTimeout(
+        () => server.closeAllConnections(),
+        FINISH_WITHIN_MS,
+      );
+      await once(server.close(), 'close');
+      clearInterval(sweeper);
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -9,6 +9,7 @@ import { startTasks } from './db/tasks';
 import { features } from './features';
 import { createApp } from './http/app';
 import { health } from './http/health';
+import { listen } from './http/listen';
 import { RateLimits } from './http/rateLimits';
 import type { Services } from './services';
 import { Wakeups, Writer } from './store';

@@ -8,6 +8,6 @@ create table day_offs (
   foreign key (shop_id, user_id) references users deferrable initially deferred
 );
 create index on day_offs (user_id);
-create index on day_offs (shop_id, date);
+create index on day_offs (shop_id, date) where date is not null;
 call store_entity('day_offs', $$ user_id = (select current_person()) $$);
 call open_to_overseers('day_offs');

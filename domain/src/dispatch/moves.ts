@@ -9,10 +9,12 @@ import { Address } from '../customers';
 import {
   editJob,
   isFinished,
+  isOnCrew,
+  Job,
   type Appointment,
-  type Job,
   type JobStatus,
 } from '../jobs';
+import { User } from '../people';
 import { pointOf } from '../route';
 import {
   bookingsOn,
@@ -40,6 +42,9 @@ export const appointmentOf = ({
 
 export const isUnderWay = ({ status }: Pick<Job, 'status'>) =>
   status === 'EnRoute' || status === 'InProgress';
+
+export const isStillToDo = (job: Job) =>
+  job.status === 'Scheduled' || isUnderWay(job);
 
 /** Its last appointment is spent, so even the lane that it is in would be a new booking. */
 export const awaitsRebooking = ({ status, techId }: Job) =>
@@ -75,17 +80,26 @@ export function moveIntent({ job, to, keepsOrder }: Move): Intent {
   });
 }
 
-/** Puts a job back as it was `before`. Work that was finished since then stays finished. */
-export function undoIntent(before: Job, current: Job): Intent {
+/**
+ * Puts a job back as it was. Work that was finished since then stays finished, and
+ * the job of a deactivated person, who cannot be given it again, goes to the tray.
+ */
+export function undoIntent(rows: Rows, before: Job): Intent {
+  const current = rows.find(Job, before.id) ?? before;
+  const mayReturn = (userId: string) =>
+    isOnCrew(current, userId) || !!rows.find(User, userId)?.active;
+  const techId =
+    before.techId && mayReturn(before.techId) ? before.techId : null;
   const followsTheMove = [before, current].every(
     job => job.status === bookedStatus(job),
   );
+  const status = !techId && isStillToDo(before) ? 'Requested' : before.status;
   return editJob.with({
     id: before.id,
-    ...appointmentOf(before),
-    helperIds: before.helperIds,
+    ...appointmentOf({ ...before, techId }),
+    helperIds: before.helperIds.filter(mayReturn),
     routeOrder: before.routeOrder,
-    ...(!followsTheMove && !isFinished(current) && { status: before.status }),
+    ...(!followsTheMove && !isFinished(current) && { status }),
   });
 }
 
@@ -117,9 +131,6 @@ export function overbookings(
     })
     .filter(isPresent);
 }
-
-export const isStillToDo = (job: Job) =>
-  job.status === 'Scheduled' || isUnderWay(job);
 
 export const jobsLeftIn = ({ AM, PM }: TechDay) =>
   [...AM.jobs, ...PM.jobs].filter(isStillToDo);

@@ -179,6 +179,17 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
     ({ any, chance }) =>
       domain.editCustomer.with({ id: any(Customer).id, name: chance.name() }),
   ],
+  [
+    2,
+    ({ any, id, today, chance }) =>
+      domain.addDayOff.with({
+        id: id(),
+        userId: any(User).id,
+        date: today,
+        window: chance.pickone(['AM', 'PM', null] as const),
+      }),
+  ],
+  [1, ({ any }) => domain.removeDayOff.with({ id: any(domain.DayOff).id })],
   [1, ({ any }) => domain.deleteCustomer.with({ id: any(Customer).id })],
   [
     1,

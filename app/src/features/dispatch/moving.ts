@@ -1,7 +1,6 @@
 import {
   changesAnything,
   formatAppointment,
-  Job,
   moveIntent,
   overbookings,
   shopDay,
@@ -9,6 +8,7 @@ import {
   undoIntent,
   type Appointment,
   type Intent,
+  type Job,
   type Move,
   type Overbooking,
 } from '@pilotlight/domain';
@@ -43,32 +43,33 @@ async function mayOverbook(moves: Parameters<typeof overbookings>[1]) {
 /** Asks before a new job goes into a full lane. With room, it asks nothing. */
 export const confirmRoom = (to: Appointment) => mayOverbook([{ to }]);
 
-/** More that belongs to the same act, and how to take it back. */
-export interface SideEffect {
+/** Something to save, and how to take it back. */
+export interface Undoable {
   intents: Intent[];
-  undo: Intent[];
+  undo(): Intent[];
+}
+
+export async function saveWithUndo(report: string, ...acts: Undoable[]) {
+  await save(...acts.flatMap(act => act.intents));
+  notify(report, {
+    label: 'Undo',
+    async onPress() {
+      await save(...acts.flatMap(act => act.undo()));
+      notify('Put back as it was');
+    },
+  });
 }
 
 /** Asks about full lanes, moves the jobs and offers Undo. False if the person backed out. */
 export async function moveJobs(
   moves: Move[],
   report: string,
-  also: SideEffect = { intents: [], undo: [] },
+  ...also: Undoable[]
 ): Promise<boolean> {
   if (!(await mayOverbook(moves))) return false;
-  await save(...also.intents, ...moves.map(moveIntent));
-  notify(report, {
-    label: 'Undo',
-    async onPress() {
-      const rows = currentRows();
-      await save(
-        ...also.undo,
-        ...moves.map(({ job }) =>
-          undoIntent(job, rows.find(Job, job.id) ?? job),
-        ),
-      );
-      notify('Put back as it was');
-    },
+  await saveWithUndo(report, ...also, {
+    intents: moves.map(moveIntent),
+    undo: () => moves.map(({ job }) => undoIntent(currentRows(), job)),
   });
   return true;
 }

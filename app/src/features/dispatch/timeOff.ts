@@ -4,9 +4,8 @@ import {
   removeDayOff,
   type ArrivalWindow,
 } from '@pilotlight/domain';
-import { currentRows, newId, save } from '../../services/sync';
-import { notify } from '../../shared/components';
-import type { SideEffect } from './moving';
+import { currentRows, newId } from '../../services/sync';
+import { saveWithUndo, type Undoable } from './moving';
 
 const restore = (dayOff: DayOff) => addDayOff.with({ ...dayOff, id: newId() });
 
@@ -15,24 +14,22 @@ export function timeOff(
   userId: string,
   dates: string[],
   window: ArrivalWindow | null,
-): SideEffect {
+): Undoable {
   const added = dates.map(date => ({ id: newId(), userId, date, window }));
   const replaced = currentRows()
     .where(DayOff, 'userId', userId)
     .filter(({ date }) => dates.includes(date));
   return {
     intents: added.map(addDayOff.with),
-    undo: [
+    undo: () => [
       ...added.map(({ id }) => removeDayOff.with({ id })),
       ...replaced.map(restore),
     ],
   };
 }
 
-export async function endTimeOff(daysOff: DayOff[]) {
-  await save(...daysOff.map(({ id }) => removeDayOff.with({ id })));
-  notify('Time off removed', {
-    label: 'Undo',
-    onPress: () => save(...daysOff.map(restore)),
+export const endTimeOff = (daysOff: DayOff[]) =>
+  saveWithUndo('Time off removed', {
+    intents: daysOff.map(({ id }) => removeDayOff.with({ id })),
+    undo: () => daysOff.map(restore),
   });
-}

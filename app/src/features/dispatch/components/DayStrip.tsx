@@ -1,4 +1,4 @@
-import { addDays, daysBetween, daysFrom } from '@pilotlight/domain';
+import { addDays, daysBetween, daysFrom, formatDate } from '@pilotlight/domain';
 import {
   useEffect,
   useRef,
@@ -13,7 +13,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { DateTimeInput } from '../../../services/device/DateTimeInput';
-import { Icon, Row } from '../../../shared/components';
+import { Icon, Row, Text } from '../../../shared/components';
 import { colors, radius, touchTarget } from '../../../theme';
 import { DayTile, dayTileWidth, type DayTileProps } from './DayTile';
 
@@ -29,10 +29,10 @@ export interface DayStripProps {
   >;
 }
 
-const daysBefore = 1;
-const daysShown = 28;
+const daysBefore = 7;
+const daysShown = 35;
 
-/** Four weeks to swipe through, each day with how full it is, and a date picker for the rest. */
+/** Five weeks to swipe through, each day with how full it is, and a date picker for the rest. */
 export function DayStrip({
   date,
   today,
@@ -49,14 +49,18 @@ export function DayStrip({
   const index = daysBetween(first, date);
   if ((index < 0 || index >= daysShown) && anchor !== date) setAnchor(date);
 
-  // A day that shows even in part stays put: a job may be held over it.
+  const isPlaced = useRef(false);
   useEffect(() => {
+    if (width === 0) return;
     const left = index * dayTileWidth;
     const inView =
       left - (scroller.current?.getNativeScrollRef()?.scrollLeft ?? 0);
-    if (width > 0 && (inView <= -dayTileWidth || inView >= width))
+    // Later on, a day that shows even in part stays put: a job may be held over it.
+    const mustShow = isPlaced.current ? 1 : 2 * dayTileWidth;
+    isPlaced.current = true;
+    if (inView <= -dayTileWidth || inView + mustShow > width)
       scroller.current?.scrollTo({ x: left - dayTileWidth, animated: false });
-  }, [scroller, index, width]);
+  }, [index, width]);
 
   return (
     <Row gap="xs">
@@ -86,7 +90,10 @@ export function DayStrip({
         onChange={onChange}
       >
         <View style={styles.picker}>
-          <Icon name="calendar-number-outline" tone="brand" size={22} />
+          <Text variant="label" tone="brand" maxFontSizeMultiplier={1.2}>
+            {formatDate(date, 'MMM')}
+          </Text>
+          <Icon name="chevron-down" tone="brand" size={14} />
         </View>
       </DateTimeInput>
     </Row>
@@ -97,10 +104,10 @@ const styles = StyleSheet.create({
   days: { flexDirection: 'row' },
   picker: {
     width: touchTarget,
-    height: touchTarget,
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    borderRadius: radius.md,
     backgroundColor: colors.brand.tint,
   },
 });

@@ -24,19 +24,29 @@ export interface DayTileProps {
   ref?: Ref<View>;
 }
 
-export const DayTile = memo(function ({
-  date,
-  today,
-  selected,
-  onSelect,
-  aimedAt,
-  ref,
-}: DayTileProps) {
-  const isOpen = hoursOn(useShop(), date) !== null;
+export function DayTile(props: DayTileProps) {
+  const { date, today } = props;
   const { AM, PM } = useRows(rows => dayLoadOf(rows, date), [date]);
-  const booked = AM.booked + PM.booked;
+  return (
+    <Face
+      {...props}
+      booked={AM.booked + PM.booked}
+      capacity={AM.capacity + PM.capacity}
+      over={date >= today && AM.lanesOver + PM.lanesOver > 0}
+    />
+  );
+}
+
+interface FaceProps extends DayTileProps {
+  booked: number;
+  capacity: number;
+  over: boolean;
+}
+
+const Face = memo((props: FaceProps) => {
+  const { date, today, selected, onSelect, aimedAt, ref, booked, over } = props;
+  const isOpen = hoursOn(useShop(), date) !== null;
   const showsLoad = date >= firstDayHeld(today) && (isOpen || booked > 0);
-  const over = date >= today && AM.lanesOver + PM.lanesOver > 0;
   const spoken = [
     spokenDay(date),
     !isOpen && 'closed',
@@ -83,7 +93,7 @@ export const DayTile = memo(function ({
           {showsLoad && (
             <LoadBar
               booked={booked}
-              capacity={AM.capacity + PM.capacity}
+              capacity={props.capacity}
               over={over}
               onBrand={selected}
             />

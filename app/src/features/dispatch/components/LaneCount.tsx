@@ -6,24 +6,26 @@ import { colors, radius } from '../../../theme';
 
 export const laneCountHeight = 28;
 
+const idle = { fill: colors.page, ink: colors.textMuted };
+
 function lookOf({ room, absence }: Lane) {
   if (room < 0) return { fill: colors.danger.solid, ink: colors.onBrand };
-  if (absence) return { fill: colors.page, ink: colors.textMuted };
+  if (absence) return idle;
   const { tint, dark } = colors[room > 0 ? 'success' : 'neutral'];
   return { fill: tint, ink: dark };
 }
 
-/** A lane as one small cell: green with room, grey when full, red when over. */
-export function LaneCount({
-  lane,
-  style,
-  ref,
-}: {
+interface Props {
   lane: Lane;
+  /** Room that can no longer be used is not worth a colour. */
+  past?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
-}) {
-  const { fill, ink } = lookOf(lane);
+}
+
+/** A lane as one small cell: green with room, grey when full, red when over. */
+export function LaneCount({ lane, past, style, ref }: Props) {
+  const { fill, ink } = past ? idle : lookOf(lane);
   return (
     <View ref={ref} style={[styles.cell, { backgroundColor: fill }, style]}>
       <Text

@@ -78,6 +78,7 @@ export class DragSession {
   lift(held: Held, at: Pointer) {
     this.cancel();
     this.liftedAt = at;
+    this.pointer = null;
     this.state.set({ held });
     this.nextFrame(Date.now());
   }

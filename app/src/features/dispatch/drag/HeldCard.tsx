@@ -1,7 +1,9 @@
 import {
   formatRoom,
+  isWindowOpen,
   laneAt,
   overbookings,
+  shopOf,
   type Rows,
 } from '@pilotlight/domain';
 import { useLayoutEffect, useRef, useState } from 'react';
@@ -21,10 +23,11 @@ const rise = 92;
 function prospectOf(rows: Rows, held: Held, aim: Zone, today: string) {
   const to = destinationOf(held, aim);
   const lane = laneAt(rows, to);
+  const isOpen = isWindowOpen(shopOf(rows), to);
   return {
     place: placeOnBoard(rows, to, today),
-    room: lane && formatRoom(lane),
-    overbooks: overbookings(rows, [{ job: held.job, to }]).length > 0,
+    room: isOpen ? lane && formatRoom(lane) : 'Shop closed',
+    unwise: !isOpen || overbookings(rows, [{ job: held.job, to }]).length > 0,
   };
 }
 
@@ -70,7 +73,7 @@ function Floating({ held, aim }: { held: Held; aim: Zone | null }) {
     <View ref={layer} style={styles.layer}>
       <Animated.View
         role="tooltip"
-        style={[styles.card, prospect?.overbooks && styles.overbooks, position]}
+        style={[styles.card, prospect?.unwise && styles.unwise, position]}
       >
         <Row>
           <Text variant="strong" numberOfLines={1} grow>
@@ -79,7 +82,7 @@ function Floating({ held, aim }: { held: Held; aim: Zone | null }) {
           {!!prospect?.room && (
             <Badge
               label={prospect.room}
-              tone={prospect.overbooks ? 'danger' : 'success'}
+              tone={prospect.unwise ? 'danger' : 'success'}
             />
           )}
         </Row>
@@ -112,5 +115,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadow.raised,
   },
-  overbooks: { borderColor: colors.danger.solid },
+  unwise: { borderColor: colors.danger.solid },
 });

@@ -17,6 +17,7 @@ import {
   useIsWide,
 } from '../../../shared/components';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation';
+import { space } from '../../../theme';
 import { MonthView } from '../components/calendar/MonthView';
 import { WeekView } from '../components/calendar/WeekView';
 import { useCalendar } from '../hooks/useCalendar';
@@ -110,6 +111,6 @@ export default function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
 
 const styles = StyleSheet.create({
   inLine: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
-  stacked: { gap: 8 },
+  stacked: { gap: space.sm },
   views: { width: 240 },
 });

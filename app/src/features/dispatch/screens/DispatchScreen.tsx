@@ -1,9 +1,10 @@
 import { formatDate, Job, User, type Appointment } from '@pilotlight/domain';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useCan } from '../../../services/session';
 import { useRow } from '../../../services/sync';
 import {
   Button,
+  clearFeedback,
   IconButton,
   notifyError,
   Screen,
@@ -28,6 +29,11 @@ export default function DispatchScreen({ route }: ScreenProps<'Dispatch'>) {
   const [panel, setPanel] = useState<{ jobId?: string; userId?: string }>({});
   const job = useRow(Job, panel.jobId);
   const user = useRow(User, panel.userId);
+
+  const panelFor = panel.jobId ?? panel.userId;
+  useEffect(() => {
+    if (panelFor) clearFeedback();
+  }, [panelFor]);
 
   // Today has no date in its address, so a board left open overnight moves on with it.
   const showDay = useCallback(

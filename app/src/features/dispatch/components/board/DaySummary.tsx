@@ -1,75 +1,63 @@
-import {
-  groupedBy,
-  hoursOn,
-  Job,
-  jobStatusLabels,
-  takesRoom,
-  type JobStatus,
-} from '@pilotlight/domain';
+import { hoursOn, Job, takesRoom, type JobStatus } from '@pilotlight/domain';
 import { StyleSheet, View } from 'react-native';
 import { useRows, useShop } from '../../../../services/sync';
-import {
-  jobStatusTones,
-  Row,
-  Stack,
-  Text,
-} from '../../../../shared/components';
-import { colors, radius, space } from '../../../../theme';
+import { Row, Stack, Text, useIsWide } from '../../../../shared/components';
+import { colors, radius, space, type Tone } from '../../../../theme';
 import { jobCount } from '../../words';
 
-const furthestFirst: JobStatus[] = [
-  'Completed',
-  'NeedsParts',
-  'InProgress',
-  'EnRoute',
-  'Scheduled',
-  'Requested',
+const stages: { label: string; tone: Tone; statuses: JobStatus[] }[] = [
+  { label: 'done', tone: 'success', statuses: ['Completed'] },
+  { label: 'started', tone: 'accent', statuses: ['EnRoute', 'InProgress'] },
+  { label: 'to go', tone: 'brand', statuses: ['Scheduled'] },
+  { label: 'waiting', tone: 'warning', statuses: ['Requested', 'NeedsParts'] },
 ];
 
 /** How far the day's work has come. */
 export function DaySummary({ date }: { date: string }) {
+  const wide = useIsWide();
   const isClosed = !hoursOn(useShop(), date);
   const jobs = useRows(
     rows => rows.where(Job, 'date', date).filter(takesRoom),
     [date],
   );
-  const byStatus = groupedBy(jobs, job => job.status);
-  const shares = furthestFirst.flatMap(status => {
-    const count = byStatus.get(status)?.length;
-    return count
-      ? { status, count, backgroundColor: colors[jobStatusTones[status]].solid }
-      : [];
-  });
+  const shares = stages
+    .map(({ label, tone, statuses }) => ({
+      label,
+      count: jobs.filter(job => statuses.includes(job.status)).length,
+      backgroundColor: colors[tone].solid,
+    }))
+    .filter(({ count }) => count > 0);
+  const lead = [
+    isClosed && 'Shop closed',
+    jobs.length === 0 ? 'Nothing booked' : wide && jobCount(jobs.length),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Stack role="group" aria-label="The day so far" gap="xs">
-      <Row wrap gap="none" style={styles.legend}>
-        <Text variant="label">
-          {isClosed && 'Shop closed · '}
-          {jobs.length > 0 ? jobCount(jobs.length) : 'Nothing booked'}
-        </Text>
-        {shares.map(({ status, count, backgroundColor }) => (
-          <Row key={status} gap="xs">
+      <View style={styles.legend}>
+        {!!lead && <Text variant="label">{lead}</Text>}
+        {shares.map(({ label, count, backgroundColor }) => (
+          <Row key={label} gap="xs">
             <View style={[styles.dot, { backgroundColor }]} />
             <Text variant="caption" tone="muted">
-              {count} {jobStatusLabels[status].toLowerCase()}
+              <Text variant="label">{count}</Text> {label}
             </Text>
           </Row>
         ))}
-      </Row>
-      {shares.length > 0 && (
-        <View style={styles.bar}>
-          {shares.map(({ status, count, backgroundColor }) => (
-            <View key={status} style={{ flex: count, backgroundColor }} />
-          ))}
-        </View>
-      )}
+      </View>
+      <View style={[styles.bar, jobs.length === 0 && styles.empty]}>
+        {shares.map(({ label, count, backgroundColor }) => (
+          <View key={label} style={{ flex: count, backgroundColor }} />
+        ))}
+      </View>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   bar: {
     flexDirection: 'row',
@@ -78,4 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
+  empty: { backgroundColor: colors.line },
 });

@@ -6,13 +6,13 @@ import { radius, shadow, space } from '../../../../theme';
 import { DragScrollView } from '../../drag/DragScrollView';
 import { useColumns } from '../../hooks/useBoard';
 import { useJump } from '../../hooks/useJump';
+import { TrayPanel } from '../tray/TrayPanel';
 import type { BoardLayoutProps } from './BoardLayout';
 import { DaySummary } from './DaySummary';
 import { LaneView } from './LaneView';
 import { MountedDays } from './MountedDays';
 import { Overview } from './Overview';
 import { TechHeader } from './TechHeader';
-import { Tray } from './Tray';
 
 const columnWidth = { least: 172, most: 320 };
 
@@ -29,7 +29,7 @@ export function DeskBoard({ date, today, tray, guide }: BoardLayoutProps) {
 
   return (
     <Row grow gap="lg" align="stretch" style={styles.board}>
-      <Tray beside groups={tray} today={today} />
+      <TrayPanel groups={tray} today={today} />
       {columns.length > 0 && (
         <Stack
           grow

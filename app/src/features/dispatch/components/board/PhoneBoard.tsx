@@ -5,13 +5,13 @@ import { space } from '../../../../theme';
 import { DragScrollView } from '../../drag/DragScrollView';
 import { useColumns } from '../../hooks/useBoard';
 import { useJump } from '../../hooks/useJump';
+import { TrayStrip } from '../tray/TrayStrip';
 import type { BoardLayoutProps } from './BoardLayout';
 import { DaySummary } from './DaySummary';
 import { LaneView } from './LaneView';
 import { MountedDays } from './MountedDays';
 import { Overview } from './Overview';
 import { TechHeader } from './TechHeader';
-import { Tray } from './Tray';
 
 /** Fewer people than this are all within a swipe, and need no overview. */
 const overviewFrom = 3;
@@ -23,7 +23,7 @@ export function PhoneBoard({ date, today, tray, guide }: BoardLayoutProps) {
   return (
     <>
       <DragScrollView ref={scroller}>
-        <Tray groups={tray} today={today} />
+        <TrayStrip groups={tray} today={today} />
         <View style={styles.summary}>
           {guide || <DaySummary date={date} />}
         </View>

@@ -17,8 +17,8 @@ export function TeamLoads({ date, today }: { date: string; today: string }) {
           <Text variant="caption" numberOfLines={1} grow>
             {firstName(user.name)}
           </Text>
-          <LaneCount lane={AM} style={styles.count} />
-          <LaneCount lane={PM} style={styles.count} />
+          <LaneCount lane={AM} past={date < today} style={styles.count} />
+          <LaneCount lane={PM} past={date < today} style={styles.count} />
         </Row>
       ))}
     </Stack>

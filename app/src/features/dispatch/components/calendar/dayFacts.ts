@@ -1,4 +1,4 @@
-import { arrivalWindows, type WindowLoad } from '@pilotlight/domain';
+import { arrivalWindows, sumOf, type WindowLoad } from '@pilotlight/domain';
 import type { BadgeProps } from '../../../../shared/components';
 import type { CalendarDay } from '../../hooks/useCalendar';
 import { spokenDay } from '../../words';
@@ -20,15 +20,16 @@ export const loadToShow = ({ isOpen, load }: CalendarDay) =>
 
 export function remarksOn(day: CalendarDay): BadgeProps[] {
   const windows = day.load ? [day.load.AM, day.load.PM] : [];
-  const unassigned = windows.reduce(
-    (sum, window) => sum + window.unassigned,
-    0,
-  );
+  const unassigned = sumOf(windows, window => window.unassigned);
+  const lanesOver = sumOf(windows, window => window.lanesOver);
   const remarks: (BadgeProps | false)[] = [
     windows.some(window => isOverbooked(day, window)) && {
       tone: 'danger',
       icon: 'alert-circle',
-      label: 'Over capacity',
+      label:
+        lanesOver > 0
+          ? `${lanesOver} ${lanesOver === 1 ? 'lane' : 'lanes'} over`
+          : 'Over capacity',
     },
     unassigned > 0 && {
       tone: 'warning',

@@ -51,7 +51,7 @@ export function LaneGrid({ date, ...choice }: Props) {
           >
             {window}{' '}
             {isWindowPast(shop, { date, window }, now)
-              ? 'is over'
+              ? 'has passed'
               : formatSpan(shop.windows[window])}
           </Text>
         ))}

@@ -11,6 +11,7 @@ import {
   type Rows,
 } from '@pilotlight/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { callPhone } from '../../../../services/device/links';
 import { useRows, useToday } from '../../../../services/sync';
 import {
@@ -23,8 +24,11 @@ import {
   Row,
   Sheet,
   Text,
+  Touchable,
+  type Action,
   type IconName,
 } from '../../../../shared/components';
+import { colors, radius, space } from '../../../../theme';
 import { SyncBadge } from '../../../sync';
 import { moveJob } from '../../moving';
 import { customerName, placeOnBoard } from '../../words';
@@ -98,11 +102,9 @@ export function JobPanel({ job, onClose }: { job: Job; onClose: () => void }) {
           </Row>
         ))}
       </Card>
-      <Row wrap>
-        <Button
-          compact
-          grow
-          variant="secondary"
+      <Row align="stretch">
+        <Shortcut
+          icon="open-outline"
           label="Open job"
           onPress={() => {
             onClose();
@@ -110,10 +112,8 @@ export function JobPanel({ job, onClose }: { job: Job; onClose: () => void }) {
           }}
         />
         {!!phone && (
-          <Button
-            compact
-            grow
-            variant="secondary"
+          <Shortcut
+            icon="call-outline"
             label="Call"
             onPress={async () =>
               (await callPhone(phone)) ||
@@ -122,19 +122,15 @@ export function JobPanel({ job, onClose }: { job: Job; onClose: () => void }) {
           />
         )}
         {movable && (
-          <Button
-            compact
-            grow
-            variant="secondary"
+          <Shortcut
+            icon="people-outline"
             label="Helpers"
             onPress={() => setTask('helpers')}
           />
         )}
         {movable && !!job.techId && (
-          <Button
-            compact
-            grow
-            variant="secondary"
+          <Shortcut
+            icon="file-tray-outline"
             label="Unassign"
             onPress={async () =>
               (await moveJob(job, { ...job, techId: null })) && onClose()
@@ -151,3 +147,44 @@ export function JobPanel({ job, onClose }: { job: Job; onClose: () => void }) {
     </Sheet>
   );
 }
+
+function Shortcut({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: Action;
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={styles.shortcut}
+      activeStyle={styles.active}
+    >
+      <Icon name={icon} tone="brand" />
+      <Text
+        variant="label"
+        tone="brand"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.brand.tint,
+  },
+  active: { backgroundColor: colors.onBrandMuted },
+});

@@ -30,14 +30,14 @@ import { timeOff } from '../../timeOff';
 import { firstName, jobCount, spokenDay } from '../../words';
 import { DayStrip } from '../DayStrip';
 
-/** `Ana 3 · Luis 4 · Unassigned 1` */
+/** `Ana 3, Luis 4, Unassigned 1` */
 function tally(rows: Rows, moves: Move[]): string {
   return Array.from(groupedBy(moves, move => move.to.techId))
     .map(
       ([techId, taken]) =>
         `${firstName(rows.find(User, techId)?.name ?? 'Unassigned')} ${taken.length}`,
     )
-    .join(' · ');
+    .join(', ');
 }
 
 function plansFor(rows: Rows, day: TechDay, date: string) {
@@ -85,8 +85,8 @@ export function MoveDaySheet({ day, markOff, onClose }: Props) {
       `${jobs} ${outcome}`,
       date !== origin && `· ${formatDay(date, today)}`,
     ];
-    const also = markOff ? timeOff(user.id, [origin], null) : undefined;
-    if (await moveJobs(moves, report.filter(Boolean).join(' '), also))
+    const also = markOff ? [timeOff(user.id, [origin], null)] : [];
+    if (await moveJobs(moves, report.filter(Boolean).join(' '), ...also))
       onClose();
   };
 

@@ -17,7 +17,7 @@ import {
   Section,
   Sheet,
 } from '../../../../shared/components';
-import { moveJobs } from '../../moving';
+import { saveWithUndo } from '../../moving';
 import { endTimeOff, timeOff } from '../../timeOff';
 import { jobCount, spokenDay } from '../../words';
 import { MoveDaySheet } from './MoveDaySheet';
@@ -52,8 +52,7 @@ export function PersonPanel({ user, date, onClose }: Props) {
 
   async function markOff() {
     if (left > 0) return setTask('cover');
-    await moveJobs(
-      [],
+    await saveWithUndo(
       `${user.name} is off on ${spokenDay(date)}`,
       timeOff(user.id, [date], null),
     );

@@ -18,7 +18,7 @@ import {
   SubmitButton,
   useDraftForm,
 } from '../../../../shared/components';
-import { moveJobs } from '../../moving';
+import { saveWithUndo } from '../../moving';
 import { timeOff } from '../../timeOff';
 import { jobCount } from '../../words';
 
@@ -63,8 +63,7 @@ export function TimeOffSheet({
 
   const submit = form.submit(async () => {
     const dates = daysFrom(from, daysBetween(from, to) + 1);
-    await moveJobs(
-      [],
+    await saveWithUndo(
       `Time off saved for ${user.name}`,
       timeOff(user.id, dates, part === 'day' ? null : part),
     );

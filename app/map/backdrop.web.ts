@@ -41,6 +41,7 @@ export function placeNames(
   pins: readonly L.LatLngLiteral[],
 ): L.Layer[] {
   const view = map.getBounds();
+  const frame = L.bounds([-8, -8], map.getSize().add([8, -8]));
   const roomAround = (
     position: L.LatLngLiteral,
     width: number,
@@ -60,7 +61,8 @@ export function placeNames(
     .flatMap(place => {
       const [, , name, thousands] = place;
       const room = roomAround(positionOf(place), name.length * 7 + 20, 34);
-      if (taken.some(other => other.overlaps(room))) return [];
+      if (!frame.contains(room) || taken.some(other => other.overlaps(room)))
+        return [];
       taken.push(room);
       const size = (thousands ?? 0) >= 100 ? 'city' : 'town';
       const icon = textIcon(

@@ -7,7 +7,8 @@ body,
 
 #map {
   background: #cfe3f2;
-  font-family: system-ui, sans-serif;
+  font-family:
+    -apple-system, BlinkMacSystemFont, Inter, 'Segoe UI', Roboto, sans-serif;
 }
 
 #map .spot {

@@ -166,6 +166,8 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
     ({ any, id }) =>
       domain.reportNobodyHome.with({ id: id(), jobId: any(Job).id }),
   ],
+  [2, ({ any, id }) => domain.addPhoto.with({ id: id(), jobId: any(Job).id })],
+  [1, ({ any }) => domain.deletePhoto.with({ id: any(domain.Photo).id })],
   [
     1,
     ({ any, chance }) =>

@@ -1,8 +1,8 @@
 import {
-  Appliance,
   applianceName,
   editJob,
   mayWorkOn,
+  type Appliance,
   type Job,
 } from '@pilotlight/domain';
 import { useState } from 'react';
@@ -16,7 +16,7 @@ import {
   Stack,
   Text,
 } from '../../../shared/components';
-import { useRecordOpener } from '../../../shared/navigation';
+import { useAppNavigation } from '../../../shared/navigation';
 import { applianceIcon, ApplianceSheet } from '../../customers';
 
 export function JobAppliance({
@@ -27,7 +27,7 @@ export function JobAppliance({
   appliance?: Appliance;
 }) {
   const mayEdit = mayWorkOn(usePerson(), job);
-  const openerOf = useRecordOpener();
+  const navigation = useAppNavigation();
   const [isEditing, setEditing] = useState(false);
   const verb = appliance ? 'Edit' : 'Add';
   const edit = {
@@ -44,7 +44,9 @@ export function JobAppliance({
             icon={applianceIcon(appliance)}
             tone="info"
             title={applianceName(appliance)}
-            onPress={openerOf(Appliance, appliance.id)}
+            onPress={() =>
+              navigation.navigate('Appliance', { applianceId: appliance.id })
+            }
           />
           <Stack padding="lg" gap="sm">
             <KeyValue label="Model" value={appliance.model || 'Not recorded'} />

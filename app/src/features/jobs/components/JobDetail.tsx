@@ -10,6 +10,7 @@ import {
   Stack,
 } from '../../../shared/components';
 import { JobSuggestions } from '../../customers';
+import { JobDocuments } from '../../invoices';
 import { JobPhotos } from '../../photos';
 import { useJobSteps, type JobSheet } from '../hooks/useJobSteps';
 import { jobFacts } from '../jobFacts';
@@ -62,11 +63,12 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
           <JobSummary job={job} onOpen={setSheet} />
           <JobSite job={job} facts={facts} />
           <JobAppliance job={job} appliance={facts.appliance} />
-          <PastVisits job={job} isWhole={hasWholeHistory} />
         </Stack>
         <Stack gap="lg">
+          <PastVisits job={job} isWhole={hasWholeHistory} />
           <JobNotes job={job} />
           <JobPhotos job={job} />
+          <JobDocuments job={job} />
         </Stack>
       </Columns>
       <JobSheets job={job} steps={steps} sheet={sheet} onChange={setSheet} />

@@ -58,7 +58,7 @@ function NoteForm({ jobId }: { jobId: string }) {
         label="New note"
         hideLabel
         kind="multiline"
-        placeholder="What did you find, and what did you do?"
+        placeholder="What you found, and what you did"
       />
       {!!form.watch('text').trim() && (
         <SubmitButton

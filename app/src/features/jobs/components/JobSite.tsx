@@ -1,10 +1,4 @@
-import {
-  Customer,
-  formatPhone,
-  mayWorkOn,
-  pointOf,
-  type Job,
-} from '@pilotlight/domain';
+import { formatPhone, mayWorkOn, pointOf, type Job } from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import {
@@ -15,7 +9,7 @@ import {
   Notice,
   Section,
 } from '../../../shared/components';
-import { useRecordOpener } from '../../../shared/navigation';
+import { useAppNavigation } from '../../../shared/navigation';
 import { callAction, useContactActions } from '../hooks/useContactActions';
 import type { JobFacts } from '../jobFacts';
 import { ActionStrip, type StripAction } from './ActionStrip';
@@ -25,7 +19,7 @@ export function JobSite({ job, facts }: { job: Job; facts: JobFacts }) {
   const { customer, address } = facts;
   const { call, text, navigate, locationDenial } = useContactActions(facts);
   const mayPin = mayWorkOn(usePerson(), job);
-  const openCustomer = useRecordOpener()(Customer, job.customerId);
+  const navigation = useAppNavigation();
   const [isPinning, setPinning] = useState(false);
   if (!customer || !address) return null;
 
@@ -39,13 +33,12 @@ export function JobSite({ job, facts }: { job: Job; facts: JobFacts }) {
   return (
     <Section
       title="Customer"
-      action={
-        openCustomer && {
-          label: 'Open',
-          accessibilityLabel: 'Open customer',
-          onPress: openCustomer,
-        }
-      }
+      action={{
+        label: 'Open',
+        accessibilityLabel: 'Open customer',
+        onPress: () =>
+          navigation.navigate('Customer', { customerId: customer.id }),
+      }}
     >
       <Card rows>
         <ListRow

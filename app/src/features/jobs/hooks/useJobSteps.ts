@@ -14,6 +14,7 @@ import {
   type Action,
   type IconName,
 } from '../../../shared/components';
+import { useJobInvoice } from '../../invoices';
 import { setOff } from '../onMyWay';
 
 export type JobSheet =
@@ -46,13 +47,14 @@ export function useJobSteps(
 ): StepAction[] {
   const person = usePerson();
   const { id, date, window } = job;
+  const openInvoice = useJobInvoice(id);
   const mark = (status: JobStatus) => () => save(editJob.with({ id, status }));
   const markWithUndo = (status: JobStatus, report: string) => async () => {
     await mark(status)();
     notify(report, { label: 'Undo', onPress: mark(job.status) });
   };
 
-  const looks: Partial<Record<JobStep, StepLook>> = {
+  const looks: Record<JobStep, StepLook> = {
     schedule: {
       label: job.techId ? 'Book a new time' : 'Schedule',
       icon: 'calendar-outline',
@@ -113,6 +115,16 @@ export function useJobSteps(
       icon: 'checkmark',
       onPress: markWithUndo('Completed', 'Job finished'),
     },
+    finishAndInvoice: {
+      label: 'Finish and invoice',
+      icon: 'receipt-outline',
+      onPress: () => mark('Completed')().then(openInvoice),
+    },
+    invoice: {
+      label: job.billing === 'none' ? 'Write invoice' : 'Continue invoice',
+      icon: 'receipt-outline',
+      onPress: openInvoice,
+    },
     nobodyHome: {
       label: 'Nobody home',
       icon: 'home-outline',
@@ -126,8 +138,5 @@ export function useJobSteps(
       onPress: () => openSheet('cancel'),
     },
   };
-  return jobStepsFor(person, job).flatMap(step => {
-    const look = looks[step];
-    return look ? { step, ...look } : [];
-  });
+  return jobStepsFor(person, job).map(step => ({ step, ...looks[step] }));
 }

@@ -1,10 +1,11 @@
 import { session } from '../../../services/session';
 import { useOnline, useOutbox } from '../../../services/sync';
 import { confirm } from '../../../shared/components';
+import { useWaitingPhotos } from '../../photos';
 
 /** Signs out, after a warning if that would strand work or the person. */
 export function useSignOut() {
-  const unsent = useOutbox().length;
+  const unsent = Math.max(useOutbox().length, useWaitingPhotos().length);
   const online = useOnline();
 
   const warnings = [

@@ -1,6 +1,7 @@
 import { useSyncStatus } from '../../../services/sync';
 import type { IconName } from '../../../shared/components';
 import type { Tone } from '../../../theme';
+import { useWaitingPhotos } from '../../photos';
 
 interface Summary {
   tone: Tone;
@@ -18,7 +19,9 @@ const changes = (count: number) =>
 
 /** The most pressing thing to say about sync. */
 export function useSyncSummary(): Summary {
-  const { online, pending, failed, trouble, cannotStore } = useSyncStatus();
+  const { online, pending, trouble, cannotStore, ...outbox } = useSyncStatus();
+  const photos = useWaitingPhotos();
+  const failed = outbox.failed + photos.filter(photo => photo.problem).length;
 
   if (cannotStore) {
     return {
@@ -65,6 +68,17 @@ export function useSyncSummary(): Summary {
       brief: `Sending ${pending}`,
       title: `Sending ${changes(pending)}`,
       message: 'You can keep working meanwhile.',
+      passing: true,
+    };
+  }
+  if (photos.length > 0) {
+    return {
+      tone: 'brand',
+      icon: 'cloud-upload-outline',
+      brief: 'Sending photos',
+      title: `Sending ${photos.length === 1 ? '1 photo' : `${photos.length} photos`}`,
+      message:
+        'They are sent while the app is open. You can keep working meanwhile.',
       passing: true,
     };
   }

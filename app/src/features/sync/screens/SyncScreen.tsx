@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { retryRefused, syncNow, useOutbox } from '../../../services/sync';
 import { Button, ListScreen, Notice } from '../../../shared/components';
+import { RefusedPhotos } from '../../photos';
 import { OutboxCard } from '../components/OutboxCard';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 
@@ -31,6 +32,7 @@ export default function SyncScreen() {
       groupOf={entry => (entry.refusal ? 'Refused' : 'Waiting to be sent')}
       renderItem={entry => <OutboxCard entry={entry} />}
       listHeader={entries.length > 0 && <Notice {...summary} />}
+      listFooter={<RefusedPhotos />}
       empty={summary}
       footer={
         summary.brief &&

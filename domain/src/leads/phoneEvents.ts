@@ -82,8 +82,10 @@ function takeMissedCall(
   raiseAlert(change, {
     to: 'answerLeads',
     urgent: true,
-    title: `After-hours call from ${callerOf(change, lead)}`,
-    body: `Missed at ${formatClock(localTime(calledAt, shop.timezone))}. Call ${formatPhone(phone)} back today.`,
+    title: customerId
+      ? `After-hours call from ${callerOf(change, lead)}`
+      : 'After-hours call',
+    body: `${formatPhone(phone)} called at ${formatClock(localTime(calledAt, shop.timezone))}. Call them back today.`,
     topic: 'lead',
     recordId: lead.id,
     customerId,

@@ -16,7 +16,7 @@ import {
   longestText,
   TextMessage,
 } from './entities';
-import { withoutBilling } from './wording';
+import { hasPaymentLink } from './wording';
 
 export const optedOut = (phone: string) =>
   new Refusal(
@@ -72,7 +72,7 @@ export const textBody = field
   .textUpTo(longestText)
   .min(1, 'Write the text first.')
   .refine(
-    body => withoutBilling(body) === body,
+    body => !hasPaymentLink(body),
     'Send a payment link from its invoice, so that it stays private.',
   );
 

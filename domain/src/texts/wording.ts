@@ -19,13 +19,17 @@ const keywords = new Map<string, Keyword>([
 export const keywordIn = (body: string): Keyword | undefined =>
   keywords.get(body.replace(/[\s.,!?'"“”‘’-]/g, '').toUpperCase());
 
-const paymentLink = /\/pay\/[\w.~-]+/g;
+export const hasPaymentLink = (body: string) => body.includes('/pay/');
+
+const quotedAmount = /\s[“"][^“”"]*\$/;
 
 /**
  * Technicians may be allowed to read conversations, and a payment link opens an invoice.
- * Replies need this too: a phone's "Liked" reaction quotes the whole of our text.
+ * Replies need this too: a phone's "Liked" reaction quotes our text, or the start of it.
  */
 export function withoutBilling(body: string): string {
-  const unlinked = body.replace(paymentLink, '/pay/…');
-  return unlinked === body ? body : unlinked.replace(/\$[\d,]+(\.\d+)?/g, '$…');
+  if (!hasPaymentLink(body) && !quotedAmount.test(body)) return body;
+  return body
+    .replace(/\/pay\/[\w.~-]+/g, '/pay/…')
+    .replace(/\$[\d,]+(\.\d+)?/g, '$…');
 }

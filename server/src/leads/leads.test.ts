@@ -176,6 +176,7 @@ test('a reply that fails says why and can be sent again, and a lost answer sends
 test('a reaction that quotes a payment link is stored without it', async () => {
   const { owner, line } = await shopWithLine();
   await line.text(from, `Liked “You owe $154.00: ${server.url}/pay/s3cr3t”`);
+  await line.text(from, '👍 to "You owe $154.00: htt…"');
   expect(JSON.stringify(await owner.pull())).not.toMatch(/s3cr3t|\$154/);
 });
 

@@ -38,8 +38,8 @@ test('7. A call missed at 21:00 gets the closed message, and the owner a push al
       .toEqual([expect.stringContaining("We're closed")]);
     const banner = page
       .getByRole('alert')
-      .filter({ hasText: 'After-hours call from (614) 555-0177' });
-    await expect(banner).toContainText('Missed at 9:00 PM');
+      .filter({ hasText: 'After-hours call' });
+    await expect(banner).toContainText('(614) 555-0177 called at 9:00 PM');
     await expect(text(page, 'No alerts')).toBeVisible();
 
     await press(page, 'Hide alert');

@@ -48,6 +48,8 @@ const payment = (
     amountCents,
   });
 
+const callers = ['+16145550177', '+16145550188', '+16145550199'];
+
 /** What people do, each with how often. Anyone tries anything: the rules sort out who may. */
 export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
   [
@@ -265,5 +267,39 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
         ),
       );
     },
+  ],
+  [
+    2,
+    ({ id, chance }) =>
+      domain.addLead.with({
+        id: id(),
+        fromPhone: chance.pickone(callers),
+        address: chance.address(),
+      }),
+  ],
+  [
+    3,
+    ({ any, chance }) =>
+      domain.editLead.with({
+        id: any(domain.Lead).id,
+        status: chance.pickone(['Converted', 'Dismissed', 'Open'] as const),
+      }),
+  ],
+  [
+    1,
+    ({ id, chance }) =>
+      domain.optOutNumber.with({
+        id: id(),
+        phone: chance.pickone(callers),
+        optedOut: true,
+      }),
+  ],
+  [
+    1,
+    ({ any }) =>
+      domain.editConversation.with({
+        id: any(domain.Conversation).id,
+        optedOut: false,
+      }),
   ],
 ];

@@ -15,12 +15,16 @@ const summariesIn = (rows: Rows) =>
     .reverse()
     .map(conversation => {
       const name = correspondentOf(rows, conversation);
+      const texts = textsOf(rows, conversation.id);
+      const unread = unreadIn(conversation);
       return {
         ...conversation,
         name,
         searched: plainCode(name + conversation.phone),
-        unread: unreadIn(conversation),
-        last: textsOf(rows, conversation.id).at(-1),
+        unread,
+        last: texts
+          .filter(({ status }) => unread === 0 || status === 'received')
+          .at(-1),
       };
     });
 

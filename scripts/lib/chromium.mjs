@@ -9,6 +9,7 @@ import {
 } from './system.mjs';
 
 const PROGRAMS = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

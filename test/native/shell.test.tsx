@@ -1,20 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import App from '../../app/App';
-import { session } from '../../app/src/services/session';
+import { fill, press } from './support/app';
 import { serverForThisFile } from './support/server';
 
 const server = serverForThisFile();
-
-const press = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
-async function fill(values: Record<string, string>) {
-  for (const [label, value] of Object.entries(values))
-    await userEvent.paste(await screen.findByLabelText(label), value);
-}
-
-afterEach(() => act(() => session.signOut()));
 
 test('a new phone finds its server, creates a shop and signs out', async () => {
   render(<App />);

@@ -20,29 +20,32 @@ export function TabBar({
     const active = state.routes[state.index]?.name === screen;
     const tone = active ? 'brand' : 'muted';
     return (
-      <Touchable
-        key={screen}
-        aria-label={label}
-        aria-current={active && 'page'}
-        accessibilityState={{ selected: active }}
-        onPress={() => navigation.navigate(screen, undefined, { merge: true })}
-        style={styles.slot}
-      >
-        <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
-        <Text
-          variant="tiny"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+      <View key={screen} style={styles.tab}>
+        <Touchable
+          aria-label={label}
+          aria-current={active && 'page'}
+          accessibilityState={{ selected: active }}
+          onPress={() =>
+            navigation.navigate(screen, undefined, { merge: true })
+          }
+          style={styles.slot}
         >
-          {label}
-        </Text>
+          <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
+          <Text
+            variant="tiny"
+            tone={tone}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {label}
+          </Text>
+        </Touchable>
         {screen === 'More' && (
           <View style={styles.count}>
             <MenuCount items={menu} />
           </View>
         )}
-      </Touchable>
+      </View>
     );
   }
 
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  tab: { flex: 1, flexDirection: 'row' },
   slot: {
     flex: 1,
     minHeight: 60,
@@ -91,5 +95,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brand.solid,
     boxShadow: `0 3px 8px ${colors.brand.solid}55`,
   },
-  count: { position: 'absolute', top: space.xxs, left: '55%' },
+  count: {
+    position: 'absolute',
+    top: space.xxs,
+    left: '55%',
+    pointerEvents: 'none',
+  },
 });

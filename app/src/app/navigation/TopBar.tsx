@@ -70,25 +70,28 @@ export function TopBar({
       screen === 'More' ? !extras.includes(item) : item === link,
     );
     return (
-      <Touchable
-        key={screen}
-        aria-label={label}
-        aria-current={active && 'page'}
-        accessibilityState={{ selected: active }}
-        onPress={() => open(screen)}
-        style={[styles.link, active && styles.active]}
-        activeStyle={!active && styles.hovered}
-      >
-        <Icon
-          name={active && 'activeIcon' in link ? link.activeIcon : icon}
-          size={18}
-          tone={tone}
-        />
-        <Text variant="strong" tone={tone} numberOfLines={1}>
-          {label}
-        </Text>
-        <MenuCount items={counted} />
-      </Touchable>
+      <View key={screen}>
+        <Touchable
+          aria-label={label}
+          aria-current={active && 'page'}
+          accessibilityState={{ selected: active }}
+          onPress={() => open(screen)}
+          style={[styles.link, active && styles.active]}
+          activeStyle={!active && styles.hovered}
+        >
+          <Icon
+            name={active && 'activeIcon' in link ? link.activeIcon : icon}
+            size={18}
+            tone={tone}
+          />
+          <Text variant="strong" tone={tone} numberOfLines={1}>
+            {label}
+          </Text>
+        </Touchable>
+        <View style={styles.count}>
+          <MenuCount items={counted} />
+        </View>
+      </View>
     );
   }
 
@@ -137,6 +140,12 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: radius.pill,
+  },
+  count: {
+    position: 'absolute',
+    top: -space.xs,
+    right: -space.xs,
+    pointerEvents: 'none',
   },
   hovered: { backgroundColor: colors.neutral.tint },
   active: { backgroundColor: colors.brand.solid },

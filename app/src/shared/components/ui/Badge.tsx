@@ -40,7 +40,11 @@ export function CountBadge({
   tone?: Tone;
 }) {
   if (count === 0) return null;
-  return <Badge solid tone={tone} label={count > 99 ? '99+' : `${count}`} />;
+  return (
+    <View style={styles.ring}>
+      <Badge solid tone={tone} label={count > 99 ? '99+' : `${count}`} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -55,5 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: radius.pill,
   },
+  // Parts a count from the icon or pill that it overlaps.
+  ring: { borderRadius: radius.pill, boxShadow: `0 0 0 2px ${colors.surface}` },
   text: { fontSize: 12 },
 });

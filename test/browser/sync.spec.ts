@@ -52,8 +52,9 @@ async function leaveUnsent(
         const opening = indexedDB.open('pilotlight');
         opening.onsuccess = () => {
           const writing = opening.result.transaction('entries', 'readwrite');
-          for (const [key, json] of stored)
+          for (const [key, json] of stored) {
             writing.objectStore('entries').put(json, key);
+          }
           writing.oncomplete = () => done(null);
         };
       }),

@@ -17,9 +17,9 @@ test('a new version waits until the person accepts it', async ({
       join(WEB_ROOT, 'service-worker.js'),
       '\n// The next release',
     );
-    await page.evaluate(
-      async () => void (await (await navigator.serviceWorker.ready).update()),
-    );
+    await page.evaluate(async () => {
+      await (await navigator.serviceWorker.ready).update();
+    });
 
     await Promise.all([page.waitForEvent('load'), press(page, 'Update')]);
     await expect(button(page, 'Sign in')).toBeVisible();

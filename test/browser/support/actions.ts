@@ -35,8 +35,9 @@ export const choose = (scope: Scope, name: Name) =>
   tap(scope.getByRole('radio', { name, exact: true }));
 
 export async function fill(scope: Scope, values: Record<string, string>) {
-  for (const [label, value] of Object.entries(values))
+  for (const [label, value] of Object.entries(values)) {
     await input(scope, label).fill(value);
+  }
 }
 
 export async function signIn(

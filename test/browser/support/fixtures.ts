@@ -35,13 +35,15 @@ function watch(context: BrowserContext, serverUrl: string, faults: string[]) {
     faults.push(error.error().stack ?? String(error.error())),
   );
   context.on('console', message => {
-    if (message.type() === 'error' && !networkNoise.test(message.text()))
+    if (message.type() === 'error' && !networkNoise.test(message.text())) {
       faults.push(message.text());
+    }
   });
   context.on('request', request => {
     const { hostname } = new URL(request.url());
-    if (hostname && hostname !== new URL(serverUrl).hostname)
+    if (hostname && hostname !== new URL(serverUrl).hostname) {
       faults.push(`Called ${request.url()}`);
+    }
   });
 }
 

@@ -11,8 +11,9 @@ export async function saveChanges<Input extends Row, Payload extends Row>(
     ([name, value]) =>
       JSON.stringify(value) !== JSON.stringify(valueOf(opened, name)),
   );
-  if (changed.length > 0)
+  if (changed.length > 0) {
     await save(
       rule.with({ ...Object.fromEntries(changed), id: opened.id } as Payload),
     );
+  }
 }

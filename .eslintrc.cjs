@@ -7,7 +7,7 @@ module.exports = {
   parserOptions: { requireConfigFile: false },
   ignorePatterns: ['dist/', 'app/android/', 'app/ios/', 'test-results/'],
   rules: {
-    curly: ['error', 'multi-line'],
+    curly: 'off',
     'no-void': ['error', { allowAsStatement: true }],
     'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^useRows$' }],
     'react/react-in-jsx-scope': 'off',

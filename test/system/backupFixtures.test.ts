@@ -16,6 +16,7 @@ test.each(readdirSync(releases))(
     const env = await pilotlight.database({ migrated: false });
     const rowsOf = async (table: string) =>
       (await contentsOf(env))[table].map(row => JSON.parse(row));
+    const stored = readFileSync(join(releases, release, 'outbox.json'), 'utf8');
 
     expect(
       await pilotlight.run(
@@ -28,8 +29,8 @@ test.each(readdirSync(releases))(
       stdout: expect.stringMatching(/^Restored .*\n$/),
     });
 
-    const { id, email } = (await rowsOf('users')).find(
-      user => user.role === 'tech',
+    const { email } = (await rowsOf('users')).find(user =>
+      stored.includes(user.id),
     );
     const { stdout } = await pilotlight.run(env, 'reset-password', email);
     const server = await pilotlight.serve(env);
@@ -39,27 +40,19 @@ test.each(readdirSync(releases))(
       stdout.trim().split(' ').at(-1)!,
     );
 
-    const outbox = new Outbox(
-      storageOver(
-        JSON.parse(
-          readFileSync(join(releases, release, 'outbox.json'), 'utf8'),
-        ),
-      ),
-      id,
-    );
+    const outbox = new Outbox(storageOver(JSON.parse(stored)), tech.id);
     await outbox.load();
     await tech.save(...outbox.entries.map(entry => entry.item));
     await server.stop();
 
-    expect(await rowsOf('documents')).toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({
-          kind: 'invoice',
-          status: 'Paid',
-          paid_cents: 15_400,
-        }),
-        expect.objectContaining({ kind: 'estimate', total_cents: 15_400 }),
-      ]),
+    const documents = (await rowsOf('documents')).filter(
+      row => row.shop_id === tech.user.shopId,
     );
+    expect(
+      documents.sort((a, b) => a.kind.localeCompare(b.kind)),
+    ).toMatchObject([
+      { kind: 'estimate', total_cents: 15_400 },
+      { kind: 'invoice', status: 'Paid', paid_cents: 15_400 },
+    ]);
   },
 );

@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import { commandLine, movedTo, worked } from '../support/command';
 import { contentsOf } from '../support/contents';
+import { addBusyShop, download, photograph } from '../support/fullShop';
 import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
+import { picture } from '../support/pictures';
 
 const pilotlight = commandLine();
 
@@ -24,6 +26,7 @@ test('a shop moves to PostgreSQL and back, and a phone that was offline througho
   }
 
   const before = await pilotlight.serve(embedded);
+  await addBusyShop(before);
   const { shop, owner } = await shopWithInvoice(before);
   const tech = await shop.hire('tech');
   const job = await shop.book(
@@ -31,6 +34,7 @@ test('a shop moves to PostgreSQL and back, and a phone that was offline througho
     { name: "Łucja O'Nguyễn", lat: 39.961175500000004, lng: -82.9987942 },
   );
   const invoice = await shop.bill({ jobId: job.id });
+  const photo = await photograph(tech, job.id);
   const { cursor } = await tech.pull();
   const queue = [cash(invoice.id, 5400), cash(invoice.id, 10_000)];
   // The first got through, but its answer was lost with the signal.
@@ -48,6 +52,7 @@ test('a shop moves to PostgreSQL and back, and a phone that was offline througho
     paidCents: 15_400,
   });
   expect((await ledgerOf(phone, invoice.id)).paymentIds.size).toBe(0);
+  expect(await download(phone, photo)).toEqual(picture());
   await after.stop();
 
   await move(postgres, embeddedAgain);

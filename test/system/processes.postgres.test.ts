@@ -4,7 +4,9 @@ import { call, type Account } from '../support/account';
 import { commandLine, movedTo, worked } from '../support/command';
 import { connectTo, silentLog } from '../support/database';
 import { eventually } from '../support/eventually';
+import { download, photograph } from '../support/fullShop';
 import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
+import { picture } from '../support/pictures';
 
 const pilotlight = commandLine();
 
@@ -21,13 +23,15 @@ async function expectLiveUpdate(
   expect((await held).changes.payment).toMatchObject([{ id: item.payload.id }]);
 }
 
-test('servers started together on an empty database share sign-ins, live updates and rate limits', async () => {
+test('servers started together on an empty database share sign-ins, live updates, photos and rate limits', async () => {
   const env = await pilotlight.database({ migrated: false });
   const servers = await Promise.all([1, 2, 3].map(() => pilotlight.serve(env)));
-  const { owner, invoiceId } = await shopWithInvoice(servers[0]);
+  const { owner, job, invoiceId } = await shopWithInvoice(servers[0]);
   const owners = servers.map(server => movedTo(server, owner));
 
   await expectLiveUpdate(owners[0], owners[1], invoiceId);
+  const photo = await photograph(owners[0], job.id);
+  expect(await download(owners[1], photo)).toEqual(picture());
 
   const items = Array.from({ length: 20 }, () => cash(invoiceId, 1));
   await Promise.all(owners.map(each => each.save(...items)));

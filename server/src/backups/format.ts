@@ -83,7 +83,7 @@ export async function writeBackupFile(
 /** `entries` fails, at the latest when it would have ended, unless the file is whole. */
 export async function readBackupFile<T>(
   file: string,
-  use: (header: Header, entries: AsyncIterable<Entry>) => Promise<T>,
+  read: (header: Header, entries: AsyncIterable<Entry>) => Promise<T>,
 ) {
   const damaged = new OperatorError(
     `${file} is damaged, or is not a Pilotlight backup. Nothing was changed.`,
@@ -120,7 +120,7 @@ export async function readBackupFile<T>(
     }
     const header = Header.safeParse(first).data;
     if (!header) throw damaged;
-    return await use(header, entries());
+    return await read(header, entries());
   } finally {
     await lines.return(null);
   }

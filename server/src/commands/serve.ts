@@ -1,5 +1,4 @@
 import type { Config } from '../config';
-import { codeOf, OperatorError } from '../operatorError';
 import { startServer } from '../server';
 
 const STOP_WITHIN_MS = 30_000;
@@ -16,9 +15,7 @@ export async function serveCommand(config: Config) {
       ? 'Connecting to PostgreSQL…'
       : `Opening the data in ${config.dataDir}…`,
   );
-  const server = await startServer(config).catch(error => {
-    throw explained(error, config);
-  });
+  const server = await startServer(config);
   console.log(`Pilotlight is running at ${server.url}`);
 
   await stopAsked;
@@ -31,25 +28,4 @@ function giveUpWaiting() {
     'Pilotlight stopped without waiting for unfinished work. All that it confirmed is saved.',
   );
   process.exit(1);
-}
-
-function explained(error: unknown, { host, port }: Config) {
-  switch (codeOf(error)) {
-    case 'EADDRINUSE':
-      return new OperatorError(
-        `Port ${port} is in use. Stop what is using it, or set another PORT.`,
-      );
-    case 'EACCES':
-      return new OperatorError(
-        `This user may not listen on port ${port}. Set PORT to 1024 or higher.`,
-      );
-    case 'EADDRNOTAVAIL':
-    case 'ENOTFOUND':
-    case 'EAI_AGAIN':
-      return new OperatorError(
-        `HOST must be an address of this machine, and ${host} is not.`,
-      );
-    default:
-      return error;
-  }
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { pino } from 'pino';
 import type { Config } from '../config';
 import { openDatabase, type Database } from '../db/database';
+import { databaseFolder } from '../db/embedded/folder';
 import { appliedMigrations } from '../db/migrate';
 import { OperatorError } from '../operatorError';
 
@@ -26,7 +27,8 @@ export async function withExistingDatabase<T>(
       ? 'There is no Pilotlight data in this database. Check DATABASE_URL.'
       : `There is no Pilotlight data in ${config.dataDir}. Check DATA_DIR.`,
   );
-  if (!config.databaseUrl && !existsSync(config.dataDir)) throw nothingThere;
+  if (!config.databaseUrl && !existsSync(databaseFolder(config.dataDir)))
+    throw nothingThere;
   return withDatabase(config, async database => {
     if (!(await appliedMigrations(database.pool)).length) throw nothingThere;
     return work(database);

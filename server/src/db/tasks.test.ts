@@ -56,7 +56,9 @@ beforeAll(async () => {
   tasks = await startTasks(database, silentLog);
   await tasks.work([note, doomed, nightly], heard);
 });
-beforeEach(() => void heard.splice(0));
+beforeEach(() => {
+  heard.length = 0;
+});
 afterAll(async () => {
   await tasks.stop();
   await database.close();

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import type { Config } from '../config';
+import { codeOf, OperatorError } from '../operatorError';
 
 const FINISH_WITHIN_MS = 15_000;
 
@@ -15,7 +16,9 @@ export async function listen(
   server.on('connection', socket =>
     sockets.add(socket.once('close', () => sockets.delete(socket))),
   );
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host), 'listening').catch(error => {
+    throw explained(error, host, port);
+  });
 
   function closeUnused() {
     server.closeIdleConnections();
@@ -38,4 +41,25 @@ export async function listen(
       clearTimeout(deadline);
     },
   };
+}
+
+function explained(error: unknown, host: string, port: number) {
+  switch (codeOf(error)) {
+    case 'EADDRINUSE':
+      return new OperatorError(
+        `Port ${port} is in use. Stop what is using it, or set another PORT.`,
+      );
+    case 'EACCES':
+      return new OperatorError(
+        `This user may not listen on port ${port}. Set PORT to 1024 or higher.`,
+      );
+    case 'EADDRNOTAVAIL':
+    case 'ENOTFOUND':
+    case 'EAI_AGAIN':
+      return new OperatorError(
+        `HOST must be an address of this machine, and ${host} is not.`,
+      );
+    default:
+      return error;
+  }
 }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import {
   constants,
   copyFile,
@@ -14,8 +14,20 @@ import { codeOf, messageOf, OperatorError } from '../../operatorError';
 
 export class FolderInUseError extends OperatorError {}
 
+export const databaseFolder = (dataDir: string) => join(dataDir, 'database');
+
 /** Takes a lock that the system drops when the process ends, however it ends. Gives the release. */
 export async function lockFolder(folder: string) {
+  // Root would leave files there that the service could no longer write.
+  if (
+    process.getuid?.() === 0 &&
+    existsSync(databaseFolder(folder)) &&
+    statSync(databaseFolder(folder)).uid !== 0
+  ) {
+    throw new OperatorError(
+      `The data in ${folder} belongs to another user. Run Pilotlight as that user, not as root.`,
+    );
+  }
   const file = await mkdir(folder, { recursive: true, mode: 0o700 })
     .then(() => open(join(folder, 'lock'), 'a'))
     .catch(error => {

@@ -4,14 +4,19 @@ import type { Logger } from 'pino';
 import { messageOf, OperatorError } from '../../operatorError';
 import { withSession, type Database } from '../pool';
 import { connect } from './connect';
-import { copyFolder, lockFolder, startOrCreate } from './folder';
+import {
+  copyFolder,
+  databaseFolder,
+  lockFolder,
+  startOrCreate,
+} from './folder';
 import { startUpkeep } from './upkeep';
 
 export async function openEmbedded(
   dataDir: string,
   log: Logger,
 ): Promise<Database> {
-  const folder = join(dataDir, 'database');
+  const folder = databaseFolder(dataDir);
   const copy = join(dataDir, 'snapshot');
   const removeCopy = () => rm(copy, { recursive: true, force: true });
 

@@ -46,12 +46,9 @@ export class CardProcessor extends SignedService {
   constructor(url: string) {
     super(url);
     this.router
-      .get('/form', (_request, response) => void response.send(form))
-      .post(
-        '/tokens',
-        express.text(),
-        (request, response) =>
-          void response.type('text').send(this.tokenFor(request.body)),
+      .get('/form', (_request, response) => response.send(form))
+      .post('/tokens', express.text(), (request, response) =>
+        response.type('text').send(this.tokenFor(request.body)),
       );
   }
 

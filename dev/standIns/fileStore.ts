@@ -22,12 +22,9 @@ export class FileStore extends StandIn<{ path: string }> {
 
     this.router.use(async (request, response) => {
       await this.beforeAnswering();
-      if (this.behaviour.outcome === 'fail')
-        return void response.sendStatus(503);
-      if (this.behaviour.outcome === 'decline')
-        return void response.sendStatus(507);
-      if (this.behaviour.outcome === 'loseReply')
-        return void response.destroy();
+      if (this.behaviour.outcome === 'fail') return response.sendStatus(503);
+      if (this.behaviour.outcome === 'decline') return response.sendStatus(507);
+      if (this.behaviour.outcome === 'loseReply') return response.destroy();
       const path = decodeURIComponent(request.path);
       response.on('finish', () => {
         if (request.method === 'PUT' && response.statusCode < 300)

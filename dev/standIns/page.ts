@@ -30,7 +30,7 @@ const linked = (text: string) =>
     );
 
 function entry(item: any, index: number): Markup {
-  const { type, id: _id, shopId: _shopId, ...details } = item;
+  const { type, ...details } = { ...item, id: undefined, shopId: undefined };
   const heading = item.to
     ? [`To ${item.to}`, item.subject].filter(Boolean).join(' · ')
     : (type ?? item.path);

@@ -18,7 +18,7 @@ export class PushRelay extends SignedService {
   constructor(url: string) {
     super(url);
     this.router
-      .get('/bridge', (_request, response) => void response.send(bridge))
+      .get('/bridge', (_request, response) => response.send(bridge))
       .get('/events', (request, response) => {
         response.type('text/event-stream').flushHeaders();
         this.devices.set(response, String(request.query.token));

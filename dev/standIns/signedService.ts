@@ -44,7 +44,7 @@ export class SignedService extends StandIn<Message> {
       if (
         request.get('pilotlight-signature') !== expected['pilotlight-signature']
       )
-        return void response.sendStatus(401);
+        return response.sendStatus(401);
       const { outcome } = this.behaviour;
       const message: Message = JSON.parse(request.body);
       const [status, body] =

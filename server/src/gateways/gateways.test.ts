@@ -34,10 +34,10 @@ async function connectedShop() {
   };
 }
 
-async function withLocalServer(handler, use: (url: string) => Promise<void>) {
+async function withLocalServer(handler, check: (url: string) => Promise<void>) {
   const local = createServer(handler).listen(0, '127.0.0.1');
   await once(local, 'listening');
-  await use(`http://127.0.0.1:${(local.address() as any).port}`).finally(() =>
+  await check(`http://127.0.0.1:${(local.address() as any).port}`).finally(() =>
     local.close(),
   );
 }

@@ -18,12 +18,17 @@ export interface MailGateway {
 
 const implicitTlsPort = 465;
 
-function failureFrom({ code, command, responseCode = 0 }: NodemailerError) {
+function failureFrom({
+  code,
+  message,
+  command,
+  responseCode = 0,
+}: NodemailerError) {
   const failure = (...terms: [GatewayError['fate'], string]) =>
     new GatewayError('mail', ...terms);
   if (code === 'EAUTH' || responseCode === 530)
     return failure('notSent', 'did not accept the user name and password.');
-  if (code === 'ETLS')
+  if (code === 'ETLS' || /certificate/.test(message))
     return failure(
       'notSent',
       'could not make a secure connection. Check its name and port.',

@@ -1,4 +1,4 @@
-import { can } from '@pilotlight/domain';
+import { can, Customer } from '@pilotlight/domain';
 import type { Feature } from '../../shared/navigation';
 
 declare global {
@@ -29,6 +29,7 @@ export const customers: Feature = {
     Customer: {
       path: 'customers/:customerId',
       title: 'Customer',
+      shows: Customer,
       load: () => import('./screens/CustomerScreen'),
     },
     Appliance: {

@@ -93,7 +93,10 @@ export function undoIntent(rows: Rows, before: Job): Intent {
   const followsTheMove = [before, current].every(
     job => job.status === bookedStatus(job),
   );
-  const status = !techId && isStillToDo(before) ? 'Requested' : before.status;
+  const status =
+    techId !== before.techId && isStillToDo(before)
+      ? 'Requested'
+      : before.status;
   return editJob.with({
     id: before.id,
     ...appointmentOf({ ...before, techId }),

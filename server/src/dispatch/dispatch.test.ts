@@ -6,8 +6,9 @@ import {
   Job,
   removeDayOff,
 } from '@pilotlight/domain';
+import { queued } from '../../../test/support/account';
 import { serverForThisFile } from '../../../test/support/server';
-import { signUpShop } from '../../../test/support/shop';
+import { newJob, signUpShop } from '../../../test/support/shop';
 
 const server = serverForThisFile();
 
@@ -16,11 +17,16 @@ it('sends and counts the jobs of a day that devices no longer hold, for this sho
   const date = addDays(shop.today, -400);
   const done = { date, status: 'Completed', noCharge: true };
   const jobs = [
-    await shop.book(done),
-    await shop.book(done),
-    await shop.book({ ...done, window: 'PM' }),
-    await shop.book({ date, status: 'Canceled' }),
-  ];
+    done,
+    done,
+    { ...done, window: 'PM' },
+    { date, status: 'Canceled' },
+  ].map(values => newJob(values));
+  await shop.owner.save(
+    ...jobs
+      .flatMap(job => job.intents)
+      .map(intent => queued(intent, `${date}T16:00:00Z`)),
+  );
   await other.book(done);
   expect((await shop.owner.rows()).all(Job)).toEqual([]);
 

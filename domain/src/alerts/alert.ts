@@ -20,6 +20,7 @@ export const alertTopics = [
   'lead',
   'addOns',
   'handIn',
+  'person',
 ] as const;
 export type AlertTopic = (typeof alertTopics)[number];
 
@@ -58,6 +59,9 @@ export const hasReadAlert = (alert: Alert, personId: string) =>
   alert.readBy.includes(personId);
 
 interface NewAlert {
+  /** Alerts with the same id replace each other. Left out, each change raises its own. */
+  id?: string;
+  at?: string;
   to: Permission | { userId: string };
   title: string;
   body?: string;
@@ -72,6 +76,8 @@ interface NewAlert {
 export function raiseAlert(
   change: Change,
   {
+    id,
+    at = change.at,
     to,
     title,
     body = '',
@@ -85,7 +91,8 @@ export function raiseAlert(
   const [permission, userId] =
     typeof to === 'string' ? [to, null] : [null, to.userId];
   change.upsert(Alert, {
-    id: change.idFor(['alert', permission, userId, topic, recordId].join()),
+    id:
+      id ?? change.idFor(['alert', permission, userId, topic, recordId].join()),
     title: field.clipped(title, limits.nameLength),
     body: field.clipped(body, limits.lineLength),
     topic,
@@ -95,7 +102,7 @@ export function raiseAlert(
     userId,
     customerId,
     readBy: change.actor.id ? [change.actor.id] : [],
-    at: change.at,
+    at,
   });
 }
 

@@ -84,7 +84,8 @@ export interface HandedInItem {
   at: string;
   summary: string;
   particulars: Particular[];
-  isMoney: boolean;
+  /** The money that it says was taken from a customer. */
+  takenCents: number;
   /** Why it cannot be applied, or was not. */
   problem: string | null;
 }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Person } from '../access';
 import { Overlay, Refusal, valueOf, type Action, type Rows } from '../core';
+import { recordPayment } from '../payments';
 import { rulebook } from '../rulebook';
 import type { OutboxItem } from '../sync';
 import type { HandedInItem } from './entry';
@@ -11,8 +12,10 @@ function inPlainWords(action: Action, rows: Rows) {
   const { rule, input } = action;
   const row = rows.find(rule.entity, input.id);
   const summary = rulebook.describe(action, rows);
-  const edits = Object.entries(input).filter(
-    ([name, value]) => !row || !isEqual(value, valueOf(row, name)),
+  const news = Object.fromEntries(
+    Object.entries(input).filter(
+      ([name, value]) => !row || !isEqual(value, valueOf(row, name)),
+    ),
   );
   return {
     summary:
@@ -20,9 +23,10 @@ function inPlainWords(action: Action, rows: Rows) {
         ? `${summary}: ${recordName(rule.entity, row, rows)}`
         : summary,
     particulars: row
-      ? differences(rule.entity, { ...row }, Object.fromEntries(edits), rows)
-      : facts(rule.entity, { ...input }, rows),
-    isMoney: !!rule.irrevocable,
+      ? differences(rule.entity, { ...row }, news, rows)
+      : facts(rule.entity, news, rows),
+    takenCents:
+      rule === recordPayment ? Number(valueOf(input, 'amountCents')) : 0,
   };
 }
 
@@ -43,7 +47,7 @@ export function previewQueue(
       at,
       summary: `A change to ${rulebook.entityNamed(item.entity)?.noun ?? 'unknown'} records`,
       particulars: [],
-      isMoney: false,
+      takenCents: 0,
       problem: null,
     };
     try {

@@ -46,15 +46,15 @@ export function differences(
   });
 }
 
-/** The values that are filled in and can be put into words. */
+/** What is worth telling of a whole row. */
 export function facts(
   entity: Entity,
   values: FieldValues,
   rows: Rows,
-  only?: readonly string[],
 ): Particular[] {
+  const { essentials } = narratorOf(entity);
   return toldFields(entity, values)
-    .filter(({ name }) => only?.includes(name) ?? values[name] !== false)
+    .filter(({ name }) => essentials?.includes(name) ?? values[name] !== false)
     .map(({ name, label }) => {
       const to = spell(entity, name, values, rows);
       return to && to !== nothing ? { label, to } : undefined;

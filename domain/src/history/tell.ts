@@ -88,7 +88,7 @@ export function tellChange(
 
   const particulars = [
     ...(action === 'added' || action === 'removed'
-      ? facts(entity, { ...before, ...after }, rows, narrator.essentials)
+      ? facts(entity, { ...before, ...after }, rows)
       : differences(entity, before, after, rows)),
     ...((happening && narrator.particulars?.(happening)) ?? []),
   ];

@@ -4,6 +4,7 @@ import { editPerson, editWage } from './rules';
 import { User, Wage } from './user';
 
 export * from './handIn';
+export * from './lateWork';
 export * from './rules';
 export * from './user';
 

@@ -118,11 +118,3 @@ export const editWage = defineRule({
     change.patch(Wage, id, values);
   },
 });
-
-/** Like `demand`, but honours a permission that the person still had when they acted. */
-export function demandAtTheTime(change: Change, permission: Permission) {
-  const { actor } = change;
-  if (actor.permissions.includes(permission)) return;
-  const revokedAt = change.find(User, actor.id)?.revokedAt[permission];
-  if (!revokedAt || change.at >= revokedAt) demand(actor, permission);
-}

@@ -10,7 +10,7 @@ export const roleOptions = usualFirst.map(role => ({
 export const firstName = ({ name }: Pick<User, 'name'>) =>
   name.split(/\s/)[0] ?? name;
 
-export const capacityOf = ({ capacityAM, capacityPM }: User) =>
-  capacityAM + capacityPM > 0
-    ? `${capacityAM} AM and ${capacityPM} PM jobs`
-    : null;
+export function capacityOf({ capacityAM, capacityPM }: User) {
+  const jobs = capacityAM + capacityPM;
+  return jobs > 0 && `Up to ${jobs === 1 ? '1 job' : `${jobs} jobs`} a day`;
+}

@@ -61,7 +61,7 @@ export const moneyNarrators: Narrator[] = [
       'acceptedAt',
       'voidedAt',
     ],
-    essentials: ['estimateId'],
+    essentials: ['estimateId', 'note'],
     labels: { estimateId: 'From', voidReason: 'Reason', dueOn: 'Due' },
     spell: ({ discount }) => ({
       discount: discount && discountWords(discount),
@@ -91,7 +91,7 @@ export const moneyNarrators: Narrator[] = [
   narrate(Payment, {
     kind: 'payments',
     name: ({ amountCents, documentId }, rows) =>
-      `a payment of ${formatMoney(amountCents)} on ${invoiceName(rows, documentId)}`,
+      `a payment of ${formatMoney(amountCents)} ${documentId ? `on ${invoiceName(rows, documentId)}` : 'with no invoice'}`,
     deed: ({ action, row, name }) =>
       action === 'added' &&
       `${row.status === 'succeeded' ? 'took' : 'tried'} ${name}`,

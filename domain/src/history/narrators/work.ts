@@ -1,12 +1,20 @@
 import { Address, Appliance, applianceName, Customer } from '../../customers';
 import type { Rows } from '../../core';
 import { DayOff } from '../../dispatch';
-import { Job, jobStatusLabels, jobTitle } from '../../jobs';
+import { Job, JobNote, jobStatusLabels, jobTitle } from '../../jobs';
+import { Lead } from '../../leads';
 import { personName } from '../../people';
+import { formatPhone } from '../../phones';
 import { narrate, type Narrator } from '../narrator';
 
 const customerName = (rows: Rows, id: string) =>
   rows.find(Customer, id)?.name ?? 'a customer';
+
+const leadDeeds = {
+  Open: 'reopened',
+  Converted: 'accepted',
+  Dismissed: 'dismissed',
+};
 
 export const workNarrators: Narrator[] = [
   narrate(Job, {
@@ -33,6 +41,20 @@ export const workNarrators: Narrator[] = [
       status: status && jobStatusLabels[status],
       techId: techId === null && 'Unassigned',
     }),
+  }),
+  narrate(JobNote, {
+    kind: 'jobs',
+    name: ({ jobId }, rows) => `a note on ${jobTitle(rows, jobId)}`,
+    essentials: ['text'],
+    labels: { text: 'Note' },
+  }),
+  narrate(Lead, {
+    kind: 'jobs',
+    name: ({ fromPhone }) => `the lead from ${formatPhone(fromPhone)}`,
+    deed: ({ after: { status }, name }) =>
+      status && `${leadDeeds[status]} ${name}`,
+    isDerived: ({ userId }) => !userId,
+    untold: ['status', 'messages', 'capturing', 'customerId'],
   }),
   narrate(DayOff, {
     kind: 'jobs',

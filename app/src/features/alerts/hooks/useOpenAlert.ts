@@ -5,6 +5,7 @@ import {
   Job,
   Lead,
   readAlert,
+  User,
   type AlertNotice,
   type AlertTopic,
   type Entity,
@@ -24,6 +25,7 @@ export const topics: Record<
   review: { icon: 'alert-circle-outline', screen: 'NeedsReview' },
   lead: { icon: 'call-outline', entity: Lead, screen: 'Leads' },
   handIn: { icon: 'file-tray-full-outline', entity: HandIn, screen: 'People' },
+  person: { icon: 'shield-checkmark-outline', entity: User, screen: 'People' },
   addOns: { icon: 'extension-puzzle-outline', screen: 'AddOns' },
 };
 

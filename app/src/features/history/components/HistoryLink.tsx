@@ -12,7 +12,6 @@ export function HistoryLink({ recordId }: { recordId: string }) {
         tone="neutral"
         title="History"
         subtitle="Who changed what, and when"
-        accessibilityLabel="History of changes"
         onPress={() => navigation.navigate('History', { recordId })}
       />
     </Card>

@@ -10,6 +10,7 @@ import {
   Stack,
 } from '../../../shared/components';
 import { JobSuggestions } from '../../customers';
+import { HistoryLink } from '../../history';
 import { JobDocuments } from '../../invoices';
 import { JobPhotos } from '../../photos';
 import { useJobSteps, type JobSheet } from '../hooks/useJobSteps';
@@ -69,6 +70,7 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
           <JobNotes job={job} />
           <JobPhotos job={job} />
           <JobDocuments job={job} />
+          <HistoryLink recordId={job.id} />
         </Stack>
       </Columns>
       <JobSheets job={job} steps={steps} sheet={sheet} onChange={setSheet} />

@@ -16,7 +16,8 @@ export function HandedInCard({
   item: HandedInItem;
   when: string;
 }) {
-  const { summary, particulars, isMoney, problem } = item;
+  const { summary, particulars, takenCents, problem } = item;
+  const isMoney = takenCents > 0;
   return (
     <Card accessibilityLabel={summary}>
       <Row gap="md" align="flex-start">

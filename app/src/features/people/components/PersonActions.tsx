@@ -2,7 +2,13 @@ import { editPerson, isFinished, Job, type User } from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { currentRows, save } from '../../../services/sync';
-import { Card, confirm, ListRow, notify } from '../../../shared/components';
+import {
+  Card,
+  Columns,
+  confirm,
+  ListRow,
+  notify,
+} from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { firstName } from '../words';
 import { SetPasswordSheet } from './SetPasswordSheet';
@@ -37,39 +43,42 @@ export function PersonActions({ user }: { user: User }) {
 
   return (
     <>
-      <Card rows>
-        <ListRow
-          icon="footsteps-outline"
-          tone="neutral"
-          title={`What ${name} changed`}
-          subtitle="Prices, payments and appointments"
-          onPress={() => navigation.navigate('History', { userId: user.id })}
-        />
-        <ListRow
-          icon="time-outline"
-          tone="neutral"
-          title="History"
-          subtitle={`Changes to ${name}’s permissions, pay and hours`}
-          accessibilityLabel="History of changes"
-          onPress={() => navigation.navigate('History', { recordId: user.id })}
-        />
-      </Card>
-      {isActiveColleague && (
+      <Columns minWidth={360}>
         <Card rows>
           <ListRow
-            icon="key-outline"
-            title="Set a new password"
-            onPress={() => setSettingPassword(true)}
+            icon="footsteps-outline"
+            tone="neutral"
+            title={`What ${name} changed`}
+            subtitle="Prices, payments and appointments"
+            onPress={() => navigation.navigate('History', { userId: user.id })}
           />
           <ListRow
-            icon="ban-outline"
-            tone="danger"
-            title={`Deactivate ${name}`}
-            chevron={false}
-            onPress={() => deactivate(user)}
+            icon="time-outline"
+            tone="neutral"
+            title="History"
+            subtitle={`Changes to ${name}’s permissions, pay and hours`}
+            onPress={() =>
+              navigation.navigate('History', { recordId: user.id })
+            }
           />
         </Card>
-      )}
+        {isActiveColleague && (
+          <Card rows>
+            <ListRow
+              icon="key-outline"
+              title="Set a new password"
+              onPress={() => setSettingPassword(true)}
+            />
+            <ListRow
+              icon="ban-outline"
+              tone="danger"
+              title={`Deactivate ${name}`}
+              chevron={false}
+              onPress={() => deactivate(user)}
+            />
+          </Card>
+        )}
+      </Columns>
       {settingPassword && (
         <SetPasswordSheet
           user={user}

@@ -73,17 +73,20 @@ export function PersonDetail({ userId }: { userId: string }) {
       ) : (
         <Deactivated user={user} />
       )}
-      <ProfileCard user={user} />
       <Columns minWidth={360} gap="xl">
-        {user.active && <Access user={user} />}
         <Stack gap="lg">
+          <ProfileCard user={user} />
           <Pay user={user} />
-          {user.email !== null && (
-            <Devices userId={userId} isDeactivated={!user.active} />
-          )}
-          <PersonActions user={user} />
+          {user.active && <Summary user={user} />}
         </Stack>
+        {user.active && user.role !== 'owner' && (
+          <PermissionSwitches user={user} />
+        )}
       </Columns>
+      {user.email !== null && (
+        <Devices userId={userId} isDeactivated={!user.active} />
+      )}
+      <PersonActions user={user} />
       {editing && (
         <EditPersonSheet user={user} onClose={() => setEditing(false)} />
       )}
@@ -91,28 +94,23 @@ export function PersonDetail({ userId }: { userId: string }) {
   );
 }
 
-function Access({ user }: { user: User }) {
+function Summary({ user }: { user: User }) {
   if (user.role === 'owner') {
     return (
-      <Section title="Permissions">
-        <Notice
-          icon="key-outline"
-          title="An owner has them all"
-          message={roleHints.owner}
-        />
-      </Section>
+      <Notice
+        icon="key-outline"
+        title="An owner has every permission"
+        message={roleHints.owner}
+      />
     );
   }
   return (
-    <Stack gap="lg">
-      <Section
-        title={`What ${firstName(user)} sees`}
-        hint="The rest is never sent to their devices."
-      >
-        <Sight person={user} />
-      </Section>
-      <PermissionSwitches user={user} />
-    </Stack>
+    <Section
+      title={`What ${firstName(user)} sees`}
+      hint="The rest is never sent to their devices."
+    >
+      <Sight person={user} />
+    </Section>
   );
 }
 

@@ -1,8 +1,10 @@
 import {
   countOfChanges,
   formatInstant,
+  formatMoney,
   HandIn,
   personName,
+  sumOf,
   workingSetDays,
   type HandInDecision,
 } from '@pilotlight/domain';
@@ -17,6 +19,7 @@ import {
   Notice,
   Row,
   Screen,
+  Text,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
 import { HandedInCard } from '../components/HandedInCard';
@@ -74,6 +77,8 @@ function HandedInWork({
     queryFn: ({ signal }) => peopleApi.handedIn(id, signal),
   });
   const refused = data?.items.filter(item => item.problem).length ?? 0;
+  const takenCents = sumOf(data?.items ?? [], item => item.takenCents);
+  const money = `${name} recorded taking ${formatMoney(takenCents)}.`;
 
   const decide = async (decision: HandInDecision) =>
     client.setQueryData(queryKey, await peopleApi.decideHandIn(id, decision));
@@ -81,9 +86,10 @@ function HandedInWork({
   async function reject() {
     const sure = await confirm({
       title: `Reject ${countOfChanges(itemCount)}?`,
-      message: data?.items.some(item => item.isMoney)
-        ? `${name} recorded taking money here. It will not be on the books.`
-        : 'None of it will reach the shop’s records.',
+      message:
+        takenCents > 0
+          ? `${money} It will not be on the books.`
+          : 'None of it will reach the shop’s records.',
       confirmLabel: 'Reject work',
       tone: 'danger',
       icon: 'close-circle-outline',
@@ -107,7 +113,9 @@ function HandedInWork({
               tone: 'warning',
               message: `${countOfChanges(refused)} could not be applied.`,
             })}
-        />
+        >
+          {takenCents > 0 && <Text variant="strong">{money}</Text>}
+        </Notice>
       }
       renderItem={item => (
         <HandedInCard

@@ -7,6 +7,7 @@ import {
   Screen,
   Stack,
 } from '../../../../shared/components';
+import { HistoryLink } from '../../../history';
 import { PaymentHistory } from '../../../payments';
 import {
   useDocumentSteps,
@@ -52,6 +53,7 @@ export function DocumentEditor({ document }: { document: Document }) {
         <Stack gap="lg">
           <PaymentHistory documentId={document.id} />
           <Details document={document} />
+          <HistoryLink recordId={document.id} />
         </Stack>
       </Columns>
       {sheet === 'more' && (

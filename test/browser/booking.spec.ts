@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addAppliance, addDays, Customer, Job } from '@pilotlight/domain';
+import {
+  addAppliance,
+  addDays,
+  Address,
+  Customer,
+  Job,
+} from '@pilotlight/domain';
 import { newHousehold, type TestShop } from '../support/shop';
 import {
   button,
@@ -89,6 +95,38 @@ test.describe('on a phone', { tag: '@phone' }, () => {
       { ...earlier.ids, isRecall: true, recallOfJobId: earlier.id },
     ]);
     expect((await shop.owner.rows()).all(Customer)).toHaveLength(1);
+  });
+
+  test('a known caller’s new number and address are kept', async ({
+    shop,
+    open,
+  }) => {
+    const { ids, intents } = newHousehold();
+    await shop.owner.save(...intents);
+    const page = await open(shop.owner, 'book');
+
+    await press(page, 'New customer');
+    await fill(page, {
+      Name: 'Pena, Marisol',
+      Phone: '216 555 0199',
+      Address: '9 Birch Rd',
+    });
+    await press(page, 'Use, and add this number: Marisol Peña');
+    await press(page, 'Continue');
+    await choose(page, 'Not known yet');
+    await press(page, 'Continue');
+    await press(page, 'Book job');
+
+    await jobsWith(shop, 'Requested').toMatchObject([
+      { customerId: ids.customerId, applianceId: null },
+    ]);
+    const rows = await shop.owner.rows();
+    expect(rows.all(Customer)).toMatchObject([
+      { phones: ['+12165550199', '+16145550142'] },
+    ]);
+    expect(rows.find(Address, rows.all(Job)[0].addressId).line).toBe(
+      '9 Birch Rd',
+    );
   });
 
   test('a booking into a full lane, for a landlord, outlives a reload with no signal', async ({

@@ -72,6 +72,7 @@ test.describe('on a phone', { tag: '@phone' }, () => {
     const page = await open(await shop.hire('office'), 'customers');
 
     await press(page, /^Marisol Peña/);
+    await expect(text(page, 'Owes $154.00')).toBeVisible();
     await press(page, 'Delete customer');
     await expect(text(page, 'Marisol Peña cannot be deleted')).toBeVisible();
     await press(page, 'Archive instead');
@@ -135,21 +136,19 @@ test.describe('on a phone', { tag: '@phone' }, () => {
     await press(page, 'Save');
 
     const saved = async () => shopOf(await shop.owner.rows());
-    await expect
-      .poll(saved)
-      .toMatchObject({
-        phone: '+16145550100',
-        lat: 39.96,
-        guaranteeDays: 30,
-        windows: { PM: { to: '16:00' } },
-        jobTypes: [
-          'Repair',
-          'Diagnosis',
-          'Installation',
-          'Delivery',
-          'Haul away',
-        ],
-      });
+    await expect.poll(saved).toMatchObject({
+      phone: '+16145550100',
+      lat: 39.96,
+      guaranteeDays: 30,
+      windows: { PM: { to: '16:00' } },
+      jobTypes: [
+        'Repair',
+        'Diagnosis',
+        'Installation',
+        'Delivery',
+        'Haul away',
+      ],
+    });
     expect(hoursOf(await saved())[6]).toEqual({ from: '08:00', to: '17:00' });
   });
 });

@@ -11,6 +11,7 @@ import {
   settleDuplicate,
   shopOf,
 } from '@pilotlight/domain';
+import { jest } from '@jest/globals';
 import { call } from '../../../test/support/account';
 import { serverForThisFile } from '../../../test/support/server';
 import { signUpShop } from '../../../test/support/shop';
@@ -229,6 +230,14 @@ test('an owner can change the link, but not to another shop’s', async () => {
       .status,
   ).toBe(200);
   expect((await call(`${server.url}/book/%00`, 'GET')).status).toBe(404);
+});
+
+test('with no public address, staff are told so and can still reach the page', async () => {
+  const { shop } = await openShop();
+  const unset = jest.replaceProperty(server.services.config, 'publicUrl', null);
+  const { body } = await shop.owner.get('/booking-page');
+  unset.restore();
+  expect(body).toEqual({ origin: server.url, isPublic: false });
 });
 
 test('after a merge, the technician’s phone swaps the duplicate for the known customer and their history', async () => {

@@ -5,6 +5,7 @@ const { brand, success } = palette;
 export const bookingStyles = new Markup(`<style>
 h2 b{display:inline-block;width:26px;margin-right:8px;border-radius:50%;background:${brand.tint};color:${brand.dark};font-size:14px;line-height:26px;text-align:center;vertical-align:1px}
 label small{float:right;font-weight:400;color:${palette.textMuted};font-size:14px}
+[aria-invalid=true]:focus{outline:2px solid ${palette.danger.solid};outline-offset:-1px}
 textarea{display:block;resize:vertical}
 .day{display:grid;grid-template-columns:minmax(76px,.8fr) 1fr 1fr;gap:8px;align-items:center;margin-top:8px;line-height:1.3}
 .day label{position:relative;margin:0}

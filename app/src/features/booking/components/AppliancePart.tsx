@@ -1,7 +1,7 @@
 import { Appliance, applianceName, sortedBy } from '@pilotlight/domain';
 import { get } from 'react-hook-form';
 import { useRows } from '../../../services/sync';
-import { Card, FieldError, Notice, Section } from '../../../shared/components';
+import { Card, FieldError, Section } from '../../../shared/components';
 import { ApplianceFields, applianceIcon, plateOf } from '../../customers';
 import { known, newAppliance, type Answers } from '../answers';
 import type { BookingForm } from '../hooks/useBookingForm';
@@ -9,7 +9,7 @@ import { EarlierWork } from './EarlierWork';
 import { OptionRow } from './OptionRow';
 
 export function AppliancePart({ booking }: { booking: BookingForm }) {
-  const { form, what, customer, address, appliance, answer } = booking;
+  const { form, what, address, appliance, answer } = booking;
   const addressId = address?.id;
   const appliances = useRows(
     rows =>
@@ -29,52 +29,41 @@ export function AppliancePart({ booking }: { booking: BookingForm }) {
   });
 
   return (
-    <>
-      {!!customer?.notes && (
-        <Notice
-          tone="neutral"
-          icon="document-text-outline"
-          message={customer.notes}
+    <Section title="Appliance">
+      <FieldError error={get(form.formState.errors, 'appliance.id.message')} />
+      <Card rows accessibilityLabel="Their appliances">
+        {appliances.map(theirs => (
+          <OptionRow
+            key={theirs.id}
+            icon={applianceIcon(theirs)}
+            title={applianceName(theirs)}
+            subtitle={plateOf(theirs)}
+            {...option(known(theirs.id), theirs.id === appliance?.id)}
+          />
+        ))}
+        <OptionRow
+          icon="help-circle-outline"
+          title="Not known yet"
+          {...option({ kind: 'none' }, what.kind === 'none')}
+        />
+        <OptionRow
+          icon="add"
+          title="New appliance"
+          {...option(newAppliance, what.kind === 'new')}
+        />
+      </Card>
+      {what.kind === 'new' && (
+        <Card gap="lg">
+          <ApplianceFields />
+        </Card>
+      )}
+      {appliance && (
+        <EarlierWork
+          key={appliance.id}
+          booking={booking}
+          applianceId={appliance.id}
         />
       )}
-      <Section title="Appliance">
-        <FieldError
-          error={get(form.formState.errors, 'appliance.id.message')}
-        />
-        <Card rows accessibilityLabel="Their appliances">
-          {appliances.map(theirs => (
-            <OptionRow
-              key={theirs.id}
-              icon={applianceIcon(theirs)}
-              title={applianceName(theirs)}
-              subtitle={plateOf(theirs)}
-              {...option(known(theirs.id), theirs.id === appliance?.id)}
-            />
-          ))}
-          <OptionRow
-            icon="help-circle-outline"
-            title="Not known yet"
-            {...option({ kind: 'none' }, what.kind === 'none')}
-          />
-          <OptionRow
-            icon="add"
-            title="New appliance"
-            {...option(newAppliance, what.kind === 'new')}
-          />
-        </Card>
-        {what.kind === 'new' && (
-          <Card gap="lg">
-            <ApplianceFields />
-          </Card>
-        )}
-        {appliance && (
-          <EarlierWork
-            key={appliance.id}
-            booking={booking}
-            applianceId={appliance.id}
-          />
-        )}
-      </Section>
-    </>
+    </Section>
   );
 }

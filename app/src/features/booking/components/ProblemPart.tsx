@@ -1,6 +1,7 @@
 import { commonProblems, Customer } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useRow, useShop } from '../../../services/sync';
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   TextField,
   Toggle,
 } from '../../../shared/components';
+import { space } from '../../../theme';
 import { CustomerPicker } from '../../customers';
 import type { BookingForm } from '../hooks/useBookingForm';
 
@@ -45,7 +47,7 @@ export function ProblemPart({ booking }: { booking: BookingForm }) {
   return (
     <Section title="What is wrong">
       <Card>
-        <Row wrap gap="xs">
+        <Row wrap gap="none" style={styles.chips}>
           {commonProblems(
             what.kind === 'new' ? what.type : (appliance?.type ?? ''),
           ).map(phrase => (
@@ -129,3 +131,7 @@ function Payer({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { columnGap: space.sm },
+});

@@ -26,7 +26,7 @@ export function useAppointment({
   form,
   where,
   address,
-  returnToFault,
+  isComplete,
 }: BookingForm) {
   const navigation = useAppNavigation();
   const shop = useShop();
@@ -73,8 +73,7 @@ export function useAppointment({
   });
 
   async function book() {
-    if (!(await form.trigger(undefined, { shouldFocus: true })))
-      return returnToFault();
+    if (!(await isComplete())) return;
     if ((await confirmDay()) && (await confirmRoom(appointment)))
       await submit();
   }

@@ -72,8 +72,26 @@ export function useBookingForm(params: Routes['BookJob'] = {}) {
     }
   }
 
+  /** A change of customer or address keeps an appliance that is being typed in. */
+  function answerHousehold(answers: Partial<Answers>) {
+    answer(
+      what.kind === 'new' && what.type
+        ? { ...answers, appliance: what }
+        : answers,
+    );
+  }
+
+  /** A draft can outlive what it names, which then has to be chosen again. */
+  function check(names?: (keyof Answers)[]) {
+    if (chosenId(who) && !customer) answer({ customer: unchosen });
+    if (chosenId(where) && !address) answer({ address: unchosen });
+    if (chosenId(what) && !appliance)
+      answer({ appliance: unchosen, recallOfJobId: null });
+    return form.trigger(names, { shouldFocus: true });
+  }
+
   function answerAndGoOn(answers: Partial<Answers> & Pick<Answers, 'address'>) {
-    answer(answers);
+    answerHousehold(answers);
     if (chosenId(answers.address)) setStep('Job');
   }
 
@@ -91,7 +109,7 @@ export function useBookingForm(params: Routes['BookJob'] = {}) {
 
   function addCustomer() {
     const { name, phone, line } = detailsInSearch(query);
-    answer({
+    answerHousehold({
       customer: { kind: 'new', name, phone, email: '' },
       ...answersAt(currentRows(), { ...newAddress, line }),
     });
@@ -127,20 +145,24 @@ export function useBookingForm(params: Routes['BookJob'] = {}) {
           ? { address: where }
           : answersAt(currentRows(), choice),
       ),
-    searchAgain: () => answer(answersFor(currentRows(), unchosen.id, {})),
+    searchAgain: () =>
+      answerHousehold(answersFor(currentRows(), unchosen.id, {})),
     startOver() {
       form.discardDraft();
       setStep('Customer');
     },
     async next() {
-      if (await form.trigger(fieldsByStep[step], { shouldFocus: true }))
+      if (await check(fieldsByStep[step]))
         setStep(step === 'Customer' ? 'Job' : 'When');
     },
-    returnToFault() {
+    /** If it is not, this returns to the step at fault. */
+    async isComplete() {
+      if (await check()) return true;
       const atFault = steps.find(name =>
         fieldsByStep[name].some(field => form.getFieldState(field).invalid),
       );
       if (atFault) setStep(atFault);
+      return false;
     },
   };
 }

@@ -20,6 +20,7 @@ import type { Routes, ScreenProps } from '../../../shared/navigation';
 import { AppointmentPicker } from '../../dispatch';
 import { AppliancePart } from '../components/AppliancePart';
 import { CustomerPart } from '../components/CustomerPart';
+import { GoodToKnow } from '../components/GoodToKnow';
 import { ProblemPart } from '../components/ProblemPart';
 import { useAppointment } from '../hooks/useAppointment';
 import { steps, useBookingForm } from '../hooks/useBookingForm';
@@ -49,10 +50,12 @@ function Booking({ params }: { params: Routes['BookJob'] }) {
   const name = who.kind === 'new' ? who.name : customer?.name;
   const line = where.kind === 'new' ? where.line : address?.line;
 
+  const goodToKnow = customer && <GoodToKnow customer={customer} />;
   const parts = {
     Customer: <CustomerPart booking={booking} />,
     Job: (
       <Stack gap="lg">
+        {!wide && goodToKnow}
         {!isSearching && line !== undefined && (
           <AppliancePart booking={booking} />
         )}
@@ -97,7 +100,10 @@ function Booking({ params }: { params: Routes['BookJob'] }) {
         {draftNotice}
         <FormProvider {...form}>
           <Columns gap="xl">
-            {parts.Customer}
+            <Stack gap="lg">
+              {parts.Customer}
+              {goodToKnow}
+            </Stack>
             {parts.Job}
             <Section title="When">
               <Card>{parts.When}</Card>

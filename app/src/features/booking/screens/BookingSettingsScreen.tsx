@@ -6,27 +6,18 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { bookingApi } from '../../../services/api/booking.api';
-import { copyText } from '../../../services/device/clipboard';
-import { openPage } from '../../../services/device/links';
 import { save, useShop } from '../../../services/sync';
 import {
-  Button,
   Card,
   ErrorState,
   ListRow,
-  Notice,
-  notify,
-  notifyError,
-  QrCode,
-  Row,
   Screen,
   Section,
   Skeleton,
-  Stack,
-  Text,
   Toggle,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { LinkCard } from '../components/LinkCard';
 import { SlugSheet } from '../components/SlugSheet';
 
 export default function BookingSettingsScreen({
@@ -65,7 +56,10 @@ export default function BookingSettingsScreen({
         }}
       >
         {site.data && (
-          <Link url={site.data.origin + path} isPublic={site.data.isPublic} />
+          <LinkCard
+            url={site.data.origin + path}
+            isPublic={site.data.isPublic}
+          />
         )}
         {site.isPending && <Skeleton rows={2} />}
         {site.isLoadingError && (
@@ -96,56 +90,5 @@ export default function BookingSettingsScreen({
         />
       )}
     </Screen>
-  );
-}
-
-function Link({ url, isPublic }: { url: string; isPublic: boolean }) {
-  const copy = async () =>
-    (await copyText(url))
-      ? notify('Link copied')
-      : notifyError(
-          'The link could not be copied. Select it and copy it by hand.',
-        );
-  const open = async () =>
-    (await openPage(url)) ||
-    notifyError('This device has no browser to open it in.');
-  const openButton = (
-    <Button
-      grow
-      variant="secondary"
-      icon="open-outline"
-      label="Open page"
-      onPress={open}
-    />
-  );
-
-  if (!isPublic) {
-    return (
-      <Card>
-        <Notice
-          tone="warning"
-          title="There is no link to share yet"
-          message="This server has not been told its address on the internet. Once whoever runs it sets PUBLIC_URL, the link and its QR code show here. You can try the page meanwhile."
-        />
-        <Row>{openButton}</Row>
-      </Card>
-    );
-  }
-  return (
-    <Card>
-      <Stack align="center" gap="xs">
-        <QrCode value={url} label="QR code that opens the booking page" />
-        <Text selectable variant="strong" align="center">
-          {url}
-        </Text>
-        <Text variant="caption" tone="muted" align="center">
-          For your website, your vans and the sticker on each appliance.
-        </Text>
-      </Stack>
-      <Row wrap>
-        {openButton}
-        <Button grow icon="copy-outline" label="Copy link" onPress={copy} />
-      </Row>
-    </Card>
   );
 }

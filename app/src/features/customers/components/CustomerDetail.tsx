@@ -23,6 +23,7 @@ import {
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { HistoryLink } from '../../history';
+import { CustomerBalance, CustomerDocuments } from '../../invoices';
 import { SyncBadge } from '../../sync';
 import { useCustomerRemoval } from '../hooks/useRemoval';
 import { ContactCard } from './ContactCard';
@@ -65,12 +66,13 @@ function Detail({
   const [editing, setEditing] = useState(false);
   const older = useOlderRecords(recordsOf(Job, 'customerId', customerId));
   const { restore } = useCustomerRemoval(customer);
+  const since = `Customer since ${formatDate(localDay(createdAt, timezone), 'MMMM YYYY')}`;
   const edit = mayEdit ? () => setEditing(true) : undefined;
 
   return (
     <Screen
       title={name}
-      subtitle={`Customer since ${formatDate(localDay(createdAt, timezone), 'MMMM YYYY')}`}
+      subtitle={customer.taxExempt ? `Tax-exempt · ${since}` : since}
       width="wide"
       actions={
         edit && (
@@ -105,12 +107,14 @@ function Detail({
       <Columns minWidth={360} gap="xl">
         <Stack gap="lg">
           <SameCustomerNotice customerId={customerId} />
+          <CustomerBalance customerId={customerId} />
           <ContactCard customer={customer} onEdit={edit} />
           <Appliances customerId={customerId} mayEdit={mayEdit} />
           <Addresses customerId={customerId} mayEdit={mayEdit} />
         </Stack>
         <Stack gap="lg">
           <CustomerJobs customerId={customerId} older={older} />
+          <CustomerDocuments customerId={customerId} />
           <HistoryLink recordId={customerId} />
           {mayEdit && (
             <CustomerActions customer={customer} onDeleted={onDeleted} />

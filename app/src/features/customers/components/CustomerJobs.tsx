@@ -8,22 +8,18 @@ import {
   sortedBy,
   User,
 } from '@pilotlight/domain';
-import { useState } from 'react';
 import { useRow, useRows, useShop, useToday } from '../../../services/sync';
 import {
-  Button,
   Card,
   JobStatusBadge,
   ListRow,
+  LongCard,
   Row,
   Section,
   Text,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { OlderJobs, type Older } from './OlderJobs';
-
-const shownAtFirst = 5;
-const shownPerTap = 25;
 
 export function CustomerJobs({
   customerId,
@@ -32,7 +28,6 @@ export function CustomerJobs({
   customerId: string;
   older: Older;
 }) {
-  const [shown, setShown] = useState(shownAtFirst);
   const jobs = useRows(
     rows =>
       sortedBy(
@@ -45,11 +40,13 @@ export function CustomerJobs({
   );
   return (
     <Section title="Jobs">
-      <Card rows>
-        {jobs.slice(0, shown).map(job => (
-          <JobRow key={job.id} job={job} />
-        ))}
-        {jobs.length === 0 && (
+      <LongCard
+        items={jobs}
+        first={5}
+        renderItem={job => <JobRow job={job} />}
+      />
+      {jobs.length === 0 && (
+        <Card rows>
           <ListRow
             icon="construct-outline"
             tone="neutral"
@@ -57,17 +54,9 @@ export function CustomerJobs({
               older.status === 'complete' ? 'No jobs yet' : 'No recent jobs'
             }
           />
-        )}
-      </Card>
-      {jobs.length > shown ? (
-        <Button
-          variant="quiet"
-          label="Show more jobs"
-          onPress={() => setShown(shown + shownPerTap)}
-        />
-      ) : (
-        <OlderJobs {...older} />
+        </Card>
       )}
+      <OlderJobs {...older} />
     </Section>
   );
 }

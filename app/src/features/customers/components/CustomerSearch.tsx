@@ -1,4 +1,4 @@
-import type { Customer } from '@pilotlight/domain';
+import { detailsInSearch, type Customer } from '@pilotlight/domain';
 import { useCan } from '../../../services/session';
 import {
   Card,
@@ -43,6 +43,7 @@ export function CustomerSearch({
   const offered = found.filter(
     ({ id, archived }) => id !== exceptId && (typed || !archived),
   );
+  const isDetail = Object.values(detailsInSearch(query)).some(Boolean);
   const unseen = offered.length - mostShown;
 
   return (
@@ -58,7 +59,7 @@ export function CustomerSearch({
           {mayAdd && (
             <ListRow
               title="New customer"
-              subtitle={typed && `Start with “${typed}”`}
+              subtitle={isDetail ? `Start with “${typed}”` : undefined}
               accessibilityLabel="New customer"
               leading={<IconTile round icon="person-add-outline" />}
               onPress={onAdd}

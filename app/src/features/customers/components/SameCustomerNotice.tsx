@@ -51,7 +51,7 @@ function Matches({ customer }: { customer: Customer }) {
       tone="warning"
       icon="people"
       title="Same as existing customer?"
-      message="Merging puts this booking with their history."
+      message="Merging puts this booking with their history, and cannot be undone."
     >
       {matches
         .slice(0, mostLookalikesShown)

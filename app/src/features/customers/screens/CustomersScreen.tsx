@@ -16,11 +16,15 @@ import { searchWords } from '../components/CustomerSearch';
 import { NewCustomerSheet } from '../components/NewCustomerSheet';
 import { useCustomerSearch } from '../hooks/useDirectory';
 
+/** The list lays out every item that it is given, so it gets only as many as have been scrolled to. */
+const firstPage = 30;
+
 export default function CustomersScreen({
   navigation,
 }: ScreenProps<'Customers'>) {
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<'active' | 'archived'>('active');
+  const [shown, setShown] = useState(firstPage);
   const [adding, setAdding] = useState(false);
   const { found, loading } = useCustomerSearch(query);
   const shelves = useMemo(
@@ -41,6 +45,11 @@ export default function CustomersScreen({
       }
     : undefined;
 
+  function search(text: string) {
+    setQuery(text);
+    setShown(firstPage);
+  }
+
   function show(customer: Customer) {
     setAdding(false);
     open(customer.id);
@@ -50,7 +59,7 @@ export default function CustomersScreen({
     <ListScreen<Customer, typeof shelf>
       title="Customers"
       actions={add && <IconButton filled {...add} label="New customer" />}
-      search={{ ...searchWords, value: query, onChange: setQuery }}
+      search={{ ...searchWords, value: query, onChange: search }}
       filter={{
         label: 'Show',
         value: shelf,
@@ -68,7 +77,12 @@ export default function CustomersScreen({
           },
         ],
       }}
-      items={shelves[shelf]}
+      items={shelves[shelf].slice(0, shown)}
+      onEndReached={() =>
+        shown < shelves[shelf].length &&
+        navigation.isFocused() &&
+        setShown(shown * 2)
+      }
       loading={loading}
       renderItem={customer => (
         <Card

@@ -61,8 +61,9 @@ export function placeNames(
     .flatMap(place => {
       const [, , name, thousands] = place;
       const room = roomAround(positionOf(place), name.length * 7 + 20, 34);
-      if (!frame.contains(room) || taken.some(other => other.overlaps(room)))
+      if (!frame.contains(room) || taken.some(other => other.overlaps(room))) {
         return [];
+      }
       taken.push(room);
       const size = (thousands ?? 0) >= 100 ? 'city' : 'town';
       const icon = textIcon(

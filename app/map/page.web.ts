@@ -25,7 +25,7 @@ const map = L.map('map', {
 });
 map.attributionControl
   .setPrefix(false)
-  .addAttribution('GeoNames (CC BY 4.0) · US Census Bureau · Leaflet');
+  .addAttribution('GeoNames (CC BY) · US Census');
 L.control.zoom({ position: 'topright' }).addTo(map);
 L.control.scale({ metric: false }).addTo(map);
 drawLand(map, geography);

@@ -21,8 +21,9 @@ const stop = (page, number: number, name: string) =>
   page.getByRole('group', { name: `Stop ${number}: ${name}` });
 
 async function expectOrder(page, names: string[]) {
-  for (const [index, name] of names.entries())
+  for (const [index, name] of names.entries()) {
     await expect(stop(page, index + 1, name)).toBeVisible();
+  }
 }
 
 /** Four morning stops north of the shop, in a poor order. One has no coordinates. */

@@ -33,11 +33,12 @@ export function checkJob(change: Change, job: Job, before?: Job) {
   for (const userId of crewOf(job)) {
     if (before && isOnCrew(before, userId)) continue;
     const user = change.get(User, userId);
-    if (!user.active)
+    if (!user.active) {
       throw invalid(
         `${user.name} is deactivated and cannot take jobs.`,
         'techId',
       );
+    }
     const opensInvoices =
       before && (isFinished(before) || before.billing !== 'none');
     if (

@@ -28,6 +28,7 @@ export const notYourJob = () => forbidden('This job is not assigned to you.');
 /** Passes dispatchers, and whoever was on the job at the time that they acted. */
 export function demandWorkOn({ actor, at }: Change, job: Job) {
   const wasOnCrew = at < (leftCrewAt(job, actor.id) ?? '');
-  if (!can(actor, 'dispatch') && !isOnCrew(job, actor.id) && !wasOnCrew)
+  if (!can(actor, 'dispatch') && !isOnCrew(job, actor.id) && !wasOnCrew) {
     throw notYourJob();
+  }
 }

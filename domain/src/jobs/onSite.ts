@@ -20,8 +20,9 @@ function demandWorkFor(change: Change, customerId: string) {
     !jobs.some(
       job => isOnCrew(job, change.actor.id) || leftCrewLately(change, job),
     )
-  )
+  ) {
     throw notYourJob();
+  }
 }
 
 function checkAddress(change: Change, { customerId, addressId }: Appliance) {

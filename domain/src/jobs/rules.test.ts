@@ -71,8 +71,9 @@ test('only the crew works on a job, its address and its appliance', () => {
     editAddress.with({ id: ids.addressId, lat: 40, lng: -83 }),
     editAppliance.with({ id: ids.applianceId, serial: 'X1' }),
   ];
-  for (const intent of intents)
+  for (const intent of intents) {
     expect(() => shop.save(other, intent)).toThrow(/not assigned to you/);
+  }
 
   shop.save(tech, ...intents);
 
@@ -138,8 +139,9 @@ test('naming the earlier job makes a recall, and ending the recall forgets it', 
 
 test('an appliance’s past is its earlier jobs, the latest first', () => {
   const { shop, ids, job } = aJob();
-  for (const date of ['2026-03-01', '2026-11-01'])
+  for (const date of ['2026-03-01', '2026-11-01']) {
     shop.book({ ...ids, date, status: 'Completed' });
+  }
   shop.book({ ...ids, date: '2027-02-01' });
   shop.book({ ...ids, applianceId: null, date: '2026-05-01' });
 

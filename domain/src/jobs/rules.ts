@@ -121,8 +121,9 @@ export const editJob = defineRule({
     ) {
       demand(change.actor, 'dispatch');
     }
-    if (values.noCharge && !before.isRecall)
+    if (values.noCharge && !before.isRecall) {
       demand(change.actor, 'changePrices');
+    }
 
     const wanted = { ...before, ...values };
     const isInAnotherLane =
@@ -153,9 +154,11 @@ export const jobsLeaveWithTheirCustomer = whenChanged(
   Customer,
   (change, before, after) => {
     if (!before || after) return;
-    for (const job of change.where(Job, 'customerId', before.id))
+    for (const job of change.where(Job, 'customerId', before.id)) {
       change.remove(Job, job.id);
-    for (const job of change.where(Job, 'billToId', before.id))
+    }
+    for (const job of change.where(Job, 'billToId', before.id)) {
       change.patch(Job, job.id, { billToId: null });
+    }
   },
 );

@@ -57,11 +57,14 @@ export const outcomesByStatus: Partial<Record<JobStatus, Visit['outcome']>> = {
 function presentTrip(change: Change, job: Job) {
   const id = derivedId(job.id, job.date, job.window, job.techId ?? '');
   const booked = change.find(Visit, id);
-  if (booked?.outcome !== 'needsParts' || endedToday(change, booked))
-    return { id, ...tripOf(job) };
-  // Someone came back with the part on a later day, and nobody booked that.
   const date = shopDay(change, change.at);
-  return { id: derivedId(id, date), ...tripOf(job), date };
+  const isUnbookedReturn =
+    booked?.outcome === 'needsParts' &&
+    date > job.date &&
+    !endedToday(change, booked);
+  return isUnbookedReturn
+    ? { id: derivedId(id, date), ...tripOf(job), date }
+    : { id, ...tripOf(job) };
 }
 
 const endedToday = (change: Change, visit: Visit) =>
@@ -116,7 +119,8 @@ export const reportNobodyHome = defineRule({
     });
     const isBookedAnew =
       isHandedOn || date !== job.date || window !== job.window;
-    if (!isFinished(job) && !isBookedAnew)
+    if (!isFinished(job) && !isBookedAnew) {
       change.patch(Job, jobId, { status: 'Requested' });
+    }
   },
 });

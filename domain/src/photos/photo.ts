@@ -80,8 +80,9 @@ export const deletePhoto = defineRule({
 /** Notes that a photo's bytes have come. It gives false if they had before: a photo is never replaced. */
 export function receivePhoto(change: Change, id: string): boolean {
   const photo = change.get(Photo, id);
-  if (photo.authorId !== change.actor.id)
+  if (photo.authorId !== change.actor.id) {
     throw forbidden('Only whoever took a photo can upload it.');
+  }
   change.patch(Photo, id, { uploaded: true });
   return !photo.uploaded;
 }

@@ -58,8 +58,9 @@ function degreesOf([
 const rounded = (degrees: number) => Number(degrees.toFixed(6));
 
 function checkedPoint(lat: number, lng: number): CoordinatesReading {
-  if (Math.abs(lat) > 90 || Math.abs(lng) > 180)
+  if (Math.abs(lat) > 90 || Math.abs(lng) > 180) {
     return { problem: problems.offTheEarth };
+  }
   return { lat: rounded(lat), lng: rounded(lng) };
 }
 

@@ -96,8 +96,9 @@ test('any day keeps AM before PM and its fixed stops in place, and leaves neares
     expect(routeMiles(shop, route)).toBeLessThanOrEqual(
       routeMiles(shop, stops) + 1e-5,
     );
-    if (routeMiles(shop, route) >= routeMiles(shop, nearest))
+    if (routeMiles(shop, route) >= routeMiles(shop, nearest)) {
       expect(route).toEqual(nearest);
+    }
   });
 });
 

@@ -55,8 +55,9 @@ test('started, finished and helper stops are not for the optimizer to move', () 
     'InProgress',
     'NeedsParts',
     'Completed',
-  ])
+  ]) {
     book(status, { status });
+  }
   book('helping', { techId: shop.owner.id, helperIds: [tech.id] });
 
   expect(

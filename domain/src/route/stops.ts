@@ -80,8 +80,9 @@ export function withStopMoved(
   by: -1 | 1,
 ): Stop[] | null {
   const [stop, neighbour] = [stops[index], stops[index + by]];
-  if (!stop?.isOwn || !neighbour?.isOwn || stop.window !== neighbour.window)
+  if (!stop?.isOwn || !neighbour?.isOwn || stop.window !== neighbour.window) {
     return null;
+  }
   return Object.assign([...stops], { [index]: neighbour, [index + by]: stop });
 }
 

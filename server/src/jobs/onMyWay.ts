@@ -43,8 +43,9 @@ export const textOnMyWay = route({
     const text = await asPerson(services.database, caller, async sql => {
       const job = await read(sql, Job, params.id);
       if (!isOnCrew(job, caller.id)) throw notYourJob();
-      if (isFinished(job))
+      if (isFinished(job)) {
         throw conflict('This job is already finished or canceled.');
+      }
       const to = textableNumber(await read(sql, Customer, job.customerId));
       if (!to) throw invalid('This customer has no number that can be texted.');
 

@@ -25,7 +25,7 @@ test('8. a job for an appliance with one earlier visit shows that visit’s note
   await shop.book({ ...earlier.ids, techId: terry.id, problem: 'Leaks' });
 
   const page = await open(terry);
-  await press(page, 'Open stop 1');
+  await press(page, /Marisol Peña.*Leaks/);
 
   const past = page.getByRole('region', { name: 'Past visits' });
   await expect(text(past, 'Shut-off valve is behind the dryer')).toBeVisible();

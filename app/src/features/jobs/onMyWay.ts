@@ -41,8 +41,9 @@ const canUseShopLine = () =>
 export async function textOnMyWay(job: Job, byShopLine = canUseShopLine()) {
   const customer = currentRows().find(Customer, job.customerId);
   const phone = customer && textableNumber(customer);
-  if (!phone)
+  if (!phone) {
     return notify('Marked as on the way. There is no number to text.');
+  }
   try {
     if (byShopLine) {
       await flushOutbox();

@@ -16,10 +16,10 @@ function aPhone() {
       new PhotoQueue({
         personId,
         stash: {
-          put: async (id, content) => void files.set(id, content),
+          put: async (id, content) => files.set(id, content),
           read: async id => files.get(id) ?? null,
           uri: async id => id,
-          remove: async id => void files.delete(id),
+          remove: async id => files.delete(id),
           ids: async () => [...files.keys()],
         },
         isInOutbox: id => phone.outbox.has(id),
@@ -42,7 +42,7 @@ async function sendAll(queue: PhotoQueue) {
 test('a photo waits for its row and for signal, and leaves the phone only once the server has it', async () => {
   const phone = aPhone();
   const queue = phone.signIn('terry');
-  await snap(queue, 'a', async () => void phone.outbox.add('a'));
+  await snap(queue, 'a', async () => phone.outbox.add('a'));
   await sendAll(queue);
   expect(phone.received).toEqual([]);
 

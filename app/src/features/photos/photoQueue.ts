@@ -94,8 +94,9 @@ export class PhotoQueue {
           ? { id, jobId, problem: this.problems.get(id) }
           : [];
       });
-      if (!isEqual(waiting, this.state.get().waiting))
+      if (!isEqual(waiting, this.state.get().waiting)) {
         this.state.set({ waiting });
+      }
     });
   }
 }

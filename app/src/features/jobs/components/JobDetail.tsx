@@ -52,12 +52,18 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
           />
         )
       }
-      footer={next && <StepBar next={next} other={other} />}
+      footer={
+        next && (
+          <Stack>
+            <UnsentText job={job} />
+            <StepBar next={next} other={other} />
+          </Stack>
+        )
+      }
     >
       {wasTakenAway && (
         <Notice tone="warning" title="This job is no longer yours" />
       )}
-      <UnsentText job={job} />
       <JobSuggestions job={job} />
       <Columns minWidth={380}>
         <Stack gap="lg">

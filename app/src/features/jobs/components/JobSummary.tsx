@@ -32,12 +32,15 @@ const sourceLabels = {
 
 /** Why the job stands still, if it does. */
 function holdUpOf(job: Job, dispatches: boolean) {
-  if (job.status === 'Canceled')
+  if (job.status === 'Canceled') {
     return job.cancelReason && `Canceled: ${job.cancelReason}`;
-  if (job.status === 'Requested' && job.techId)
+  }
+  if (job.status === 'Requested' && job.techId) {
     return 'Nobody was home. This job is waiting for a new time.';
-  if (job.status === 'NeedsParts' && !dispatches)
+  }
+  if (job.status === 'NeedsParts' && !dispatches) {
     return 'The office books the return visit when the parts are in.';
+  }
   return null;
 }
 

@@ -29,7 +29,12 @@ export function StepBar({
           onPress={other.onPress}
         />
       )}
-      <Button key={next.step} grow {...next} />
+      <Button
+        key={next.step}
+        grow
+        {...next}
+        icon={other ? undefined : next.icon}
+      />
     </Row>
   );
 }

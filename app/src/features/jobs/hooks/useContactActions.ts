@@ -20,8 +20,9 @@ function handOff(
     icon,
     disabled: !target,
     async onPress() {
-      if (!(await open(target)))
+      if (!(await open(target))) {
         throw new Error('This device has no app for that.');
+      }
     },
   };
 }

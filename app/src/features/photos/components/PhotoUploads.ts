@@ -15,8 +15,9 @@ export default function PhotoUploads() {
       () => queue.sendNext(signedIn.signal),
       () => {},
     );
-    const resume = () =>
-      void (queue.state.get().waiting.length > 0 && uploads.run());
+    const resume = () => {
+      if (queue.state.get().waiting.length > 0) void uploads.run();
+    };
     const subscriptions = [queue.state, store.state, loop.connection].map(
       state => state.subscribe(resume),
     );

@@ -15,7 +15,7 @@ import {
 import { useState } from 'react';
 import * as z from 'zod';
 import { useCan } from '../../../../services/session';
-import { save, useRow, useRows } from '../../../../services/sync';
+import { useRow, useRows } from '../../../../services/sync';
 import {
   Button,
   Card,

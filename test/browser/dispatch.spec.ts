@@ -75,9 +75,7 @@ test('a job is dragged to another person and to the tray with no signal, and Und
   });
   const page = await open(shop.owner, `dispatch?date=${date}`);
   const card = jobCard(page, 'Marisol Peña');
-  await expect(
-    button(page, 'Ana’s day: Driving to Marisol Peña'),
-  ).toBeVisible();
+  await expect(button(page, 'Ana Driving to Marisol Peña')).toBeVisible();
   await expectAccessible(page);
   await goOffline(page);
 
@@ -241,101 +239,104 @@ test('a job is moved in 3 taps, and back by keyboard', async ({
   await onServer(shop, job).toMatchObject({ techId: ana, window: 'AM' });
 });
 
-test('a sick technician’s eight jobs are covered in 3 taps, and one Undo takes it all back', async ({
-  shop,
-  open,
-}) => {
-  const date = laterMonday(shop);
-  const [ana, ben] = await hire(shop, ['Ana', 'Ben']);
-  await bookMany(shop, 4, { date, techId: ana });
-  await bookMany(shop, 4, { date, techId: ana, window: 'PM' });
-  await shop.book({ date, techId: ben });
-  const page = await open(shop.owner, `dispatch?date=${date}`);
+test(
+  'a sick technician’s eight jobs are covered in 3 taps, and one Undo takes it all back',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    const date = laterMonday(shop);
+    const [ana, ben] = await hire(shop, ['Ana', 'Ben']);
+    await bookMany(shop, 4, { date, techId: ana });
+    await bookMany(shop, 4, { date, techId: ana, window: 'PM' });
+    await shop.book({ date, techId: ben });
+    const page = await open(shop.owner, `dispatch?date=${date}`);
 
-  async function cover() {
-    await press(page, 'Ana’s day: 8 jobs');
-    await press(page, /^Off sick or away/);
-    await press(page, /^Share among the team/);
+    async function cover() {
+      await press(page, 'Ana 8 jobs');
+      await press(page, /^Off sick or away/);
+      await press(page, /^Share among the team/);
+      await expect(lane(page, 'Ana', 'AM')).toHaveAccessibleName(
+        'Ana, AM: 0 of 0 booked, off',
+      );
+    }
+    await cover();
+    await press(page, 'Undo');
     await expect(lane(page, 'Ana', 'AM')).toHaveAccessibleName(
-      'Ana, AM: 0 of 0 booked, off',
+      'Ana, AM: 4 of 4 booked',
     );
-  }
-  await cover();
-  await press(page, 'Undo');
-  await expect(lane(page, 'Ana', 'AM')).toHaveAccessibleName(
-    'Ana, AM: 4 of 4 booked',
-  );
 
-  const taps = await countTaps(page);
-  await cover();
-  expect(await taps()).toBe(3);
-  await expect(button(page, 'Ben’s day: 8 jobs')).toBeVisible();
-  await expect(jobCard(tray(page), 'Marisol Peña')).toHaveCount(1);
-  await expect(jobCard(tray(page), 'Marisol Peña')).not.toHaveAccessibleName(
-    /Pending sync/,
-  );
-  expect((await shop.owner.rows()).all(DayOff)).toMatchObject([
-    { userId: ana, date },
-  ]);
-});
+    const taps = await countTaps(page);
+    await cover();
+    expect(await taps()).toBe(3);
+    await expect(button(page, 'Ben 8 jobs')).toBeVisible();
+    await expect(jobCard(tray(page), 'Marisol Peña')).toHaveCount(1);
+    await expect(jobCard(tray(page), 'Marisol Peña')).not.toHaveAccessibleName(
+      /Pending sync/,
+    );
+    expect((await shop.owner.rows()).all(DayOff)).toMatchObject([
+      { userId: ana, date },
+    ]);
+  },
+);
 
-test('a helper shows in their own lane, and planned time off asks for cover', async ({
-  shop,
-  open,
-}) => {
-  const date = laterMonday(shop);
-  const [ana] = await hire(shop, ['Ana', 'Ben']);
-  await shop.book({ date, techId: ana });
-  const page = await open(shop.owner, `dispatch?date=${date}`);
+test(
+  'a helper shows in their own lane, and planned time off asks for cover',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    const date = laterMonday(shop);
+    const [ana] = await hire(shop, ['Ana', 'Ben']);
+    await shop.book({ date, techId: ana });
+    const page = await open(shop.owner, `dispatch?date=${date}`);
 
-  await press(page, 'Actions for Marisol Peña');
-  await press(page, 'Helpers');
-  await tap(page.getByRole('checkbox', { name: 'Ben' }));
-  await press(page, 'Done');
-  await expect(text(dialog(page), 'With Ben')).toBeVisible();
-  await press(dialog(page), 'Close');
-  await expect(button(lane(page, 'Ben', 'AM'), 'Helps Ana')).toBeVisible();
+    await press(page, 'Actions for Marisol Peña');
+    await press(page, 'Helpers');
+    await tap(page.getByRole('checkbox', { name: 'Ben' }));
+    await press(page, 'Done');
+    await expect(text(dialog(page), 'With Ben')).toBeVisible();
+    await press(dialog(page), 'Close');
+    await expect(button(lane(page, 'Ben', 'AM'), 'Helps Ana')).toBeVisible();
 
-  await press(page, 'Ana’s day: 1 job');
-  await press(page, /^Plan time off/);
-  await fill(page, { 'Last day': addDays(date, -1) });
-  await press(page, 'Save time off');
-  await expect(
-    text(page, 'The last day cannot be before the first.').first(),
-  ).toBeVisible();
-  await fill(page, { 'Last day': addDays(date, 1) });
-  await choose(page, 'AM only');
-  await press(page, 'Save time off');
-  await expect(button(page, /^Remove Mon.* to Tue/)).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(
-    jobCard(tray(page, 'Needs cover'), 'Marisol Peña'),
-  ).toBeVisible();
-  await expect(lane(page, 'Ana', 'PM')).toHaveAccessibleName(
-    'Ana, PM: 0 of 4 booked',
-  );
-});
+    await press(page, 'Ana 1 job');
+    await press(page, /^Plan time off/);
+    await fill(page, { 'Last day': addDays(date, -1) });
+    await press(page, 'Save time off');
+    await expect(
+      text(page, 'The last day cannot be before the first.').first(),
+    ).toBeVisible();
+    await fill(page, { 'Last day': addDays(date, 1) });
+    await choose(page, 'AM only');
+    await press(page, 'Save time off');
+    await expect(button(page, /^Remove Mon.* to Tue/)).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(
+      jobCard(tray(page, 'Needs cover'), 'Marisol Peña'),
+    ).toBeVisible();
+    await expect(lane(page, 'Ana', 'PM')).toHaveAccessibleName(
+      'Ana, PM: 0 of 4 booked',
+    );
+  },
+);
 
-test('someone who may only see all jobs follows the board live, and can change nothing', async ({
-  shop,
-  open,
-}) => {
-  const date = laterMonday(shop);
-  const [ana] = await hire(shop, ['Ana']);
-  const { id } = await shop.book({ date, techId: ana });
-  const page = await open(
-    await shop.hire('office', { permissions: ['seeAllJobs'] }),
-    `dispatch?date=${date}`,
-  );
-  await expect(text(page, 'View only')).toBeVisible();
+test(
+  'someone who may only see all jobs follows the board live, and can change nothing',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    const date = laterMonday(shop);
+    const [ana] = await hire(shop, ['Ana']);
+    const { id } = await shop.book({ date, techId: ana });
+    const page = await open(
+      await shop.hire('office', { permissions: ['seeAllJobs'] }),
+      `dispatch?date=${date}`,
+    );
+    await expect(text(page, 'View only')).toBeVisible();
 
-  await shop.owner.save(editJob.with({ id, status: 'InProgress' }));
-  await expect(jobCard(page, 'Marisol Peña')).toContainText('In progress');
-  await expect(button(page, /^Book|’s day/)).toHaveCount(0);
-  await press(page, 'Actions for Marisol Peña');
-  await expect(button(page, 'Open job')).toBeVisible();
-  await expect(button(page, /Move to|Helpers|Unassign/)).toHaveCount(0);
-});
+    await shop.owner.save(editJob.with({ id, status: 'InProgress' }));
+    await expect(jobCard(page, 'Marisol Peña')).toContainText('In progress');
+    await expect(button(page, /^(Book|Ana)/)).toHaveCount(0);
+    await press(page, 'Actions for Marisol Peña');
+    await expect(button(page, 'Open job')).toBeVisible();
+    await expect(button(page, /Move to|Helpers|Unassign/)).toHaveCount(0);
+  },
+);
 
 test('the calendar counts each window and leads to the board, on days that only the server holds too', async ({
   shop,
@@ -372,15 +373,16 @@ test('the calendar counts each window and leads to the board, on days that only 
   await expect(text(page, 'This day is not on this device')).toBeVisible();
 });
 
-test('an empty board leads a new owner to lanes of their own, and from a lane to booking', async ({
-  shop,
-  open,
-}) => {
-  const page = await open(shop.owner, 'dispatch?date=2027-02-30');
-  await expect(heading(page, 'Welcome to Northside Appliance')).toBeVisible();
-  await press(page, /^I take jobs myself/);
-  await press(page, 'Book Dana Whitlock, PM');
-  await expect(page).toHaveURL(
-    new RegExp(`techId=${shop.owner.id}.*window=PM`),
-  );
-});
+test(
+  'an empty board leads a new owner to lanes of their own, and from a lane to booking',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    const page = await open(shop.owner, 'dispatch?date=2027-02-30');
+    await expect(heading(page, 'Welcome to Northside Appliance')).toBeVisible();
+    await press(page, /^I take jobs myself/);
+    await press(page, 'Book Dana Whitlock, PM');
+    await expect(page).toHaveURL(
+      new RegExp(`techId=${shop.owner.id}.*window=PM`),
+    );
+  },
+);

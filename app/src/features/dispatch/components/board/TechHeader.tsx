@@ -62,7 +62,7 @@ function Header({ day }: { day: TechDay }) {
   if (!canDispatch) return <View style={styles.header}>{content}</View>;
   return (
     <Touchable
-      aria-label={`${name}’s day: ${status}`}
+      accessibilityHint="Time off, and moving the whole day"
       onPress={() => showPersonPanel(id)}
       style={styles.header}
       activeStyle={styles.active}

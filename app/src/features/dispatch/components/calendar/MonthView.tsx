@@ -10,17 +10,17 @@ import {
   Card,
   Icon,
   Row,
+  Stack,
   Text,
-  Touchable,
   useIsWide,
 } from '../../../../shared/components';
 import { colors, radius, space } from '../../../../theme';
 import type { CalendarDay } from '../../hooks/useCalendar';
+import { DayCell } from './DayCell';
 import {
   isOverbooked,
   loadToShow,
   remarksOn,
-  spokenFacts,
   type CalendarViewProps,
 } from './dayFacts';
 import { DayNumber } from './DayNumber';
@@ -50,29 +50,30 @@ export function MonthView({ days, today, onOpen }: CalendarViewProps) {
       <View style={styles.grid}>
         <View style={{ width: `${skipped * dayShare}%` }} />
         {days.map(day => (
-          <Touchable
+          <DayCell
             key={day.date}
-            aria-label={spokenFacts(day)}
-            onPress={() => onOpen(day.date)}
+            day={day}
+            onOpen={onOpen}
             style={[
               styles.day,
               wide && styles.roomy,
               !day.isOpen && styles.closed,
             ]}
-            activeStyle={styles.active}
           >
-            <Row gap="xs" justify={wide ? 'flex-start' : 'center'}>
-              <DayNumber day={day} today={today} />
-              {wide &&
-                remarksOn(day).map(
-                  ({ icon, tone }) =>
-                    icon && (
-                      <Icon key={icon} name={icon} tone={tone} size={16} />
-                    ),
-                )}
-            </Row>
-            {wide ? <WindowCounts day={day} /> : <SmallCounts day={day} />}
-          </Touchable>
+            <Stack gap={wide ? 'xs' : 'xxs'}>
+              <Row gap="xs" justify={wide ? 'flex-start' : 'center'}>
+                <DayNumber day={day} today={today} />
+                {wide &&
+                  remarksOn(day).map(
+                    ({ icon, tone }) =>
+                      icon && (
+                        <Icon key={icon} name={icon} tone={tone} size={16} />
+                      ),
+                  )}
+              </Row>
+              {wide ? <WindowCounts day={day} /> : <SmallCounts day={day} />}
+            </Stack>
+          </DayCell>
         ))}
       </View>
     </Card>
@@ -114,13 +115,10 @@ const styles = StyleSheet.create({
   day: {
     width: `${dayShare}%`,
     minHeight: 82,
-    gap: space.xxs,
     padding: space.xs,
     boxShadow: `0 0 0 0.5px ${colors.line}`,
-    outlineOffset: -2,
   },
-  roomy: { minHeight: 104, gap: space.xs, padding: space.md },
+  roomy: { minHeight: 104, padding: space.md },
   closed: { backgroundColor: colors.page },
-  active: { backgroundColor: colors.brand.tint },
   count: { alignItems: 'center', paddingVertical: 3, borderRadius: radius.sm },
 });

@@ -2,20 +2,15 @@ import { formatDate } from '@pilotlight/domain';
 import { StyleSheet } from 'react-native';
 import {
   Badge,
-  Card,
   Icon,
   Row,
   Stack,
   Text,
   useIsWide,
 } from '../../../../shared/components';
-import { colors, space } from '../../../../theme';
-import {
-  loadToShow,
-  remarksOn,
-  spokenFacts,
-  type CalendarViewProps,
-} from './dayFacts';
+import { colors, radius, shadow, space } from '../../../../theme';
+import { DayCell } from './DayCell';
+import { loadToShow, remarksOn, type CalendarViewProps } from './dayFacts';
 import { DayNumber } from './DayNumber';
 import { TeamLoads } from './TeamLoads';
 import { WindowCounts } from './WindowCounts';
@@ -30,10 +25,10 @@ export function WeekView({ days, today, onOpen }: CalendarViewProps) {
         const remarks = remarksOn(day);
         const isWorked = !!loadToShow(day);
         return (
-          <Card
+          <DayCell
             key={day.date}
-            accessibilityLabel={spokenFacts(day)}
-            onPress={() => onOpen(day.date)}
+            day={day}
+            onOpen={onOpen}
             style={[
               styles.day,
               wide && (isWorked || day.isOpen ? styles.column : styles.narrow),
@@ -70,7 +65,7 @@ export function WeekView({ days, today, onOpen }: CalendarViewProps) {
                 <Icon name="chevron-forward" size={18} color={colors.outline} />
               )}
             </Day>
-          </Card>
+          </DayCell>
         );
       })}
     </Days>
@@ -78,7 +73,12 @@ export function WeekView({ days, today, onOpen }: CalendarViewProps) {
 }
 
 const styles = StyleSheet.create({
-  day: { padding: space.md },
+  day: {
+    padding: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+    ...shadow.card,
+  },
   column: { flex: 2 },
   narrow: { flex: 1 },
   date: { minWidth: 36 },

@@ -17,11 +17,14 @@ import {
   Section,
   Sheet,
 } from '../../../../shared/components';
+import { loadable } from '../../../../shared/utils/loadable';
 import { saveWithUndo } from '../../moving';
 import { endTimeOff, timeOff } from '../../timeOff';
 import { jobCount, spokenDay } from '../../words';
 import { MoveDaySheet } from './MoveDaySheet';
-import { TimeOffSheet } from './TimeOffSheet';
+
+// It brings the form libraries, which the board itself never needs.
+const TimeOffSheet = loadable(() => import('./TimeOffSheet'));
 
 interface Props {
   user: User;
@@ -133,6 +136,7 @@ export function PersonPanel({ user, date, onClose }: Props) {
       )}
       {task === 'plan' && (
         <TimeOffSheet
+          fallback={null}
           user={user}
           date={date}
           onClose={() => setTask(undefined)}

@@ -28,7 +28,7 @@ const parts = [
   { value: 'PM', label: 'PM only' },
 ] as const;
 
-export function TimeOffSheet({
+export default function TimeOffSheet({
   user,
   date,
   onClose,

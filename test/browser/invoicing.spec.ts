@@ -27,6 +27,12 @@ import {
 } from './support';
 import { badge, figure, fromMenu, summary, writeLine } from './support/billing';
 
+/** A pull that is already waiting outlives the browser's offline switch. Reloading ends it. */
+async function cutOff(page) {
+  await goOffline(page);
+  await page.reload();
+}
+
 test(
   'a listed repair goes from in progress to paid in cash in 7 taps or fewer',
   { tag: '@phone' },
@@ -210,7 +216,7 @@ test(
     const job = await shop.book({ techId: tech.id });
     const phone = await open(tech, `jobs/${job.id}`);
     await expect(button(phone, 'New invoice')).toBeVisible();
-    await goOffline(phone);
+    await cutOff(phone);
     await shop.owner.save(
       editTaxRate.with({
         id: taxRateOf(await shop.owner.rows(), 'part').id,
@@ -254,7 +260,7 @@ test(
       await open(shop.owner, `invoices/${id}`),
     ];
     await expect(badge(phone, 'Draft')).toBeVisible();
-    await goOffline(phone);
+    await cutOff(phone);
     await fromMenu(office, /^Void invoice/);
     await choose(office, 'Customer canceled');
     await press(office, 'Void invoice');

@@ -6,6 +6,7 @@ import {
   amountAskedFor,
   Document,
   documentMatcher,
+  documentToCarryOn,
   invoiceIdFor,
   startDocument,
 } from '.';
@@ -121,6 +122,24 @@ test('numbers run on without a gap past a refused document, and a copy gets its 
     status: 'Draft',
     totalCents: 15_400,
   });
+});
+
+test('billing a job carries on from its estimate or repair invoice, but not from a paid service call', () => {
+  const books = new Books();
+  const carriesOnAt = () => documentToCarryOn(books.rows, books.job.id)?.id;
+  books.add(
+    cash(
+      books.invoice([{ category: 'serviceCall', unitCents: 9500 }]).id,
+      9500,
+    ),
+  );
+  expect(carriesOnAt()).toBeUndefined();
+  const { id } = books.invoice(undefined, { kind: 'estimate' });
+  expect(carriesOnAt()).toBe(id);
+  books.edit(id, { status: 'Accepted' });
+  expect(carriesOnAt()).toBe(invoiceIdFor(id));
+  books.add(cash(invoiceIdFor(id), 15_400));
+  expect(carriesOnAt()).toBe(invoiceIdFor(id));
 });
 
 test.each([

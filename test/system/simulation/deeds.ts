@@ -10,6 +10,7 @@ import {
   type Entity,
   type Intent,
 } from '@pilotlight/domain';
+import { moneyDeeds } from './moneyDeeds';
 
 export interface Mind {
   chance: Chance.Chance;
@@ -232,6 +233,7 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
       ];
     },
   ],
+  ...moneyDeeds,
   [2, mind => line(mind, mind.any(Document).id)],
   [1, ({ any }) => domain.deleteLine.with({ id: any(LineItem).id })],
   [

@@ -75,7 +75,7 @@ export function CustomerDocuments({ customerId }: Props) {
 
   return (
     <Section
-      title="Invoices"
+      title="Estimates and invoices"
       action={
         writes
           ? {

@@ -21,6 +21,7 @@ const missing = {
 /** A document's screen, or why there is none. Give it the document's id as its key. */
 export function DocumentLoader({ documentId }: { documentId: string }) {
   const document = useRow(Document, documentId);
+  const [wasHere] = useState(!!document);
   // Once borrowed, the row is there, and giving it back for that reason would lose it again.
   const [borrows, setBorrows] = useState(false);
   if (!document && !borrows) setBorrows(true);
@@ -36,7 +37,7 @@ export function DocumentLoader({ documentId }: { documentId: string }) {
       ) : (
         <EmptyState
           tone="neutral"
-          {...(status === 'unavailable' ? outOfReach : missing)}
+          {...(status === 'unavailable' && !wasHere ? outOfReach : missing)}
         />
       )}
     </Screen>

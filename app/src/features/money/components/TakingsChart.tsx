@@ -59,7 +59,7 @@ export function TakingsChart({ day, span, onSpan, onDay }: Props) {
             key: bar.day,
             label: formatDate(bar.day, drawn === 'week' ? 'ddd' : 'D'),
             value: bar.cents,
-            description: `${formatDate(bar.day, 'dddd, MMMM D')}, ${formatMoney(bar.cents)}`,
+            description: `${formatDate(bar.day, 'ddd, MMMM D')}, ${formatMoney(bar.cents)}`,
           }))}
         />
       )}

@@ -78,6 +78,12 @@ export function PriceItemSheet({
       }
     >
       <Card gap="lg">
+        <ChoiceField
+          control={control}
+          name="category"
+          label="Category"
+          options={categoryOptions}
+        />
         <TextField
           control={control}
           name="name"
@@ -89,12 +95,6 @@ export function PriceItemSheet({
           name="priceCents"
           label="Price"
           onEnter={submit}
-        />
-        <ChoiceField
-          control={control}
-          name="category"
-          label="Category"
-          options={categoryOptions}
         />
         <SwitchField
           control={control}

@@ -27,7 +27,7 @@ export const signedInRoutes = {
   'GET /photos/:id': 'Row policies',
   'POST /outbox': 'Each item’s rule',
   'PUT /photos/:id': 'Only the photo’s author',
-  'POST /jobs/:id/on-my-way': 'The job’s crew, or a dispatcher',
+  'POST /jobs/:id/on-my-way': 'Only the job’s crew',
   'GET /alerts/push-token': 'This device’s own',
   'POST /auth/password': 'The current password',
   'GET /users/:id/devices': 'Their own, or an owner',

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  addCustomer,
   Address,
   Appliance,
   Customer,
@@ -86,6 +88,22 @@ test.describe('on a phone', { tag: '@phone' }, () => {
     await press(page, 'Back');
     await choose(page, /^Active/);
     await expect(button(page, /^Marisol Peña/)).toBeVisible();
+  });
+
+  test('a long list can be scrolled to its end', async ({ shop, open }) => {
+    await shop.owner.save(
+      ...Array.from({ length: 70 }, (_, index) =>
+        addCustomer.with({ id: randomUUID(), name: `Tenant ${101 + index}` }),
+      ),
+    );
+    const page = await open(shop.owner, 'customers');
+    await button(page, 'Tenant 101').hover();
+    await expect
+      .poll(async () => {
+        await page.mouse.wheel(0, 4000);
+        return button(page, 'Tenant 170').isVisible();
+      })
+      .toBe(true);
   });
 
   test('a technician reads an appliance’s history, and can change nothing of the customer', async ({

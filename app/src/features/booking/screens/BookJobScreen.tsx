@@ -1,7 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import { useHasDirectory } from '../../../services/sync';
 import {
-  Button,
   Card,
   Columns,
   DraftNotice,

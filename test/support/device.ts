@@ -9,6 +9,7 @@ import { Credentials } from '../../app/src/services/session/credentials';
 import type { Device } from '../../app/src/services/session/device';
 import { Session } from '../../app/src/services/session/session';
 import { Workspace } from '../../app/src/services/session/workspace';
+import { removeUnder } from '../../app/src/services/storage/keyValue';
 import type { Account } from './account';
 
 type Send = (request: InternalAxiosRequestConfig) => Promise<AxiosResponse>;
@@ -118,7 +119,7 @@ export class TestDevice {
       clock: () => Date.now() + this.clockErrorMs,
       newId: () => this.newId(),
       watchConnection: () => () => {},
-      forgetPerson: async () => {},
+      forgetPerson: () => removeUnder(device.storage, 'drafts/'),
     };
     return { api, device };
   }

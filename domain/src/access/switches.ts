@@ -118,3 +118,8 @@ export function sightOf(person: Actor) {
     sights.filter(([, isSeen]) => isSeen === wanted).map(([words]) => words);
   return { seen: those(true), hidden: those(false) };
 }
+
+export function seesLessThan(person: Actor, other: Actor): boolean {
+  const { hidden } = sightOf(person);
+  return sightOf(other).seen.some(sight => hidden.includes(sight));
+}

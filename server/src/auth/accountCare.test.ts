@@ -22,7 +22,9 @@ afterAll(() => server.close());
 
 // Each test comes from a network of its own, so that their wrong guesses do not add up.
 let network = 0;
-beforeEach(() => void network++);
+beforeEach(() => {
+  network++;
+});
 
 const post = (path, body, from = `203.0.113.${network}`) =>
   call(`${server.url}/auth/${path}`, 'POST', body, { 'x-forwarded-for': from });

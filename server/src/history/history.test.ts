@@ -132,7 +132,7 @@ it('pages through a long history with no gap or repeat, even past a run of noise
       editCustomer.with({ id: job.ids.customerId, notes: `Note ${n}` }),
     ),
   );
-  for (const _ of [1, 2])
+  for (let batch = 0; batch < 2; batch++)
     await shop.owner.save(
       ...numbers(700).map(routeOrder =>
         editJob.with({ id: job.id, routeOrder }),

@@ -77,8 +77,8 @@ export async function fillShop(server: TestServer, standIns: StandIns) {
 export function fullShopForThisFile(): FullShop {
   const [server, standIns] = [serverForThisFile(), standInsForThisFile()];
   const full = {} as FullShop;
-  beforeAll(
-    async () => void Object.assign(full, await fillShop(server, standIns)),
-  );
+  beforeAll(async () => {
+    Object.assign(full, await fillShop(server, standIns));
+  });
   return full;
 }

@@ -132,6 +132,10 @@ it('takes each figure off a running device as its right goes, and keeps unsent w
         'a salary',
       ),
     );
+    device.disk.set(
+      'drafts/pay',
+      `${plants.cents('a half-typed wage', 'runPayroll')}`,
+    );
     device.network = (request, send) =>
       request.url === '/outbox'
         ? Promise.reject(new Error('Weak signal'))

@@ -1,5 +1,6 @@
 import {
   invalid,
+  seesLessThan,
   type Problem,
   type SignedIn,
   type SignInInput,
@@ -145,15 +146,7 @@ export class Session {
       device.secureStore,
       person.id,
       {
-        onRenewed: user => {
-          if (user.accessVersion === this.state.get().person?.accessVersion)
-            return;
-          workspace.store.person = user;
-          this.state.set({ person: user });
-          writeJson(device.storage, keys.person, user).catch(() =>
-            workspace.store.state.set({ cannotStore: true }),
-          );
-        },
+        onRenewed: user => this.adoptRights(workspace, user),
         onLost: reason =>
           void this.transition(
             async () =>
@@ -175,6 +168,20 @@ export class Session {
     );
     this.state.set({ status: status(), person, signedOutBecause: null });
     void workspace.goLive();
+  }
+
+  private adoptRights({ store }: Workspace, user: User) {
+    if (user.accessVersion === this.state.get().person?.accessVersion) return;
+    const { device } = this;
+    // Sync withdraws the rows, but a draft or a download can hold the same figures.
+    const forgetting =
+      seesLessThan(user, store.person) && device.forgetPerson();
+    store.person = user;
+    this.state.set({ person: user });
+    Promise.all([
+      forgetting,
+      writeJson(device.storage, keys.person, user),
+    ]).catch(() => store.state.set({ cannotStore: true }));
   }
 
   /** The shop's data leaves the device at once. A deactivated person's queue then goes to an owner. */

@@ -30,6 +30,6 @@ export function useHistory(filter: HistoryFilter) {
     retry: () =>
       query.isFetchNextPageError ? query.fetchNextPage() : query.refetch(),
     loadOlder:
-      hasNextPage && !isFetching ? () => void query.fetchNextPage() : undefined,
+      hasNextPage && !isFetching ? () => query.fetchNextPage() : undefined,
   };
 }

@@ -16,5 +16,7 @@ export function useInvitations() {
 /** Fetches invitations and devices again, after something that changes who can get in. */
 export function useRefreshSignIns() {
   const client = useQueryClient();
-  return () => void client.invalidateQueries({ queryKey: [signInsKey] });
+  return () => {
+    void client.invalidateQueries({ queryKey: [signInsKey] });
+  };
 }

@@ -183,8 +183,11 @@ test('a swipe over a card scrolls, Escape drops nothing, and a tap opens the job
   if (isMobile) {
     const finger = await pointerOn(page);
     const { x, y } = await middleOf(cards.nth(5));
-    await finger.down({ x, y });
-    await finger.moveTo({ x, y: y - 500 });
+    // Sent together, so that a busy machine cannot turn the swipe into a hold.
+    await Promise.all([
+      finger.down({ x, y }),
+      finger.moveTo({ x, y: y - 500 }),
+    ]);
     await expect(cards.first()).not.toBeInViewport();
     await expect(heldCard(page)).toBeHidden();
     await finger.up();

@@ -1,4 +1,4 @@
 import type { DragGuard } from './dragGuard.types';
 
-/** On a phone, an active gesture already stops the scroll views under it. */
+/** On a phone, an active gesture already stops the scrolling and presses under it. */
 export const guardDrag: DragGuard = () => () => {};

@@ -19,5 +19,18 @@ export const guardDrag: DragGuard = drag => {
     event => event.key === 'Escape' && drag.cancel(),
     { signal },
   );
+
+  // A browser follows the end of a drag with a click. One made by a key has no detail.
+  let wasDragged = false;
+  window.addEventListener('pointerup', () => (wasDragged = drag.hasMoved()), {
+    capture: true,
+    signal,
+  });
+  window.addEventListener(
+    'click',
+    event => wasDragged && event.detail > 0 && event.stopPropagation(),
+    { capture: true, signal },
+  );
+
   return () => listening.abort();
 };

@@ -40,8 +40,6 @@ const topSpeed = 0.9;
 const runUpMs = 500;
 const longestFrameMs = 50;
 const stillPixels = 8;
-/** A browser follows the end of a drag with a click. */
-const clickEchoMs = 250;
 
 const nodeOf = ({ view }: Scroller) => view.current?.getNativeScrollRef();
 
@@ -67,13 +65,10 @@ export class DragSession {
   private pointer: Pointer | null = null;
   private frame = 0;
   private atEdgeForMs = 0;
-  private endedAt = 0;
 
   isActive = () => this.state.get().held !== null;
 
-  /** Whether a press is only the tail of a drag. */
-  swallowsPress = () =>
-    this.pointer !== null || Date.now() - this.endedAt < clickEchoMs;
+  hasMoved = () => this.pointer !== null;
 
   lift(held: Held, at: Pointer) {
     this.cancel();
@@ -95,7 +90,6 @@ export class DragSession {
   release(): Appointment | null {
     const { held } = this.state.get();
     const zone = this.zoneAimedAt();
-    if (this.pointer) this.endedAt = Date.now();
     this.pointer = null;
     this.cancel();
     return held && zone && destinationOf(held, zone);

@@ -30,7 +30,6 @@ import {
   touchTarget,
   type Tone,
 } from '../../../../theme';
-import { useDrag } from '../../drag/context';
 import { Draggable } from '../../drag/Draggable';
 import type { Held } from '../../drag/DragSession';
 import { useBoardActions } from './BoardActions';
@@ -68,7 +67,6 @@ function footnoteOf(rows: Rows, { job, from, today }: Props): string {
 
 function Card({ job, from, today }: Props) {
   const { canDispatch, openJob, showJobPanel } = useBoardActions();
-  const { session } = useDrag();
   const name = useRow(Customer, job.customerId)?.name ?? 'Customer';
   const appliance = useRow(Appliance, job.applianceId);
   const footnote = useRows(
@@ -88,8 +86,6 @@ function Card({ job, from, today }: Props) {
     job.helperIds.length > 0 && marks.helpers,
     !job.techId && job.source !== 'office' && marks[job.source],
   ].filter(mark => mark !== false);
-  const unlessDragged = (action: (jobId: string) => void) => () =>
-    session.swallowsPress() || action(job.id);
 
   const card = (
     <View style={styles.card}>
@@ -100,7 +96,7 @@ function Card({ job, from, today }: Props) {
           footnote,
           ...shownMarks.map(mark => mark.label),
         ].join(', ')}
-        onPress={unlessDragged(openJob)}
+        onPress={() => openJob(job.id)}
         style={styles.face}
         activeStyle={styles.active}
       >
@@ -134,7 +130,7 @@ function Card({ job, from, today }: Props) {
       </Touchable>
       <Touchable
         aria-label={`Actions for ${name}`}
-        onPress={unlessDragged(showJobPanel)}
+        onPress={() => showJobPanel(job.id)}
         style={styles.more}
       >
         <Icon name="ellipsis-horizontal" size={18} />

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { commandLine, movedTo, worked } from '../support/command';
 import { contentsOf } from '../support/contents';
-import { addBusyShop, download, photograph } from '../support/fullShop';
+import { addBusyShop, download, photograph } from '../support/busyShop';
 import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
 import { picture } from '../support/pictures';
 

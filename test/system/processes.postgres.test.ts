@@ -4,7 +4,7 @@ import { call, type Account } from '../support/account';
 import { commandLine, movedTo, worked } from '../support/command';
 import { connectTo, silentLog } from '../support/database';
 import { eventually } from '../support/eventually';
-import { download, photograph } from '../support/fullShop';
+import { download, photograph } from '../support/busyShop';
 import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
 import { picture } from '../support/pictures';
 

@@ -194,6 +194,19 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
         window: chance.pickone(['AM', 'PM', null] as const),
       }),
   ],
+  [
+    1,
+    ({ any, chance }) =>
+      domain.editPerson.with({ id: any(User).id, capacityAM: chance.d6() }),
+  ],
+  [
+    1,
+    ({ any, chance }) =>
+      domain.editWage.with({
+        id: any(domain.Wage).id,
+        hourlyRateCents: 100 * chance.d100(),
+      }),
+  ],
   [1, ({ any }) => domain.removeDayOff.with({ id: any(domain.DayOff).id })],
   [1, ({ any }) => domain.deleteCustomer.with({ id: any(Customer).id })],
   [

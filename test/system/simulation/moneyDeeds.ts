@@ -1,7 +1,6 @@
 import * as domain from '@pilotlight/domain';
 import {
   Document,
-  LineItem,
   Payment,
   PriceItem,
   Review,

@@ -61,7 +61,6 @@ export const hasReadAlert = (alert: Alert, personId: string) =>
 interface NewAlert {
   /** Alerts with the same id replace each other. Left out, each change raises its own. */
   id?: string;
-  at?: string;
   to: Permission | { userId: string };
   title: string;
   body?: string;
@@ -77,7 +76,6 @@ export function raiseAlert(
   change: Change,
   {
     id,
-    at = change.at,
     to,
     title,
     body = '',
@@ -102,7 +100,7 @@ export function raiseAlert(
     userId,
     customerId,
     readBy: change.actor.id ? [change.actor.id] : [],
-    at,
+    at: change.arrivedAt,
   });
 }
 

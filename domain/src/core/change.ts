@@ -12,6 +12,8 @@ export interface Occasion {
   id: string;
   actor: Actor;
   at: string;
+  /** When a queued item reached the server. Unlike `at`, no device can choose it. */
+  arrivedAt?: string;
   /** True on the server, which alone has every row, gives numbers and knows costs. */
   onServer: boolean;
 }
@@ -39,6 +41,7 @@ export interface Model {
 export class Change extends Overlay {
   readonly actor: Actor;
   readonly at: string;
+  readonly arrivedAt: string;
   readonly onServer: boolean;
 
   constructor(
@@ -49,6 +52,7 @@ export class Change extends Overlay {
     super(rows);
     this.actor = occasion.actor;
     this.at = occasion.at;
+    this.arrivedAt = occasion.arrivedAt ?? occasion.at;
     this.onServer = occasion.onServer;
   }
 

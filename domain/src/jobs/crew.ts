@@ -1,11 +1,9 @@
 import { can } from '../access';
 import { forbidden, type Change } from '../core';
+import { lateWorkMs } from '../people';
 import type { Job } from './job';
 
 type Crewed = Pick<Job, 'techId' | 'helperIds'>;
-
-/** A phone can stay out of signal, and so not know of a reassignment, for about this long. */
-export const lateWorkMs = 14 * 86_400_000;
 
 export const crewOf = ({ techId, helperIds }: Crewed): string[] =>
   techId ? [techId, ...helperIds] : helperIds;

@@ -9,8 +9,8 @@ import {
   movePaid,
   notYourInvoice,
 } from '../invoices';
-import { isOnCrew, Job, lateWorkMs, leftCrewAt } from '../jobs';
-import { demandAtTheTime, User } from '../people';
+import { isOnCrew, Job, leftCrewAt } from '../jobs';
+import { demandAtTheTime, lateWorkMs, User } from '../people';
 import { shopDay } from '../shop';
 import { Payment, paymentMethodLabels, paymentMethods } from './payment';
 

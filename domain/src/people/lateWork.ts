@@ -3,9 +3,13 @@ import { raiseAlert } from '../alerts';
 import { demand, derivedId, type Change } from '../core';
 import { User } from './user';
 
+/** A phone can stay out of signal, and so not know that it has lost a job or a permission, for about this long. */
+export const lateWorkMs = 14 * 86_400_000;
+
 /**
  * Like `demand`, but honours a permission that the person still had when they acted.
- * Only their device says when that was, so the owners are told.
+ * Only their device says when that was, so the owners are told, and only money
+ * already taken may arrive later than a phone stays out of signal.
  */
 export function demandAtTheTime(change: Change, permission: Permission) {
   if (can(change.actor, permission)) return;
@@ -13,10 +17,13 @@ export function demandAtTheTime(change: Change, permission: Permission) {
   const revokedAt = person?.revokedAt[permission];
   if (!revokedAt || change.at >= revokedAt)
     return demand(change.actor, permission);
+  const isStale =
+    Date.parse(change.arrivedAt) > Date.parse(revokedAt) + lateWorkMs;
+  if (isStale && permission !== 'takePayments')
+    return demand(change.actor, permission);
 
   raiseAlert(change, {
     id: derivedId(person.id, permission, revokedAt),
-    at: revokedAt,
     to: 'manageShop',
     topic: 'person',
     recordId: person.id,

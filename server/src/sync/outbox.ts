@@ -111,6 +111,7 @@ async function applyItems(
         id,
         actor: author,
         at: queuedAt && queuedAt < now ? queuedAt : now,
+        arrivedAt: now,
         onServer: true,
       };
       const deed =

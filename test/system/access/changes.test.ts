@@ -12,7 +12,7 @@ import {
   User,
 } from '@pilotlight/domain';
 import { call, queued } from '../../support/account';
-import { cash } from '../../support/books';
+import { cash, charge } from '../../support/books';
 import { TestDevice } from '../../support/device';
 import { eventually } from '../../support/eventually';
 import { serverForThisFile } from '../../support/server';
@@ -106,6 +106,26 @@ it('keeps work dated before a permission was taken away, and tells the owner', a
       body: expect.stringContaining('Discount or change a listed price'),
     },
   ]);
+});
+
+it('refuses backdated work weeks after a permission went, but never money', async () => {
+  const { shop, tech, job } = await techOnAJob({
+    permissions: ['writeInvoices'],
+  });
+  const { id } = await shop.bill({ jobId: job.id });
+  const daysAgo = (days: number) =>
+    new Date(Date.now() - days * 86_400_000).toISOString();
+  await server.services.database.pool.query(
+    'update users set revoked_at = $2 where id = $1',
+    [tech.id, { changePrices: daysAgo(15), takePayments: daysAgo(15) }],
+  );
+  const backdated = [
+    charge(id, { category: 'labor', unitCents: -5000 }),
+    cash(id, 15_400),
+  ];
+  expect(
+    await tech.send(...backdated.map(intent => queued(intent, daysAgo(16)))),
+  ).toMatchObject([{ status: 403 }, { status: 200 }]);
 });
 
 describe('a deactivated person’s device', () => {

@@ -17,7 +17,9 @@ export function DragScrollView({
 
   useEffect(() => {
     scrollers.add(scroller);
-    return () => void scrollers.delete(scroller);
+    return () => {
+      scrollers.delete(scroller);
+    };
   }, [scrollers, scroller]);
 
   return (

@@ -33,7 +33,9 @@ export function Draggable({
 
   // Someone else may move or finish the job while it is in the air.
   useEffect(
-    () => () => void (hasGesture.current && session.release()),
+    () => () => {
+      if (hasGesture.current) session.release();
+    },
     [session],
   );
 

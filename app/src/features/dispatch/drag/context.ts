@@ -53,7 +53,9 @@ export function useDropZone(
     };
     const zone = { kind, sets, view, within };
     zones.add(zone);
-    return () => void zones.delete(zone);
+    return () => {
+      zones.delete(zone);
+    };
   }, [zones, within, takesDrops, kind, techId, date, window]);
   return { ref: view, aimedAt: useDragState(({ aim }) => aim?.view === view) };
 }

@@ -21,7 +21,8 @@ export function useJump() {
     [marks],
   );
 
-  const mark = (key: string) => (view: View | null) =>
-    void marks.set(key, view);
+  const mark = (key: string) => (view: View | null) => {
+    marks.set(key, view);
+  };
   return { scroller, mark, jumpTo };
 }

@@ -2,16 +2,19 @@ import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
 import { bookingFeature } from './booking';
 import { Rulebook } from './core';
+import { counterFeature } from './counter';
 import { customersFeature } from './customers';
 import { dispatchFeature } from './dispatch';
 import { invoicesFeature } from './invoices';
 import { jobsFeature } from './jobs';
 import { leadsFeature } from './leads';
+import { partsFeature } from './parts';
 import { paymentsFeature } from './payments';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
 import { shopFeature } from './shop';
 import { textsFeature } from './texts';
+import { warrantyFeature } from './warranty';
 
 /** A feature comes after those that it builds on. */
 export const rulebook = new Rulebook([
@@ -28,4 +31,7 @@ export const rulebook = new Rulebook([
   textsFeature,
   bookingFeature,
   leadsFeature,
+  partsFeature,
+  counterFeature,
+  warrantyFeature,
 ]);

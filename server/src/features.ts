@@ -15,6 +15,7 @@ import { peopleFeature } from './people';
 import { photosFeature } from './photos';
 import { syncFeature } from './sync';
 import { textsFeature } from './texts';
+import { warrantyFeature } from './warranty';
 
 export const features: ServerFeature[] = [
   accountingFeature,
@@ -33,4 +34,5 @@ export const features: ServerFeature[] = [
   photosFeature,
   syncFeature,
   textsFeature,
+  warrantyFeature,
 ];

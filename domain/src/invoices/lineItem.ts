@@ -18,6 +18,8 @@ export const lineFields = {
   /** Negative for a discount. */
   unitCents: field.signedCents,
   taxable: z.boolean(),
+  /** Under warranty: shown, but left out of the customer's total. */
+  covered: z.boolean(),
 };
 
 /** People write charges, and rules work out the rest. A document shows them in this order. */
@@ -42,8 +44,6 @@ export const LineItem = defineEntity({
     /** On a return, the charge that it takes back. */
     returnOfId: field.id.nullable(),
     position: z.int(),
-    /** Under warranty: shown, but left out of the customer's total. */
-    covered: z.boolean(),
     /** Part of a submitted warranty claim. */
     locked: z.boolean(),
   }),

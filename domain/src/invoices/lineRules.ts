@@ -21,7 +21,7 @@ import {
 import { Document } from './document';
 import { describeDocument } from './documentRules';
 import { appendLine, lineFields, LineItem, linesOf } from './lineItem';
-import { checkListedPrice, PriceItem } from './priceList';
+import { checkListedPrice, PartPrice, PriceItem } from './priceList';
 import { retotal } from './standing';
 import { lineCents } from './totals';
 
@@ -69,14 +69,16 @@ function editableLine(
   return line;
 }
 
+/** Where a line's price comes from, if it is a listed one. */
+export const listingOf = (rows: Rows, { partId, priceItemId }: LineItem) =>
+  rows.find(PartPrice, partId) ?? rows.find(PriceItem, priceItemId);
+
 function checkPrice(change: Change, line: LineItem, before?: LineItem) {
   if (line.unitCents < 0) demandAtTheTime(change, 'changePrices');
-  if (line.priceItemId && line.unitCents !== before?.unitCents)
-    checkListedPrice(
-      change,
-      change.get(PriceItem, line.priceItemId),
-      line.unitCents,
-    );
+  const listing = listingOf(change, line);
+  if (listing && line.unitCents !== before?.unitCents) {
+    checkListedPrice(change, listing, line.unitCents);
+  }
   if (Math.abs(lineCents(line)) > limits.cents)
     throw invalid(`A line cannot be over ${formatMoney(limits.cents)}.`, 'qty');
 }

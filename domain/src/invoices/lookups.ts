@@ -27,7 +27,7 @@ export const payerName = (
     ? (rows.find(Customer, customerId)?.name ?? 'Customer')
     : 'Walk-in';
 
-const isUnsettledInvoice = (document: Document) =>
+export const isUnsettledInvoice = (document: Document) =>
   document.kind === 'invoice' &&
   (document.status === 'Draft' || isOwed(document));
 

@@ -67,6 +67,19 @@ export const PriceItem = defineEntity({
 });
 export type PriceItem = RowOf<typeof PriceItem>;
 
+/** The selling price of a part, under the part's id. A part without one is priced on each invoice. */
+export const PartPrice = defineEntity({
+  name: 'partPrice',
+  noun: 'part price',
+  schema: z.object({
+    id: field.id,
+    priceCents: field.cents,
+    pastPricesCents: z.array(field.cents),
+  }),
+  reach: PriceItem.reach,
+});
+export type PartPrice = RowOf<typeof PartPrice>;
+
 /** What is on offer, by category and name. */
 export const priceList = (rows: Rows) =>
   sortedBy(

@@ -76,7 +76,11 @@ export const finishedTripsBecomeVisits = whenChanged(
     if (!after || after.status === before?.status) return;
     const outcome = outcomesByStatus[after.status];
     if (outcome) {
-      if (outcome === 'needsParts' && !after.techId) return;
+      const isOrderedAhead =
+        !after.techId ||
+        (before?.status !== 'InProgress' &&
+          after.date > shopDay(change, change.at));
+      if (outcome === 'needsParts' && isOrderedAhead) return;
       change.upsert(Visit, {
         ...presentTrip(change, after),
         outcome,

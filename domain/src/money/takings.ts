@@ -7,6 +7,7 @@ import {
   Refund,
   wasTaken,
 } from '../payments';
+import { WarrantyClaim } from '../warranty';
 import type { TakingsPeriod } from './periods';
 
 export const takingMethods = [...paymentMethods, 'warranty'] as const;
@@ -44,7 +45,10 @@ export interface TakingSource<R extends Row = Row> {
   takingOf(row: R, rows: Rows): Taking | null;
 }
 
-function paidToward(rows: Rows, { documentId, method }: Payment) {
+function paidToward(
+  rows: Rows,
+  { documentId, method }: Pick<Taking, 'documentId' | 'method'>,
+) {
   const invoice = rows.find(Document, documentId);
   return {
     method,
@@ -93,8 +97,30 @@ const refunds: TakingSource<Refund> = {
   },
 };
 
+const claims: TakingSource<WarrantyClaim> = {
+  entity: WarrantyClaim,
+  dayField: 'paidOn',
+  takingOf({ id, paidOn, closedAt, paidCents, documentId, provider }, rows) {
+    if (!paidOn || !closedAt || paidCents === 0) return null;
+    return {
+      id,
+      day: paidOn,
+      at: closedAt,
+      kind: 'payment',
+      cents: paidCents,
+      personId: null,
+      ...paidToward(rows, { documentId, method: 'warranty' }),
+      payer: provider,
+    };
+  },
+};
+
 /** All that counts in takings, on a device and on the server alike. */
-export const takingSources: readonly TakingSource[] = [payments, refunds];
+export const takingSources: readonly TakingSource[] = [
+  payments,
+  refunds,
+  claims,
+];
 
 /** Newest first. The server passes `rowsOf`, so as to read only the period's rows. */
 export function takingsIn(

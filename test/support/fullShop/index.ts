@@ -9,6 +9,7 @@ import {
   type StandIns,
 } from '../standIns';
 import { fillFrontDesk } from './frontDesk';
+import { fillGoods } from './goods';
 import { fillJobs } from './jobs';
 import { fillMoney, plantDerivedAmounts } from './money';
 import { fillPeople } from './people';
@@ -25,6 +26,7 @@ const fillers: ((full: FullShop) => Promise<void>)[] = [
   fillPeople,
   fillJobs,
   fillMoney,
+  fillGoods,
   fillFrontDesk,
   plantDerivedAmounts,
 ];

@@ -51,6 +51,9 @@ export const technicianTables = [
   'jobs',
   'leads',
   'line_items',
+  'part_movements',
+  'part_prices',
+  'parts',
   'photo_files',
   'photos',
   'price_items',
@@ -70,6 +73,8 @@ export const technicianAmounts = [
   'documents.tax_cents',
   'documents.total_cents',
   'line_items.unit_cents',
+  'part_prices.past_prices_cents',
+  'part_prices.price_cents',
   'price_items.past_prices_cents',
   'price_items.price_cents',
 ];

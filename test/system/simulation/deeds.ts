@@ -10,6 +10,7 @@ import {
   type Entity,
   type Intent,
 } from '@pilotlight/domain';
+import { goodsDeeds } from './goodsDeeds';
 import { moneyDeeds } from './moneyDeeds';
 
 export interface Mind {
@@ -247,6 +248,7 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
     },
   ],
   ...moneyDeeds,
+  ...goodsDeeds,
   [2, mind => line(mind, mind.any(Document).id)],
   [1, ({ any }) => domain.deleteLine.with({ id: any(LineItem).id })],
   [

@@ -10,11 +10,17 @@ import {
 import { Photo } from '../../photos';
 import { Conversation, TextMessage } from '../../texts';
 import type { Narrator } from '../narrator';
+import { goodsNarrators } from './goods';
 import { moneyNarrators } from './money';
 import { shopNarrators } from './shop';
 import { workNarrators } from './work';
 
-const narrators = [...workNarrators, ...moneyNarrators, ...shopNarrators];
+const narrators = [
+  ...workNarrators,
+  ...moneyNarrators,
+  ...goodsNarrators,
+  ...shopNarrators,
+];
 
 /** These change as things are delivered and read, which is nobody's decision. */
 const bookkeeping: Entity[] = [

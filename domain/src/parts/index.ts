@@ -1,0 +1,50 @@
+import type { Feature } from '../core';
+import { PartPrice } from '../invoices';
+import {
+  addPartCost,
+  correctPartCost,
+  costsAreSummed,
+  PartCost,
+  PartCostTotal,
+} from './costs';
+import { PartMovement, stockFollowsMovements } from './movement';
+import { moveStock } from './movementRules';
+import {
+  stockFollowsJobs,
+  stockFollowsLines,
+  voidsPutStockBack,
+} from './outgoing';
+import { Part } from './part';
+import { addPart, editPart } from './partRules';
+
+export {
+  isReadyToBook,
+  jobsReadyToBook,
+  openBackorderOf,
+  openBackorders,
+} from './backorders';
+export {
+  addPartCost,
+  averageCostCents,
+  correctPartCost,
+  PartCost,
+  PartCostTotal,
+} from './costs';
+export { billingAsSeen, lineForPart, mayFitParts } from './fitting';
+export { PartMovement, stockEffect } from './movement';
+export * from './movementRules';
+export { usesOf } from './outgoing';
+export * from './part';
+export * from './partRules';
+
+export const partsFeature: Feature = {
+  entities: [Part, PartPrice, PartCost, PartCostTotal, PartMovement],
+  rules: [addPart, editPart, moveStock, addPartCost, correctPartCost],
+  reactions: [
+    costsAreSummed,
+    stockFollowsMovements,
+    stockFollowsLines,
+    stockFollowsJobs,
+    voidsPutStockBack,
+  ],
+};

@@ -1,0 +1,112 @@
+import * as z from 'zod';
+import {
+  defineRule,
+  demand,
+  field,
+  invalid,
+  type Change,
+  type Rows,
+} from '../core';
+import { seenTaxRates } from '../invoices';
+import { fillBackorders } from './backorders';
+import { PartCost } from './costs';
+import { fitPart } from './fitting';
+import {
+  insertMovement,
+  movementKind,
+  PartMovement,
+  type NewMovement,
+} from './movement';
+import { takeOut } from './outgoing';
+import { Part } from './part';
+
+export const movementLabels: Record<PartMovement['kind'], string> = {
+  receive: 'Received',
+  use: 'Used',
+  sell: 'Sold',
+  return: 'Returned to supplier',
+  backorder: 'Backordered',
+  recount: 'Counted',
+};
+
+/** `2 × Drain pump` */
+export const goodsOf = (
+  rows: Rows,
+  { qty, partId }: Pick<PartMovement, 'qty' | 'partId'>,
+) => `${qty} × ${rows.find(Part, partId)?.name ?? 'a part'}`;
+
+const atLeastOne = 'Must be at least 1.';
+export const stockQty = field.count.min(1, atLeastOne);
+
+function receive(
+  change: Change,
+  movement: NewMovement,
+  costCents?: number | null,
+) {
+  const { id, partId, qty, at } = insertMovement(change, movement);
+  if (typeof costCents === 'number') {
+    change.insert(PartCost, { id, partId, qty, at, costCents });
+  }
+  fillBackorders(change, partId);
+}
+
+function returnToSupplier(change: Change, movement: NewMovement) {
+  const { onHand } = change.get(Part, movement.partId);
+  if (movement.qty > onHand) {
+    throw invalid(`That is more than the ${onHand} in stock.`, 'qty');
+  }
+  insertMovement(change, movement);
+}
+
+function recount(change: Change, counted: NewMovement) {
+  const { id, onHand } = change.patch(Part, counted.partId, {
+    needsRecount: false,
+  });
+  insertMovement(change, { ...counted, qty: counted.qty - onHand });
+  fillBackorders(change, id);
+}
+
+export const moveStock = defineRule({
+  entity: PartMovement,
+  op: 'create',
+  needs: 'signedIn',
+  input: z.object({
+    id: field.id,
+    partId: field.id,
+    kind: movementKind.exclude(
+      ['backorder'],
+      'Use receive, use, sell, return or recount. A backorder follows from using more than is in stock.',
+    ),
+    /** For a recount, how many are on the shelf. */
+    qty: field.count.default(1),
+    /** For a receipt, what each one cost. */
+    costCents: field.cents.nullish(),
+    // The rest are for a use.
+    jobId: field.id.nullish(),
+    documentId: field.id.optional(),
+    unitCents: field.cents.optional(),
+    taxRates: seenTaxRates.optional(),
+  }),
+  describe: (movement, rows) =>
+    `${movementLabels[movement.kind]}: ${goodsOf(rows, movement)}`,
+  apply(change, { jobId, costCents, ...input }) {
+    const { id, partId, kind, qty } = input;
+    if (qty === 0 && kind !== 'recount') throw invalid(atLeastOne, 'qty');
+    if (kind === 'use' && jobId) return fitPart(change, { ...input, jobId });
+
+    demand(change.actor, 'manageParts');
+    const movement = { id, partId, kind, qty };
+    switch (kind) {
+      case 'use':
+        throw invalid('Name the job on which the part was used.', 'jobId');
+      case 'sell':
+        return takeOut(change, movement);
+      case 'receive':
+        return receive(change, movement, costCents);
+      case 'return':
+        return returnToSupplier(change, movement);
+      case 'recount':
+        return recount(change, movement);
+    }
+  },
+});

@@ -13,6 +13,7 @@ await build({
   entryPoints: {
     cli: 'server/src/cli.ts',
     thread: 'server/src/db/embedded/thread.js',
+    workbookProcess: 'server/src/imports/workbookProcess.js',
   },
   outdir: process.argv[2] ?? 'dist/server',
   bundle: true,

@@ -12,6 +12,7 @@ export * from './customers';
 export * from './dates';
 export * from './dispatch';
 export * from './history';
+export * from './imports';
 export * from './invoices';
 export * from './jobs';
 export * from './leads';

@@ -6,6 +6,7 @@ import { dispatchFeature } from './dispatch';
 import { bookingFeature } from './booking';
 import type { ServerFeature } from './feature';
 import { historyFeature } from './history';
+import { importsFeature } from './imports';
 import { invoicesFeature } from './invoices';
 import { leadsFeature } from './leads';
 import { moneyFeature } from './money';
@@ -26,6 +27,7 @@ export const features: ServerFeature[] = [
   jobsFeature,
   dispatchFeature,
   historyFeature,
+  importsFeature,
   invoicesFeature,
   leadsFeature,
   moneyFeature,

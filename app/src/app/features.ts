@@ -6,6 +6,7 @@ export { auth } from '../features/auth/routes';
 export { booking } from '../features/booking/routes';
 export { customers } from '../features/customers/routes';
 export { dispatch } from '../features/dispatch/routes';
+export { imports } from '../features/imports/routes';
 export { invoices } from '../features/invoices/routes';
 export { jobs } from '../features/jobs/routes';
 export { leads } from '../features/leads/routes';

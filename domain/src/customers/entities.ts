@@ -2,11 +2,13 @@ import * as z from 'zod';
 import { defineEntity, distinct, field, ownUnless, type RowOf } from '../core';
 import { phoneNumber } from '../phones';
 
+export const mostPhones = 20;
+
 export const customerFields = {
   name: field.name,
   phones: z
     .array(phoneNumber)
-    .max(20, 'Keep at most 20 numbers.')
+    .max(mostPhones, `Keep at most ${mostPhones} numbers.`)
     .overwrite(distinct),
   email: field.orBlank(field.email),
   notes: field.text,

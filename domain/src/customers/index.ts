@@ -14,7 +14,15 @@ export * from './entities';
 export * from './forms';
 export * from './matches';
 export * from './rules';
-export { isSameAddress, isSameName, plainCode, plainWords } from './spelling';
+export {
+  doorKey,
+  isSameAddress,
+  isSameName,
+  nameKey,
+  nationalDigits,
+  plainCode,
+  plainWords,
+} from './spelling';
 export * from './trade';
 
 export const customersFeature: Feature = {

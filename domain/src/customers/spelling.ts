@@ -96,7 +96,13 @@ export function isSameAddress(one: string, other: string): boolean {
   return rest.length === 0 || (short.length >= 3 && !rest.some(couldNameDoor));
 }
 
-const nameKey = (name: string) => plainWords(name).sort().join(' ');
+/** Equal for any two lines that name one door, and for few others. */
+export const doorKey = (line: string) =>
+  addressWords(line)
+    .filter((word, at) => at < 3 || couldNameDoor(word))
+    .join(' ');
+
+export const nameKey = (name: string) => plainWords(name).sort().join(' ');
 
 /** `Peña, Marisol` is `marisol pena`. */
 export const isSameName = (one: string, other: string) =>

@@ -10,6 +10,7 @@ import {
   useSplitSelection,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { ImportLink } from '../../imports';
 import { CustomerDetail } from '../components/CustomerDetail';
 import { CustomerRow } from '../components/CustomerRow';
 import { searchWords } from '../components/CustomerSearch';
@@ -101,6 +102,7 @@ export default function CustomersScreen({
         title: 'No customers yet',
         message: 'Add the first one here, or while you book their job.',
         action: add,
+        children: <ImportLink kind="customers" />,
       }}
     />
   );

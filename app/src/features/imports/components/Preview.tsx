@@ -1,0 +1,57 @@
+import type { ImportKind } from '@pilotlight/domain';
+import {
+  Card,
+  ListRow,
+  Notice,
+  Section,
+  Text,
+} from '../../../shared/components';
+import { counted, figure, lists } from '../lists';
+import { ColumnChoices, type ChoiceProps } from './ColumnChoices';
+import { Problems } from './Problems';
+
+const mostLines = 8;
+
+export function Preview({
+  kind,
+  ...choice
+}: ChoiceProps & { kind: ImportKind }) {
+  const { entity, vocabulary } = lists[kind];
+  const { created, skipped, samples, obstacle } = choice.report;
+  return (
+    <>
+      {obstacle ? (
+        <Notice tone="warning" message={obstacle} />
+      ) : (
+        <Notice
+          title={
+            created > 0
+              ? `${counted(created, entity.noun)} to add`
+              : `This file has no new ${kind}`
+          }
+          message={`${skipped > 0 ? `${figure(skipped)} will be skipped. ` : ''}Nothing has been saved yet.`}
+        />
+      )}
+      {samples.length > 0 && (
+        <Section
+          title="How they will look"
+          hint={
+            created > samples.length ? `The first ${samples.length}` : undefined
+          }
+        >
+          <Card rows>
+            {samples.map(({ row, title, details }) => (
+              <ListRow key={row} title={title}>
+                <Text variant="caption" tone="muted" numberOfLines={mostLines}>
+                  {details.join('\n')}
+                </Text>
+              </ListRow>
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Problems report={choice.report} />
+      <ColumnChoices vocabulary={vocabulary} {...choice} />
+    </>
+  );
+}

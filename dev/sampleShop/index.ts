@@ -2,6 +2,7 @@ import { addDays, daysFrom, weekdayOf } from '@pilotlight/domain';
 import Chance from 'chance';
 import { Diary } from './diary';
 import { setUpShop, type Logins } from './setUp';
+import { writeTimesheets } from './timesheets';
 
 export interface ShopSize {
   days: number;
@@ -40,6 +41,7 @@ export async function buildSampleShop(
       date: ahead[area % 2],
       window: 'PM',
     });
+  await writeTimesheets(chance, staff, diary, [...past, today]);
   await diary.ledger.flush();
   return { ...staff, today, chance };
 }

@@ -10,11 +10,13 @@ import { jobsFeature } from './jobs';
 import { leadsFeature } from './leads';
 import { partsFeature } from './parts';
 import { paymentsFeature } from './payments';
+import { payrollFeature } from './payroll';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
 import { shopFeature } from './shop';
 import { textsFeature } from './texts';
 import { warrantyFeature } from './warranty';
+import { timeFeature } from './time';
 
 /** A feature comes after those that it builds on. */
 export const rulebook = new Rulebook([
@@ -34,4 +36,6 @@ export const rulebook = new Rulebook([
   partsFeature,
   counterFeature,
   warrantyFeature,
+  timeFeature,
+  payrollFeature,
 ]);

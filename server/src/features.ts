@@ -12,11 +12,13 @@ import { leadsFeature } from './leads';
 import { moneyFeature } from './money';
 import { jobsFeature } from './jobs';
 import { paymentsFeature } from './payments';
+import { payrollFeature } from './payroll';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
 import { syncFeature } from './sync';
 import { textsFeature } from './texts';
 import { warrantyFeature } from './warranty';
+import { timeFeature } from './time';
 
 export const features: ServerFeature[] = [
   accountingFeature,
@@ -32,9 +34,11 @@ export const features: ServerFeature[] = [
   leadsFeature,
   moneyFeature,
   paymentsFeature,
+  payrollFeature,
   peopleFeature,
   photosFeature,
   syncFeature,
   textsFeature,
   warrantyFeature,
+  timeFeature,
 ];

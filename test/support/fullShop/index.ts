@@ -12,6 +12,7 @@ import { fillFrontDesk } from './frontDesk';
 import { fillGoods } from './goods';
 import { fillJobs } from './jobs';
 import { fillMoney, plantDerivedAmounts } from './money';
+import { fillPayroll } from './payroll';
 import { fillPeople } from './people';
 import { Plants } from './plants';
 
@@ -24,6 +25,7 @@ export { distinctiveCents } from './plants';
  */
 const fillers: ((full: FullShop) => Promise<void>)[] = [
   fillPeople,
+  fillPayroll,
   fillJobs,
   fillMoney,
   fillGoods,

@@ -61,6 +61,7 @@ export const technicianTables = [
   'shops',
   'tax_rates',
   'text_messages',
+  'time_entries',
   'users',
   'visits',
 ];

@@ -12,6 +12,7 @@ import {
 } from '@pilotlight/domain';
 import { goodsDeeds } from './goodsDeeds';
 import { moneyDeeds } from './moneyDeeds';
+import { payDeeds } from './payDeeds';
 
 export interface Mind {
   chance: Chance.Chance;
@@ -249,6 +250,7 @@ export const deeds: [weight: number, (mind: Mind) => Intent | Intent[]][] = [
   ],
   ...moneyDeeds,
   ...goodsDeeds,
+  ...payDeeds,
   [2, mind => line(mind, mind.any(Document).id)],
   [1, ({ any }) => domain.deleteLine.with({ id: any(LineItem).id })],
   [

@@ -1,0 +1,71 @@
+import { formatMoney, Wage, type Payroll } from '@pilotlight/domain';
+import { useState } from 'react';
+import { usePerson } from '../../../services/session';
+import { useRow } from '../../../services/sync';
+import { Avatar, Badge, Card, ListRow, Row } from '../../../shared/components';
+import { PaySheet } from '../../people';
+import { lacksRate, lineInWords } from '../words';
+import { PayLineSheet } from './PayLineSheet';
+
+interface Props {
+  payroll: Payroll;
+  onPayChanged: () => unknown;
+}
+
+export function PayLines({ payroll: { lines, status }, onPayChanged }: Props) {
+  const person = usePerson();
+  const [openId, setOpenId] = useState<string>();
+  const [isChangingPay, setChangingPay] = useState(false);
+  const open = lines.find(line => line.userId === openId);
+  const wage = useRow(Wage, openId);
+  const mayChangePay =
+    status === 'Draft' && (person.role === 'owner' || openId !== person.id);
+
+  return (
+    <>
+      <Card rows>
+        {lines.map(line => {
+          const isCorrected = line.earnings.some(earning => earning.late);
+          return (
+            <ListRow
+              key={line.userId}
+              leading={<Avatar name={line.name} />}
+              title={line.name}
+              subtitle={lineInWords(line)}
+              value={formatMoney(line.grossCents)}
+              onPress={() => setOpenId(line.userId)}
+            >
+              {(isCorrected || lacksRate(line)) && (
+                <Row wrap gap="xs">
+                  {lacksRate(line) && (
+                    <Badge tone="warning" label="No pay set" />
+                  )}
+                  {isCorrected && (
+                    <Badge tone="info" label="Has late changes" />
+                  )}
+                </Row>
+              )}
+            </ListRow>
+          );
+        })}
+      </Card>
+      {open && !isChangingPay && (
+        <PayLineSheet
+          line={open}
+          onChangePay={mayChangePay ? () => setChangingPay(true) : undefined}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+      {open && wage && isChangingPay && (
+        <PaySheet
+          name={open.name}
+          wage={wage}
+          onClose={() => {
+            setChangingPay(false);
+            onPayChanged();
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  formatMoney,
+  formatPayPeriod,
+  grossPayOf,
+  type PayPeriod,
+  type Payroll,
+} from '@pilotlight/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { payrollApi } from '../../../services/api/payroll.api';
+import { flushOutbox, useToday } from '../../../services/sync';
+import { confirm, notify } from '../../../shared/components';
+import { lacksRate } from '../words';
+
+export function usePayroll(period: PayPeriod) {
+  const today = useToday();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['payroll', period],
+    async queryFn({ signal }) {
+      await flushOutbox();
+      return payrollApi.preview(period, signal);
+    },
+    // Coming back from the timesheets or the rules asks again.
+    enabled: useIsFocused(),
+    gcTime: 0,
+  });
+
+  async function finalize({ lines }: Payroll) {
+    const grossCents = grossPayOf(lines);
+    const unrated = lines.filter(lacksRate).map(line => line.name);
+    const sentences = [
+      `Gross pay is ${formatMoney(grossCents)}.`,
+      unrated.length > 0 &&
+        `No pay is set for ${unrated.join(', ')}, so those hours earn nothing.`,
+      period.to >= today && 'The period is not over yet.',
+      'A final run never changes. Anything that arrives later goes on the next one.',
+    ];
+    const isSure = await confirm({
+      title: `Finalize ${formatPayPeriod(period, today)}?`,
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: 'Finalize payroll',
+      icon: 'lock-closed-outline',
+    });
+    if (!isSure) return;
+    try {
+      await payrollApi.finalize(period, grossCents);
+      notify('Payroll finalized');
+    } finally {
+      await refetch();
+    }
+  }
+
+  return {
+    payroll: error ? undefined : data,
+    error,
+    refresh: () => refetch(),
+    finalize,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Feature } from '../core';
+import {
+  CommissionRule,
+  deleteCommissionRule,
+  editCommissionRule,
+  setCommissionRule,
+} from './commissionRule';
+import {
+  editOvertimeRule,
+  OvertimeRule,
+  setOvertimeRule,
+} from './overtimeRule';
+import { PayPosting, PayrollRun } from './run';
+
+export type { PayrollPast } from './calendar';
+export { isOnCommission } from './commission';
+export * from './commissionRule';
+export * from './overtimeRule';
+export * from './payroll';
+export {
+  formatPayPeriod,
+  payPeriodAround,
+  payPeriodInput,
+  type PayPeriod,
+} from './periods';
+export { PayrollRun, type Earning, type PayLine } from './run';
+export * from './table';
+
+export const payrollFeature: Feature = {
+  entities: [OvertimeRule, CommissionRule, PayrollRun, PayPosting],
+  rules: [
+    setOvertimeRule,
+    editOvertimeRule,
+    setCommissionRule,
+    editCommissionRule,
+    deleteCommissionRule,
+  ],
+};

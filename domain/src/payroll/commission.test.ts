@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { cash, refund } from '../../../test/support/books';
 import { commissionRule, shiftsFrom } from '../../../test/support/shifts';
@@ -5,6 +6,7 @@ import { ShopInMemory } from '../../../test/support/shopInMemory';
 import { previewPayroll } from '.';
 import { sumOf } from '../core';
 import { editDocument } from '../invoices';
+import { editClaim, startClaim } from '../warranty';
 import { commissionShares } from './shares';
 
 const thisWeek = { from: '2027-01-10', to: '2027-01-16' };
@@ -91,6 +93,30 @@ it('follows the money: after discounts, in proportion, and never past the bill',
     crew.line().commissionCents,
     crew.line(crew.lead, nextWeek).commissionCents,
   ]).toEqual([750, 750]);
+});
+
+it('counts the labor that a warranty provider pays, and the rest when the customer pays it', () => {
+  const crew = new Crew();
+  const { id: documentId, lineIds } = crew.invoice(labor(12_000));
+  const id = randomUUID();
+  crew.save(
+    crew.owner,
+    startClaim.with({ id, documentId, lineIds, provider: 'HomeGuard' }),
+    editClaim.with({ id, status: 'Submitted' }),
+  );
+  expect(crew.line().commissionCents).toBe(0);
+  crew.save(
+    crew.owner,
+    editClaim.with({
+      id,
+      status: 'Paid',
+      paidCents: 9000,
+      denialAction: 'billCustomer',
+    }),
+  );
+  expect(crew.line().commissionCents).toBe(2700);
+  crew.pay(documentId, 3000);
+  expect(crew.line().commissionCents).toBe(3600);
 });
 
 it('is reversed in the period of a refund', () => {

@@ -2,6 +2,7 @@ import { shareOf } from '../amounts';
 import { isPresent, sumOf, type Rows } from '../core';
 import { Document, isIssuedInvoice, lineCents, LineItem } from '../invoices';
 import { Payment, Refund, wasTaken } from '../payments';
+import { WarrantyClaim } from '../warranty';
 import { centsOf } from './run';
 
 /** What one payer owes for a job, and the money that they have paid or had back. */
@@ -42,8 +43,22 @@ function customersBill(rows: Rows, invoice: Document): Bill {
   };
 }
 
+const providersBills = (rows: Rows, invoice: Document): Bill[] =>
+  rows
+    .where(WarrantyClaim, 'documentId', invoice.id)
+    .map(({ laborCents, claimedCents, paidOn, paidCents }) => ({
+      laborCents,
+      totalCents: claimedCents,
+      receipts: paidOn ? [{ day: paidOn, cents: paidCents }] : [],
+    }));
+
 export const billsOn = (rows: Rows, invoices: readonly Document[]): Bill[] =>
-  invoices.filter(isIssuedInvoice).map(invoice => customersBill(rows, invoice));
+  invoices
+    .filter(isIssuedInvoice)
+    .flatMap(invoice => [
+      customersBill(rows, invoice),
+      ...providersBills(rows, invoice),
+    ]);
 
 /** Labor after discounts and before tax, in proportion to how much of each bill was paid by the end of a day. */
 export const laborPaidBy = (bills: readonly Bill[], day: string) =>
@@ -59,6 +74,7 @@ export const laborPaidBy = (bills: readonly Bill[], day: string) =>
 export const jobIdsPaidOn = (rows: Rows, day: string): string[] =>
   [
     ...rows.where(Payment, 'day', day),
+    ...rows.where(WarrantyClaim, 'paidOn', day),
     ...rows
       .where(Refund, 'day', day)
       .map(refund => rows.find(Payment, refund.paymentId)),

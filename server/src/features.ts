@@ -4,6 +4,7 @@ import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
 import { dispatchFeature } from './dispatch';
 import { bookingFeature } from './booking';
+import { cardsFeature } from './cards';
 import type { ServerFeature } from './feature';
 import { historyFeature } from './history';
 import { importsFeature } from './imports';
@@ -15,6 +16,7 @@ import { paymentsFeature } from './payments';
 import { payrollFeature } from './payroll';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
+import { sendingFeature } from './sending';
 import { syncFeature } from './sync';
 import { textsFeature } from './texts';
 import { warrantyFeature } from './warranty';
@@ -26,6 +28,7 @@ export const features: ServerFeature[] = [
   alertsFeature,
   authFeature,
   bookingFeature,
+  cardsFeature,
   jobsFeature,
   dispatchFeature,
   historyFeature,
@@ -37,6 +40,7 @@ export const features: ServerFeature[] = [
   payrollFeature,
   peopleFeature,
   photosFeature,
+  sendingFeature,
   syncFeature,
   textsFeature,
   warrantyFeature,

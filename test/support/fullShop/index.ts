@@ -10,6 +10,7 @@ import {
 } from '../standIns';
 import { fillFrontDesk } from './frontDesk';
 import { fillGoods } from './goods';
+import { fillGettingPaid } from './gettingPaid';
 import { fillJobs } from './jobs';
 import { fillMoney, plantDerivedAmounts } from './money';
 import { fillPayroll } from './payroll';
@@ -29,6 +30,7 @@ const fillers: ((full: FullShop) => Promise<void>)[] = [
   fillJobs,
   fillMoney,
   fillGoods,
+  fillGettingPaid,
   fillFrontDesk,
   plantDerivedAmounts,
 ];

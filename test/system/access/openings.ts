@@ -17,6 +17,12 @@ export const publicRoutes = {
   'GET /book/location.js': 'The same script for every shop',
   'GET /book/:slug': 'Shows only what the shop publishes',
   'POST /book/:slug': 'Throttled, and makes only a request',
+  'GET /pay/scripts/card.js': 'The same script for every shop',
+  'GET /pay/:token': 'The link’s token',
+  'POST /pay/:token': 'The link’s token',
+  'GET /pay/:token/pdf': 'The link’s token',
+  'GET /pay/:token/card': 'The link’s token',
+  'POST /pay/:token/card': 'The link’s token, and throttled',
   'POST /hooks/phone/:shopId': 'The phone line’s signature',
 };
 
@@ -25,6 +31,9 @@ export const signedInRoutes = {
   'GET /sync': 'Row policies',
   'GET /records/:entity': 'Row policies',
   'GET /photos/:id': 'Row policies',
+  'GET /documents/:id/pdf': 'Row policies',
+  'POST /documents/:id/send': 'Row policies',
+  'POST /documents/:id/link': 'Row policies',
   'POST /outbox': 'Each item’s rule',
   'PUT /photos/:id': 'Only the photo’s author',
   'POST /jobs/:id/on-my-way': 'Only the job’s crew',

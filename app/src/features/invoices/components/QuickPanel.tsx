@@ -4,10 +4,12 @@ import {
   documentTitle,
   payerName,
 } from '@pilotlight/domain';
+import { useState } from 'react';
 import { useCan } from '../../../services/session';
 import { useRow, useRows } from '../../../services/sync';
 import { Button, Row, Sheet } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { sendLabel, SendSheet } from '../../sending';
 import { Bill } from './Bill';
 import { DocumentSummary } from './DocumentSummary';
 
@@ -26,7 +28,10 @@ export function QuickPanel({
     [document],
   );
   const takesPayments = useCan('takePayments');
+  const [isSending, setIsSending] = useState(false);
   if (!document) return null;
+
+  if (isSending) return <SendSheet document={document} onClose={onClose} />;
 
   const isPayable = takesPayments && awaitsPayment(document);
   const goTo = (screen: 'Document' | 'TakePayment') => () => {
@@ -54,6 +59,14 @@ export function QuickPanel({
       }
     >
       <DocumentSummary document={document} />
+      {document.totalCents > 0 && (
+        <Button
+          variant="secondary"
+          icon="paper-plane-outline"
+          label={sendLabel(document)}
+          onPress={() => setIsSending(true)}
+        />
+      )}
       <Bill document={document} />
     </Sheet>
   );

@@ -18,7 +18,7 @@ import type { Tone } from '../../../theme';
 import { useEditing } from './useEditing';
 import { useOpenDocument } from './useStartDocument';
 
-export type DocumentSheet = 'more' | 'accept' | 'void';
+export type DocumentSheet = 'more' | 'send' | 'accept' | 'void';
 
 export interface DocumentStep {
   label: string;
@@ -133,5 +133,5 @@ export function useDocumentSteps(
     },
   );
 
-  return { next, others };
+  return { next, others, canHandOver: hasLines };
 }

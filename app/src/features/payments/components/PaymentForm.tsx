@@ -1,11 +1,13 @@
 import {
   amountAskedFor,
   formatMoney,
+  isConnected,
   likelyTenders,
   type Document,
   type PaymentMethod,
 } from '@pilotlight/domain';
-import { useOnline } from '../../../services/sync';
+import { useEffect, useState } from 'react';
+import { useOnline, useRows } from '../../../services/sync';
 import {
   AmountRow,
   Card,
@@ -18,7 +20,9 @@ import {
   Text,
   TextField,
 } from '../../../shared/components';
+import { CardCharge, useCardCharge } from '../../cards';
 import { usePaymentForm, type Taken } from '../hooks/usePaymentForm';
+import { CardRoute, type CardWay } from './CardRoute';
 import { MethodTiles } from './MethodTiles';
 
 interface Props {
@@ -41,10 +45,17 @@ export function PaymentForm({
 }: Props) {
   const online = useOnline();
   const usable = method === 'card' && !online ? null : method;
+  const hasProcessor = useRows(rows => isConnected(rows, 'cardProcessor'), []);
+  const [cardWay, setCardWay] = useState<CardWay>('processor');
+  const isCharge = usable === 'card' && hasProcessor && cardWay === 'processor';
+  const card = useCardCharge(invoice, amountCents =>
+    onTaken({ method: 'card', amountCents, changeCents: 0 }),
+  );
   const { form, submit, preview, choose } = usePaymentForm(
     invoice,
     usable,
     onTaken,
+    isCharge ? card.begin : undefined,
   );
   const { control } = form;
   const dueCents = Math.max(0, invoice.balanceCents);
@@ -55,13 +66,35 @@ export function PaymentForm({
     ? `Record ${formatMoney(preview.amountCents)} ${byMethod[preview.method]}`
     : 'Record payment';
 
+  // A check that resumes after a restart counts as choosing Card, so that its result is shown.
+  const isResumed = !!card.step && !method;
+  useEffect(() => {
+    if (isResumed) onMethod('card');
+  }, [isResumed, onMethod]);
+
+  if (card.step)
+    return (
+      <CardCharge
+        step={card.step}
+        subtitle={subtitle}
+        onCharge={card.charge}
+        onLeave={card.leave}
+      />
+    );
+
   return (
     <Screen
       title="Take payment"
       subtitle={subtitle}
       width="narrow"
       footer={
-        usable && <SubmitButton form={form} label={label} onPress={submit} />
+        usable && (
+          <SubmitButton
+            form={form}
+            label={isCharge ? 'Enter card' : label}
+            onPress={submit}
+          />
+        )
       }
     >
       <Stack gap="xxs" align="center" padding="sm">
@@ -79,6 +112,13 @@ export function PaymentForm({
           message="This invoice was just paid or voided. Record only money that you have already taken."
         />
       )}
+      {card.unsettled && (
+        <Notice
+          tone="warning"
+          title={`Still checking a card payment of ${formatMoney(card.unsettled.amountCents)}`}
+          message="It may have gone through. If they also pay another way, the office will have to refund one."
+        />
+      )}
       <MethodTiles
         value={usable}
         onChange={onMethod}
@@ -92,9 +132,10 @@ export function PaymentForm({
         />
       )}
       {usable === 'card' && (
-        <Notice
-          icon="card-outline"
-          message="Run the card on the shop’s own terminal, then record it here."
+        <CardRoute
+          hasProcessor={hasProcessor}
+          value={cardWay}
+          onChange={setCardWay}
         />
       )}
 

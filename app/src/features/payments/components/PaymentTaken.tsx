@@ -1,4 +1,5 @@
 import { Document, formatMoney, paymentMethodLabels } from '@pilotlight/domain';
+import { useState } from 'react';
 import {
   AmountRow,
   Button,
@@ -11,6 +12,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { SendSheet } from '../../sending';
 import { SyncBadge } from '../../sync';
 import type { Taken } from '../hooks/usePaymentForm';
 
@@ -31,6 +33,7 @@ export function PaymentTaken({
   onTakeMore,
 }: Props) {
   const navigation = useAppNavigation();
+  const [isSending, setIsSending] = useState(false);
   const { id, status, totalCents, paidCents, balanceCents } = invoice;
   const earlierCents = paidCents - taken.amountCents;
 
@@ -90,6 +93,21 @@ export function PaymentTaken({
             cents={Math.abs(balanceCents)}
           />
         </Card>
+      )}
+      {!isHandedOver && (
+        <Button
+          variant="secondary"
+          icon="receipt-outline"
+          label="Send or print receipt"
+          onPress={() => setIsSending(true)}
+        />
+      )}
+      {isSending && (
+        <SendSheet
+          receipt
+          document={invoice}
+          onClose={() => setIsSending(false)}
+        />
       )}
     </Screen>
   );

@@ -40,9 +40,13 @@ export function RefundSheet({
     setReturned,
     afterwards,
     submit,
-  } = useRefundForm(payment, cents => {
+  } = useRefundForm(payment, (cents, isPending) => {
     onClose();
-    notify(`Refunded ${formatMoney(cents)}`);
+    notify(
+      isPending
+        ? `Checking the refund of ${formatMoney(cents)}. The invoice will show the result.`
+        : `Refunded ${formatMoney(cents)}`,
+    );
   });
   const { control } = form;
   const { bill, returned, amountCents } = form.watch();
@@ -86,7 +90,11 @@ export function RefundSheet({
           control={control}
           name="amountCents"
           label="Amount"
-          hint={payment.processorRef ? undefined : howToRepay[payment.method]}
+          hint={
+            payment.processorRef
+              ? 'It goes back to the same card. This needs a connection.'
+              : howToRepay[payment.method]
+          }
         />
         <TextField control={control} name="reason" label="Reason" optional />
       </Card>

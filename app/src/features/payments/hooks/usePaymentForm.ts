@@ -2,6 +2,7 @@ import {
   amountAskedFor,
   field,
   formatMoney,
+  invalid,
   paymentFields,
   recordPayment,
   splitTender,
@@ -46,6 +47,8 @@ export function usePaymentForm(
   invoice: Document,
   method: PaymentMethod | null,
   onTaken: (taken: Taken) => void,
+  /** Takes over from recording, when the money is still to be charged. */
+  charge?: (amountCents: number) => void,
 ) {
   const online = useOnline();
   // One id for as long as the form is open, so that no second tap can pay twice.
@@ -64,6 +67,14 @@ export function usePaymentForm(
     if (!method) return;
     const taken = takenFrom(method, values);
     const overCents = taken.amountCents - Math.max(0, invoice.balanceCents);
+    if (charge) {
+      if (overCents > 0)
+        throw invalid(
+          `That is ${formatMoney(overCents)} more than is owed.`,
+          'amountCents',
+        );
+      return charge(taken.amountCents);
+    }
     if (overCents > 0 && !(await mayKeepCredit(overCents))) return;
     await save(
       recordPayment.with({

@@ -8,13 +8,21 @@ import {
   refundableCents,
   Refusal,
   returnableQty,
+  type CardResult,
   type Payment,
   type RefundRequest,
   type Rows,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import * as z from 'zod';
-import { currentRows, newId, save, useRows } from '../../../services/sync';
+import { cardsApi } from '../../../services/api/cards.api';
+import {
+  currentRows,
+  flushOutbox,
+  newId,
+  save,
+  useRows,
+} from '../../../services/sync';
 import { useDraftForm } from '../../../shared/components';
 
 export type BillEffect = 'returned' | 'lowered' | 'unchanged';
@@ -70,13 +78,22 @@ function tryPlan(payment: Payment, request: Parameters<typeof planRefund>[2]) {
   }
 }
 
-const giveBack = (request: RefundRequest) => save(recordRefund.with(request));
+async function giveBack(
+  payment: Payment,
+  request: RefundRequest,
+): Promise<CardResult> {
+  if (payment.processorRef)
+    return flushOutbox().then(() => cardsApi.refund(request));
+  await save(recordRefund.with(request));
+  return { status: 'succeeded' };
+}
 
 export function useRefundForm(
   payment: Payment,
-  onDone: (amountCents: number) => void,
+  onDone: (amountCents: number, isPending: boolean) => void,
 ) {
-  const [id] = useState(newId);
+  // One id until the processor says no, so that trying again after a time-out refunds once.
+  const [id, setId] = useState(newId);
   const { bill, leftCents, returnable } = useRows(
     rows => factsOf(rows, payment),
     [payment],
@@ -116,8 +133,17 @@ export function useRefundForm(
           bill.balanceCents - plan.loweredByCents + plan.amountCents,
       },
     submit: form.submit(async values => {
-      await giveBack({ id, paymentId: payment.id, kind: 'refund', ...values });
-      onDone(values.amountCents);
+      const result = await giveBack(payment, {
+        id,
+        paymentId: payment.id,
+        kind: 'refund',
+        ...values,
+      });
+      if (result.status === 'failed') {
+        setId(newId());
+        throw new Error(`Nothing was refunded. ${result.reason}`);
+      }
+      onDone(values.amountCents, result.status === 'pending');
     }),
   };
 }

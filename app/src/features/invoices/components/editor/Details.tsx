@@ -11,6 +11,7 @@ import {
   payerName,
   type Document,
   type Rows,
+  workHeadings,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../../services/session';
@@ -25,7 +26,7 @@ import { useAppNavigation } from '../../../../shared/navigation';
 import { CustomerPicker } from '../../../customers';
 import { useEditing } from '../../hooks/useEditing';
 import { termsInWords } from '../../words';
-import { NoteSheet, noteTitles } from '../sheets/NoteSheet';
+import { NoteSheet } from '../sheets/NoteSheet';
 import { TermsSheet } from '../sheets/TermsSheet';
 
 function factsOf(rows: Rows, document: Document) {
@@ -76,7 +77,7 @@ export function Details({ document }: { document: Document }) {
         {(mayEdit || !!note) && (
           <ListRow
             icon="create-outline"
-            title={noteTitles[kind]}
+            title={workHeadings[kind]}
             subtitle={note || 'Add a few words for the customer'}
             onPress={opener('note')}
           />

@@ -9,6 +9,7 @@ import {
 } from '../../../../shared/components';
 import { HistoryLink } from '../../../history';
 import { PaymentHistory } from '../../../payments';
+import { SendSheet } from '../../../sending';
 import {
   useDocumentSteps,
   type DocumentSheet,
@@ -25,7 +26,7 @@ import { Standing } from './Standing';
 export function DocumentEditor({ document }: { document: Document }) {
   const payer = useRows(rows => payerName(rows, document), [document]);
   const [sheet, setSheet] = useState<DocumentSheet | null>(null);
-  const { next, others } = useDocumentSteps(document, setSheet);
+  const { next, others, canHandOver } = useDocumentSteps(document, setSheet);
   const close = () => setSheet(null);
 
   return (
@@ -42,7 +43,15 @@ export function DocumentEditor({ document }: { document: Document }) {
           />
         )
       }
-      footer={next && <NextSteps document={document} next={next} />}
+      footer={
+        (next || canHandOver) && (
+          <NextSteps
+            document={document}
+            next={next}
+            onSend={() => setSheet('send')}
+          />
+        )
+      }
     >
       <Columns minWidth={380}>
         <Stack gap="lg">
@@ -63,6 +72,7 @@ export function DocumentEditor({ document }: { document: Document }) {
           onClose={close}
         />
       )}
+      {sheet === 'send' && <SendSheet document={document} onClose={close} />}
       {sheet === 'accept' && (
         <AcceptSheet estimate={document} onClose={close} />
       )}

@@ -1,5 +1,6 @@
 import type { Document } from '@pilotlight/domain';
 import { Button, Row, Stack, Text } from '../../../../shared/components';
+import { sendLabel } from '../../../sending';
 import type { DocumentStep } from '../../hooks/useDocumentSteps';
 import { headlineOf } from '../../words';
 
@@ -7,13 +8,15 @@ import { headlineOf } from '../../words';
 export function NextSteps({
   document,
   next,
+  onSend,
 }: {
   document: Document;
-  next: DocumentStep;
+  next: DocumentStep | undefined;
+  onSend: () => void;
 }) {
   const { label, amount } = headlineOf(document);
   return (
-    <Row wrap gap="lg">
+    <Row wrap gap="sm">
       <Stack gap="none">
         <Text variant="caption" tone="muted">
           {label}
@@ -22,7 +25,19 @@ export function NextSteps({
           {amount}
         </Text>
       </Stack>
-      <Button grow label={next.label} icon={next.icon} onPress={next.onPress} />
+      {next ? (
+        <>
+          <Button variant="secondary" label="Send" onPress={onSend} />
+          <Button grow label={next.label} onPress={next.onPress} />
+        </>
+      ) : (
+        <Button
+          grow
+          label={sendLabel(document)}
+          icon="paper-plane-outline"
+          onPress={onSend}
+        />
+      )}
     </Row>
   );
 }

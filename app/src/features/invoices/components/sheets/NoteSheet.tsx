@@ -1,6 +1,7 @@
 import {
   documentFields,
   editDocument,
+  workHeadings,
   type Document,
 } from '@pilotlight/domain';
 import * as z from 'zod';
@@ -13,8 +14,6 @@ import {
   useDraftForm,
 } from '../../../../shared/components';
 import { useEditing } from '../../hooks/useEditing';
-
-export const noteTitles = { invoice: 'Work done', estimate: 'Work proposed' };
 
 const schema = z.object({ note: documentFields.note });
 
@@ -37,7 +36,7 @@ export function NoteSheet({
   );
   return (
     <Sheet
-      title={noteTitles[kind]}
+      title={workHeadings[kind]}
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >

@@ -1,0 +1,2 @@
+export { CardCharge } from './components/CardCharge';
+export { useCardCharge } from './hooks/useCardCharge';

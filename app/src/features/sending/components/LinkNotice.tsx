@@ -1,0 +1,38 @@
+import { useOnline } from '../../../services/sync';
+import { messageOf, Notice } from '../../../shared/components';
+import type { Link } from '../hooks/useLink';
+
+/** Why there is no link to give, or why the shop cannot send it. */
+export function LinkNotice({ link }: { link: Link }) {
+  if (!useOnline()) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-offline-outline"
+        title="No signal"
+        message={
+          link.url
+            ? 'You can still print, or share the link from this device. It shows your latest changes once they sync.'
+            : 'The link is made once you have signal. You can print a copy, or send the amount from this device.'
+        }
+      />
+    );
+  }
+  if (link.lacksPublicUrl) {
+    return (
+      <Notice
+        tone="warning"
+        title="No link for customers yet"
+        message="The shop’s server has no public address. Whoever runs it can set PUBLIC_URL. An email from the shop still carries the PDF."
+      />
+    );
+  }
+  return link.error && !link.url ? (
+    <Notice
+      tone="warning"
+      title="The link could not be made"
+      message={messageOf(link.error)}
+      action={{ label: 'Try again', onPress: link.retry }}
+    />
+  ) : null;
+}

@@ -1,0 +1,121 @@
+import { documentTitle, headlineSum, type Document } from '@pilotlight/domain';
+import { useState } from 'react';
+import { sendingApi } from '../../../services/api/sending.api';
+import { copyText } from '../../../services/device/clipboard';
+import { openPage } from '../../../services/device/links';
+import { useOnline } from '../../../services/sync';
+import {
+  Card,
+  ListRow,
+  notify,
+  QrCode,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../shared/components';
+import { catchUpServer, noteHandedOver, printDocument } from '../handOver';
+import type { Link } from '../hooks/useLink';
+
+/** Handing a document over without a message. With no `link`, that is on paper or as a file. */
+export function OtherWays({
+  document,
+  link,
+}: {
+  document: Document;
+  link?: Link;
+}) {
+  const { id } = document;
+  const online = useOnline();
+  const [showsCode, setShowsCode] = useState(false);
+  const url = link?.url ?? '';
+  // The rows hold their place while the link is on its way.
+  const offersLink = !!link && (!!url || (online && !link.lacksPublicUrl));
+  const headline = headlineSum(document);
+
+  function showCode() {
+    setShowsCode(true);
+    return noteHandedOver(id);
+  }
+
+  async function copy() {
+    if (!(await copyText(url))) return showCode();
+    notify('Link copied');
+    await noteHandedOver(id);
+  }
+
+  return (
+    <>
+      <Card rows>
+        {offersLink && (
+          <ListRow
+            icon="qr-code-outline"
+            title="Show QR code"
+            chevron={false}
+            disabled={!url}
+            onPress={showCode}
+          />
+        )}
+        {offersLink && (
+          <ListRow
+            icon="link-outline"
+            title="Copy link"
+            chevron={false}
+            disabled={!url}
+            onPress={copy}
+          />
+        )}
+        <ListRow
+          icon="print-outline"
+          title="Print"
+          chevron={false}
+          onPress={() => printDocument(id)}
+        />
+        {online && (
+          <ListRow
+            icon="download-outline"
+            title="Save PDF"
+            chevron={false}
+            onPress={() =>
+              catchUpServer(id).then(() => sendingApi.downloadPdf(document))
+            }
+          />
+        )}
+        {online && link && (
+          <ListRow
+            icon="open-outline"
+            title="See the customer’s page"
+            chevron={false}
+            disabled={!link.staffUrl}
+            onPress={() => openPage(link.staffUrl ?? '')}
+          />
+        )}
+      </Card>
+      {showsCode && (
+        <Sheet
+          title="Scan with your camera"
+          subtitle={documentTitle(document)}
+          onClose={() => setShowsCode(false)}
+        >
+          <Card>
+            <Stack align="center" gap="xs">
+              <Text variant="label" tone="muted">
+                {headline.label}
+              </Text>
+              <Text variant="display" numeric>
+                {headline.amount}
+              </Text>
+              <QrCode
+                value={url}
+                size={260}
+                label={`Opens ${documentTitle(document)}`}
+              />
+              <Text variant="caption" tone="muted" align="center" selectable>
+                {url}
+              </Text>
+            </Stack>
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { SendSheet } from './components/SendSheet';
+export { sendLabel } from './words';

@@ -1,0 +1,24 @@
+import {
+  pdfFileName,
+  type Document,
+  type DocumentLink,
+  type SendRequest,
+} from '@pilotlight/domain';
+import { api } from '.';
+import { saveDownload } from '../device/files';
+
+export const sendingApi = {
+  send: (documentId: string, request: SendRequest) =>
+    api.post<Pick<DocumentLink, 'paymentLinkUrl'>>(
+      `/documents/${documentId}/send`,
+      request,
+    ),
+  link: (documentId: string) =>
+    api.post<DocumentLink>(`/documents/${documentId}/link`),
+  markSent: (documentId: string) =>
+    api.post(`/documents/${documentId}/link`, { sent: true }),
+  downloadPdf: (document: Document) =>
+    api.authorized(`/documents/${document.id}/pdf`, request =>
+      saveDownload({ ...request, name: pdfFileName(document) }),
+    ),
+};

@@ -1,0 +1,3 @@
+export * from './attempts';
+export * from './charges';
+export * from './refunds';

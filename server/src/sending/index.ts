@@ -1,0 +1,18 @@
+import type { ServerFeature } from '../feature';
+import { answerEstimate, downloadFromLink, showLink } from './publicRoutes';
+import { downloadPdf, makeLink, sendDocument } from './routes';
+
+export { customerPage, framed, notice } from './customerPage';
+export { linkParams, openLink, type LinkView } from './links';
+export { documentPdf } from './pdf';
+
+export const sendingFeature: ServerFeature = {
+  routes: [
+    sendDocument,
+    makeLink,
+    downloadPdf,
+    showLink,
+    answerEstimate,
+    downloadFromLink,
+  ],
+};

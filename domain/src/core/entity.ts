@@ -28,6 +28,8 @@ interface Traits<R extends Row, Field> {
   keptTogetherBy?: Field;
   /** Fields that win or lose a conflict together. */
   movesAsOne?: readonly Field[];
+  /** Fields that only sum up other rows. A change to these alone is left out of the history. */
+  tallies?: readonly Field[];
   /** The history shows new rows too, and not only changes. */
   audited?: boolean;
   /** Grows with the shop's age, so devices store it in many pieces. */

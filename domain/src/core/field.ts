@@ -55,7 +55,9 @@ export const day = z.iso
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a real date and time.' })
   .refine(isSensibleYear, 'Check the year.')
-  .transform(value => new Date(value).toISOString());
+  .transform(value =>
+    /\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString(),
+  );
 
 /** A time of day, `HH:mm`. */
 export const clockTime = z.iso.time({ precision: -1, error: 'Enter a time.' });

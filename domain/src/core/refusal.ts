@@ -55,9 +55,13 @@ const sayRequired: z.core.$ZodErrorMap = issue =>
 
 /** Parses input, or refuses it with the name of each field at fault. */
 export function checked<T>(schema: z.ZodType<T>, input: unknown): T {
-  const result = schema.safeParse(input, { error: sayRequired });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const faults = result.error.issues
+  // Options slow every parse down, so only a failure is parsed with them.
+  const { error = result.error } = schema.safeParse(input, {
+    error: sayRequired,
+  });
+  const faults = error.issues
     .slice(0, mostIssuesNamed)
     .map(issue => [issue.path.join('.'), issue.message] as const);
   const message = faults

@@ -24,11 +24,18 @@ export const startOfWeek = (day: string, firstWeekday = 0) =>
 
 export const startOfMonth = (day: string) => `${day.slice(0, 8)}01`;
 
+/** `YYYY-MM-DDTHH:mm…` on the wall clocks of a zone. */
+function wallClock(instant: string, timezone: string): string {
+  const ms = Date.parse(instant);
+  const minutesBehind = moment.tz.zone(timezone)?.utcOffset(ms) ?? 0;
+  return new Date(ms - minutesBehind * 60_000).toISOString();
+}
+
 export const localDay = (instant: string, timezone: string) =>
-  moment.tz(Date.parse(instant), timezone).format('YYYY-MM-DD');
+  wallClock(instant, timezone).slice(0, 10);
 
 export const localTime = (instant: string, timezone: string) =>
-  moment.tz(Date.parse(instant), timezone).format('HH:mm');
+  wallClock(instant, timezone).slice(11, 16);
 
 export const instantAt = (day: string, time: string, timezone: string) =>
   moment.tz(`${day}T${time}`, timezone).toISOString();

@@ -89,6 +89,7 @@ export const Document = defineEntity({
   settledOn: document =>
     isOwed(document) || document.balanceCents < 0 ? null : document.updatedAt,
   reach: documentReach,
+  tallies: ['totalCents', 'taxCents', 'balanceCents'],
   audited: true,
 });
 export type Document = RowOf<typeof Document>;

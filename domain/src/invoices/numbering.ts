@@ -8,6 +8,7 @@ export const DocumentCounter = defineEntity({
   noun: 'document counter',
   schema: z.object({ id: field.id, lastNumber: z.int() }),
   reach: serverOnly,
+  tallies: ['lastNumber'],
 });
 
 /** A refused document takes its number back with it, so there are no gaps. */

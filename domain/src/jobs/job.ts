@@ -77,6 +77,7 @@ export const Job = defineEntity({
   movesAsOne: ['techId', 'date', 'window'],
   keptTogetherBy: 'applianceId',
   settledOn: job => (isFinished(job) && !awaitsInvoice(job) ? job.date : null),
+  tallies: ['billing', 'photos'],
   audited: true,
 });
 export type Job = RowOf<typeof Job>;

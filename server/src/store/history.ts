@@ -21,7 +21,7 @@ function differenceOf({ entity, before, after }: RowChange) {
       return was !== is && name !== 'updatedAt' && !isDeepStrictEqual(was, is);
     });
     return (
-      fields.length > 0 && {
+      fields.some(name => !entity.tallies?.includes(name)) && {
         before: pick(before, fields),
         after: pick(after, fields),
       }

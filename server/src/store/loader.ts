@@ -20,8 +20,8 @@ interface Lookup {
 
 /**
  * Lets synchronous rules read from the database. A read of something not yet loaded finds
- * nothing and is noted. `settle` then loads all that was noted in one query and runs the
- * rules again, until a run has asked for nothing new. Only that last run counts.
+ * nothing and is noted. `settle` then loads all that was noted in one query. If any of it
+ * exists, the rules run again, and only the run that missed nothing counts.
  */
 export class Loader implements Rows {
   private readonly rows = new RowSet();
@@ -57,17 +57,20 @@ export class Loader implements Rows {
   async settle<T>(run: (rows: Overlay) => T): Promise<T> {
     await this.load();
     for (;;) {
+      let outcome: () => T;
       try {
         const result = run(new Overlay(this));
-        if (this.pending().length === 0) return result;
+        outcome = () => result;
       } catch (error) {
-        if (this.pending().length === 0) throw error;
+        outcome = () => {
+          throw error;
+        };
       }
-      await this.load();
+      if (!(await this.load())) return outcome();
     }
   }
 
-  /** A row that is noted but not loaded counts too: there will be another run in any case. */
+  /** A row that is noted but not loaded counts too: if it exists, there will be another run. */
   private isKnownAbsent(entity: Entity, id: string) {
     return (
       this.lookup(entity, 'id').asked.has(id) && !this.rows.find(entity, id)
@@ -99,7 +102,8 @@ export class Loader implements Rows {
     );
   }
 
-  private async load() {
+  /** Returns whether it found any row that it did not have. */
+  private async load(): Promise<boolean> {
     const lookups = this.pending();
     const values: string[][] = [];
     const queries = lookups.map(({ entity, field, wanted }) => {
@@ -118,12 +122,15 @@ export class Loader implements Rows {
       queries,
       values,
     );
+    let isNew = false;
     lookups.forEach(({ entity }, index) => {
       for (const { seq, ...row } of results[index] ?? []) {
         if (this.rows.find(entity, row.id)) continue;
         this.rows.put(entity, row);
         if (seq === 0) this.shelved.add(row);
+        isNew = true;
       }
     });
+    return isNew;
   }
 }

@@ -45,6 +45,8 @@ export class Writing {
     private readonly author: Author,
   ) {
     this.loader = new Loader(commit.sql);
+    this.loader.all(Shop);
+    this.loader.all(User);
   }
 
   /** Runs rules until they have every row that they ask for, and stores what they decided. */
@@ -52,8 +54,6 @@ export class Writing {
     judge: (rows: Overlay) => T,
   ): Promise<T> {
     const { commit, loader, author } = this;
-    loader.all(Shop);
-    loader.all(User);
     const { verdict, changes } = await loader.settle(rows => {
       if (
         author.accessVersion &&

@@ -12,7 +12,8 @@ function visibleIds(sql: Sql, entities: readonly Entity[]) {
   return valuesOf<string[] | null>(
     sql,
     entities.map(
-      entity => `select json_agg(id) from ${tableOf(entity)} where seq > 0`,
+      entity =>
+        `select json_agg(id) from ${tableOf(entity)} where ${entity.directory ? 'true' : 'seq > 0'}`,
     ),
   );
 }

@@ -1,12 +1,7 @@
 import {
-  checked,
-  outboxItemInput,
   Refusal,
-  rulebook,
   valueOf,
-  type Action,
   type ItemResult,
-  type Occasion,
   type Overlay,
 } from '@pilotlight/domain';
 import type { Logger } from 'pino';
@@ -17,41 +12,12 @@ import {
   shelfCutoff,
   shelveSettled,
   type Author,
-  type Deed,
   type Loader,
   type Writing,
 } from '../store';
+import { readItem, refused, Verdict, type Item } from './items';
 
-/** `queuedAt` is null when the item was too malformed to have been applied before. */
-interface Item {
-  id: string | null;
-  queuedAt: string | null;
-  action: Action | Refusal;
-}
-
-function readItem(sent: unknown, author: Author): Item {
-  const sentId = sent && valueOf(sent, 'id');
-  const item: Omit<Item, 'action'> = {
-    id: typeof sentId === 'string' ? sentId.slice(0, 100) : null,
-    queuedAt: null,
-  };
-  try {
-    const { updatedAt, entity, op, payload } = checked(outboxItemInput, sent);
-    item.queuedAt = updatedAt;
-    return { ...item, action: rulebook.check({ entity, op, payload }, author) };
-  } catch (error) {
-    if (error instanceof Refusal) return { ...item, action: error };
-    throw error;
-  }
-}
-
-const keyOf = ({ id, queuedAt }: Item) => (queuedAt && id?.toLowerCase()) || '';
-
-const refused = ({ id }: Item, refusal: Refusal): ItemResult => ({
-  id,
-  status: refusal.status,
-  error: refusal.toJSON(),
-});
+const scouts = 25;
 
 /** Asks up front for the rows that the items name, which saves the rules a run. */
 function foresee(loader: Loader, { action }: Item) {
@@ -64,28 +30,6 @@ function foresee(loader: Loader, { action }: Item) {
   }
 }
 
-function judge(
-  action: Action,
-  rows: Overlay,
-  occasion: Occasion,
-  faults: unknown[],
-): Deed | Refusal {
-  try {
-    const outcome = rulebook.judge(action, rows, occasion);
-    rows.absorb(outcome.changes);
-    return { ...outcome, occasion };
-  } catch (error) {
-    if (error instanceof Refusal) return error;
-    // A 5xx would be retried for ever, and hold up everything queued behind it.
-    faults.push(error);
-    return new Refusal(
-      422,
-      'unprocessable',
-      'The server could not apply this change.',
-    );
-  }
-}
-
 async function applyItems(
   writing: Writing,
   author: Author,
@@ -93,40 +37,30 @@ async function applyItems(
   log: Logger,
 ): Promise<ItemResult[]> {
   const { commit, loader } = writing;
-  const { rows: receipts } = await commit.sql.query<{ id: string }>(
-    'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
-    [items.map(keyOf).filter(Boolean)],
-  );
-  const now = new Date().toISOString();
-  for (const item of items) foresee(loader, item);
-
-  const verdict = await writing.decide(rows => {
-    const applied = new Set(receipts.map(receipt => receipt.id));
-    const deeds: Deed[] = [];
-    const faults: unknown[] = [];
-    const results = items.map((item): ItemResult => {
-      const [id, { action, queuedAt }] = [keyOf(item), item];
-      if (applied.has(id)) return { id: item.id, status: 200 };
-      const occasion = {
-        id,
-        actor: author,
-        at: queuedAt && queuedAt < now ? queuedAt : now,
-        arrivedAt: now,
-        onServer: true,
-      };
-      const deed =
-        action instanceof Refusal
-          ? action
-          : judge(action, rows, occasion, faults);
-      if (deed instanceof Refusal) return refused(item, deed);
-      applied.add(id);
-      deeds.push(deed);
-      return { id: item.id, status: 200 };
-    });
-    return { results, deeds, applied, faults };
+  const queued = items.flatMap(item => item.queued ?? []);
+  const { rows: receipts } = await commit.sql.query<{ id: string }>({
+    name: 'find-receipts',
+    text: 'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
+    values: [queued.map(item => item.id)],
   });
+  const now = new Date().toISOString();
+  const judge = (batch: Item[]) => (rows: Overlay) =>
+    new Verdict(
+      batch,
+      rows,
+      author,
+      now,
+      new Set(receipts.map(({ id }) => id)),
+    );
 
-  const { results, deeds, applied, faults } = verdict;
+  for (const item of items) foresee(loader, item);
+  // A few items find the settings that all will need, so that a long batch can often be run just once.
+  if (items.length > 4 * scouts)
+    await loader.settle(judge(items.slice(0, scouts)));
+  const { results, deeds, appliedIds, faults } = await writing.decide(
+    judge(items),
+  );
+
   for (const fault of faults)
     log.error({ error: loggable(fault) }, 'A rule failed');
   await commit.sql.query({
@@ -135,14 +69,13 @@ async function applyItems(
     values: [author.shopId, deeds.map(deed => deed.occasion.id)],
   });
   // A replayed item is acknowledged again, so its receipt is sure to be in the device's next pull.
-  const latestItemAt = items.reduce(
-    (latest, { queuedAt }) =>
-      queuedAt && queuedAt > latest ? queuedAt : latest,
+  const latestItemAt = queued.reduce(
+    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
     now,
   );
   commit.acknowledgement = {
     userId: author.id,
-    itemIds: [...applied],
+    itemIds: [...appliedIds],
     latestItemAt,
   };
 

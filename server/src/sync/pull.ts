@@ -24,13 +24,19 @@ export interface PullRequest {
   limit: number;
 }
 
-const nextRows =
-  'where seq > 0 and (seq, id) > ($1, $2) and seq <= $3 order by seq, id';
+function rowsAfter(entity: Entity, member: Member, pass: Pass) {
+  // `+ 0` keeps the planner off the index of all rows, when a technician's few are found sooner through their jobs.
+  const isFewOfMany =
+    pass.from === 0 && entity.directory && entity.reach(member) === 'some';
+  const seq = isFewOfMany ? 'seq + 0' : 'seq';
+  return `where ${seq} > 0 and (${seq}, id) > ($1, $2) and ${seq} <= $3 order by ${seq}, id`;
+}
 
 /** Adds up to `limit` rows of a pass, and returns where it stopped, if it did. */
 async function walk(
   sql: Sql,
   changes: RowsAsJson,
+  member: Member,
   pass: Pass,
   wanted: (entity: Entity) => boolean,
   limit: number,
@@ -42,6 +48,7 @@ async function walk(
       entityIndex === pass.entityIndex
         ? [pass.lastSeq, pass.lastId]
         : [pass.from, highestId];
+    const nextRows = rowsAfter(entity, member, pass);
     const count = await changes.add(sql, entity, `${nextRows} limit $4`, [
       ...after,
       pass.to,
@@ -120,7 +127,7 @@ export async function pull(
     entity.reach(member) !== 'none' &&
     (current.from === 0 || news.entities.includes(entity.name));
   const pass =
-    (await walk(sql, changes, current, wanted, limit)) ??
+    (await walk(sql, changes, member, current, wanted, limit)) ??
     (current.to < head ? startPass(current.to, head) : undefined);
   return {
     changes,

@@ -1,0 +1,95 @@
+import {
+  checked,
+  outboxItemInput,
+  Refusal,
+  rulebook,
+  valueOf,
+  type Action,
+  type ItemResult,
+  type Overlay,
+} from '@pilotlight/domain';
+import type { Author, Deed } from '../store';
+
+/** An outbox item, checked as far as it can be without the shop's rows. */
+export interface Item {
+  /** As the device wrote it, to name the item in its result. */
+  sentId: string | null;
+  /** Missing when the item is too malformed ever to have been applied. */
+  queued?: { id: string; updatedAt: string };
+  action: Action | Refusal;
+}
+
+export function readItem(sent: unknown, author: Author): Item {
+  const id = sent && valueOf(sent, 'id');
+  const sentId = typeof id === 'string' ? id.slice(0, 100) : null;
+  let queued;
+  try {
+    queued = checked(outboxItemInput, sent);
+    return { sentId, queued, action: rulebook.check(queued, author) };
+  } catch (error) {
+    if (error instanceof Refusal) return { sentId, queued, action: error };
+    throw error;
+  }
+}
+
+export const refused = ({ sentId }: Item, refusal: Refusal): ItemResult => ({
+  id: sentId,
+  status: refusal.status,
+  error: refusal.toJSON(),
+});
+
+/** One run of the rules over a batch, in order. */
+export class Verdict {
+  readonly results: ItemResult[];
+  readonly deeds: Deed[] = [];
+  readonly faults: unknown[] = [];
+
+  constructor(
+    items: readonly Item[],
+    private readonly rows: Overlay,
+    private readonly author: Author,
+    private readonly now: string,
+    /** The items applied before, and then those applied now too. */
+    readonly appliedIds: Set<string>,
+  ) {
+    this.results = items.map(item => {
+      const refusal = this.apply(item);
+      return refusal
+        ? refused(item, refusal)
+        : { id: item.sentId, status: 200 };
+    });
+  }
+
+  private apply({ queued, action }: Item): Refusal | undefined {
+    const { id = '', updatedAt = '' } = queued ?? {};
+    if (this.appliedIds.has(id)) return undefined;
+    if (action instanceof Refusal) return action;
+    const occasion = {
+      id,
+      actor: this.author,
+      at: updatedAt < this.now ? updatedAt : this.now,
+      arrivedAt: this.now,
+      onServer: true,
+    };
+    try {
+      const { changes, overruled } = rulebook.judge(
+        action,
+        this.rows,
+        occasion,
+      );
+      this.rows.absorb(changes);
+      this.deeds.push({ changes, overruled, occasion });
+      this.appliedIds.add(id);
+      return undefined;
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      // A 5xx would be retried for ever, and hold up everything queued behind it.
+      this.faults.push(error);
+      return new Refusal(
+        422,
+        'unprocessable',
+        'The server could not apply this change.',
+      );
+    }
+  }
+}

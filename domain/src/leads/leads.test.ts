@@ -247,7 +247,7 @@ describe('accepting', () => {
       shop.owner,
       settleDuplicate.with({
         id: randomUUID(),
-        customerId: shop.lead().customerId,
+        duplicateId: shop.lead().customerId,
         existingId,
         same: true,
       }),

@@ -190,6 +190,22 @@ describe('the file store', () => {
     expect((await standIns.files.read(path)).equals(bytes)).toBe(true);
   });
 
+  test('gets the PDF of an issued invoice, and none of a draft', async () => {
+    const shop = await signUpShop(server);
+    await connectStandIns(shop, standIns, ['fileStore']);
+    await shop.bill({ jobId: (await shop.book()).id });
+    await paidInvoice(shop);
+
+    await eventually(() =>
+      expect(standIns.files.received).toMatchObject([
+        { path: expect.stringMatching(/0002\.pdf$/) },
+      ]),
+    );
+    expect(
+      String(await standIns.files.read(standIns.files.received[0].path)),
+    ).toMatch(/^%PDF/);
+  });
+
   test('its test writes a file, and names a wrong password or folder', async () => {
     const { owner } = await signUpShop(server);
     async function problemWith(settings) {

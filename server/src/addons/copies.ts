@@ -1,7 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
+  changedDocumentIds,
   changesOf,
   Customer,
+  Document,
   Job,
+  linesOf,
   localTime,
   Photo,
   shopDay,
@@ -12,6 +16,7 @@ import { asShop } from '../db/transaction';
 import type { Written } from '../feature';
 import { connectedServices, defineDelivery } from '../gateways';
 import { readPhotoFile } from '../photos';
+import { documentPdf } from '../sending';
 import { Loader } from '../store';
 
 /** Only letters and digits, which every file system takes and none reads as a path. */
@@ -57,10 +62,39 @@ const copyPhoto = defineDelivery({
   },
 });
 
-export const copyDeliveries = [copyPhoto];
+const copyDocument = defineDelivery({
+  name: 'copy-document',
+  through: 'files',
+  ids: ['id'],
+  summary: 'A PDF for the file store',
+  async deliver(files, { shopId, id }, services) {
+    const read = () =>
+      asShop(services.database, shopId, sql =>
+        new Loader(sql).settle(rows => ({
+          document: rows.find(Document, id),
+          lines: linesOf(rows, id),
+        })),
+      );
+    // A slow upload can land on top of a newer one, so it is repeated if the document has moved on.
+    let copied;
+    do {
+      copied = await read();
+      const year = copied.document?.issuedOn?.slice(0, 4);
+      const pdf = year && (await documentPdf(services, shopId, id));
+      if (!pdf) return;
+      await files.put({
+        ...pdf,
+        path: ['Invoices and estimates', year, pdf.filename],
+      });
+    } while (!isDeepStrictEqual(copied, await read()));
+  },
+});
+
+export const copyDeliveries = [copyPhoto, copyDocument];
 
 export async function queueCopies({ sql, shopId, changes, services }: Written) {
   const due = [
+    ...changedDocumentIds(changes).map(id => ({ delivery: copyDocument, id })),
     ...changesOf(Photo, changes)
       .filter(({ before, after }) => after?.uploaded && !before?.uploaded)
       .map(({ id }) => ({ delivery: copyPhoto, id })),

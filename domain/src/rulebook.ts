@@ -4,6 +4,7 @@ import { bookingFeature } from './booking';
 import { Rulebook } from './core';
 import { counterFeature } from './counter';
 import { customersFeature } from './customers';
+import { deletionFeature } from './deletion';
 import { dispatchFeature } from './dispatch';
 import { invoicesFeature } from './invoices';
 import { jobsFeature } from './jobs';
@@ -38,4 +39,5 @@ export const rulebook = new Rulebook([
   warrantyFeature,
   timeFeature,
   payrollFeature,
+  deletionFeature,
 ]);

@@ -2,7 +2,9 @@ import { accountingFeature } from './accounting';
 import { addOnsFeature } from './addons';
 import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
+import { deletionFeature } from './deletion';
 import { dispatchFeature } from './dispatch';
+import { exportsFeature } from './exports';
 import { bookingFeature } from './booking';
 import { cardsFeature } from './cards';
 import type { ServerFeature } from './feature';
@@ -30,7 +32,9 @@ export const features: ServerFeature[] = [
   bookingFeature,
   cardsFeature,
   jobsFeature,
+  deletionFeature,
   dispatchFeature,
+  exportsFeature,
   historyFeature,
   importsFeature,
   invoicesFeature,

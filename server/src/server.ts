@@ -11,13 +11,14 @@ import { createApp } from './http/app';
 import { health } from './http/health';
 import { listen } from './http/listen';
 import { RateLimits } from './http/rateLimits';
+import { withDescription } from './openapi';
 import type { Services } from './services';
 import { Wakeups, Writer } from './store';
 
-export const routes = [
+export const routes = withDescription([
   health,
   ...features.flatMap(feature => feature.routes ?? []),
-];
+]);
 
 export interface RunningServer {
   url: string;

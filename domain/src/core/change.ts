@@ -31,7 +31,16 @@ export function whenChanged<R extends Row>(
   return { entity, react };
 }
 
+/** Sees each row before it is stored, and gives the values to store in place of its own. It may refuse. */
+export type Censor = (
+  change: Change,
+  entity: Entity,
+  before: Row | undefined,
+  after: Row,
+) => Record<string, unknown> | undefined;
+
 export interface Model {
+  censor: Censor;
   entities: readonly Entity[];
   linksTo(entity: Entity): readonly Link[];
   reactionsTo(entity: Entity): readonly Reaction[];
@@ -74,8 +83,7 @@ export class Change extends Overlay {
     const row = this.onServer
       ? { ...values, stamps: creationStamps(this.at) }
       : values;
-    this.commit(entity, row.id, undefined, row);
-    return row;
+    return this.store(entity, undefined, row);
   }
 
   /** Sets the fields that are given and differ, and moves `updatedAt` if the row has one. */
@@ -102,9 +110,7 @@ export class Change extends Overlay {
       differences.updatedAt = this.at;
     if (this.onServer)
       differences.stamps = restamped(entity, before, fields, this.at);
-    const after = { ...before, ...differences };
-    this.commit(entity, id, before, after);
-    return after;
+    return this.store(entity, before, { ...before, ...differences });
   }
 
   upsert<R extends Row>(entity: Entity<R>, values: NoInfer<R>): R {
@@ -161,6 +167,17 @@ export class Change extends Overlay {
     if (!row || !this.onServer || fields.length === 0) return;
     const stamped = { ...row, stamps: restamped(entity, row, fields, this.at) };
     this.write(entity, id, stamped);
+  }
+
+  private store<R extends Row>(
+    entity: Entity<R>,
+    before: R | undefined,
+    wanted: R,
+  ): R {
+    const blanks = this.model.censor(this, entity, before, wanted);
+    const after = blanks ? { ...wanted, ...blanks } : wanted;
+    this.commit(entity, after.id, before, after);
+    return after;
   }
 
   private commit(

@@ -1,5 +1,11 @@
 import type { Actor } from '../access';
-import { Change, type Model, type Occasion, type Reaction } from './change';
+import {
+  Change,
+  type Censor,
+  type Model,
+  type Occasion,
+  type Reaction,
+} from './change';
 import type { Entity, Link, Row } from './entity';
 import { mergeByField } from './merge';
 import type { RowChange } from './overlay';
@@ -11,6 +17,8 @@ export interface Feature {
   entities?: readonly Entity[];
   rules?: readonly Rule[];
   reactions?: readonly Reaction[];
+  /** At most one feature has one. */
+  censor?: Censor;
 }
 
 /** An intent whose permission and input have been checked. */
@@ -22,7 +30,12 @@ export interface Action {
 export interface Outcome {
   changes: RowChange[];
   /** Values that were not applied, because someone had set those fields more recently. */
-  overruled?: { entity: Entity; id: string; values: Record<string, unknown> };
+  overruled?: {
+    entity: Entity;
+    id: string;
+    row: Row | undefined;
+    values: Record<string, unknown>;
+  };
 }
 
 const verbs: Record<Operation, string> = {
@@ -35,6 +48,7 @@ const verbs: Record<Operation, string> = {
 export class Rulebook implements Model {
   readonly entities: readonly Entity[];
   readonly rules: readonly Rule[];
+  readonly censor: Censor;
   private readonly entitiesByName: Map<string, Entity>;
   private readonly rulesByName: Map<string, Rule>;
   private readonly reactions: Map<Entity, Reaction[]>;
@@ -46,6 +60,8 @@ export class Rulebook implements Model {
       .reverse();
     this.entities = features.flatMap(feature => feature.entities ?? []);
     this.rules = features.flatMap(feature => feature.rules ?? []);
+    this.censor =
+      features.find(({ censor }) => censor)?.censor ?? (() => undefined);
     this.entitiesByName = new Map(
       this.entities.map(entity => [entity.name, entity]),
     );
@@ -127,9 +143,14 @@ export class Rulebook implements Model {
       throw invalid(`The update has no ${entity.noun} field that can be set.`);
     }
     change.stamp(entity, id, Object.keys(won));
+    // The history keeps what was overruled, so that passes the censor too.
+    const row = change.find(entity, id);
+    const isOnRecord =
+      isOverruled &&
+      !(row && this.censor(change, entity, row, { ...row, ...lost }));
     return {
       changes: change.changes(),
-      overruled: isOverruled ? { entity, id, values: lost } : undefined,
+      overruled: isOnRecord ? { entity, id, row, values: lost } : undefined,
     };
   }
 }

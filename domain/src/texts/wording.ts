@@ -21,6 +21,9 @@ export const keywordIn = (body: string): Keyword | undefined =>
 
 export const hasPaymentLink = (body: string) => body.includes('/pay/');
 
+export const withoutLinks = (text: string) =>
+  text.replace(/\/pay\/[\w.~-]+/g, '/pay/…');
+
 const quotedAmount = /\s[“"][^“”"]*\$/;
 
 /**
@@ -29,7 +32,5 @@ const quotedAmount = /\s[“"][^“”"]*\$/;
  */
 export function withoutBilling(body: string): string {
   if (!hasPaymentLink(body) && !quotedAmount.test(body)) return body;
-  return body
-    .replace(/\/pay\/[\w.~-]+/g, '/pay/…')
-    .replace(/\$[\d,]+(\.\d+)?/g, '$…');
+  return withoutLinks(body).replace(/\$[\d,]+(\.\d+)?/g, '$…');
 }

@@ -87,8 +87,10 @@ export async function renewSession(
 ): Promise<SignedIn> {
   const session = await findSession(services, refreshToken);
   if (!session) throw signedOut();
-  if (!session.user.active)
-    throw new Refusal(401, 'deactivated', 'Your account was deactivated.');
+  if (!session.user.active) {
+    const fate = session.user.email === null ? 'deleted' : 'deactivated';
+    throw new Refusal(401, 'deactivated', `Your account was ${fate}.`);
+  }
   return signedIn(services, session.user, session.sessionId, session.successor);
 }
 

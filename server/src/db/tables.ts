@@ -17,7 +17,7 @@ export const tableOf = ({ name }: Entity) =>
 export const isoInstant = (column: string) =>
   `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-function isInstant(schema: unknown): boolean {
+export function isInstant(schema: unknown): boolean {
   return schema instanceof z.ZodNullable
     ? isInstant(schema.unwrap())
     : schema === field.instant;

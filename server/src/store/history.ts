@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   declaredPart,
   valueOf,
+  type Entity,
   type Occasion,
   type Outcome,
   type Row,
@@ -35,6 +36,10 @@ function differenceOf({ entity, before, after }: RowChange) {
   );
 }
 
+/** An address or appliance travels with nothing, but must be found by its customer after it is deleted. */
+const parentIdOf = ({ travelsWith, directory }: Entity, row: object = {}) =>
+  valueOf(row, travelsWith ?? (directory ? 'customerId' : ''));
+
 function entriesOf({ changes, overruled, occasion }: Deed): object[] {
   const entries: object[] = [];
   const [user_id, at] = [occasion.actor.id, occasion.at];
@@ -42,8 +47,7 @@ function entriesOf({ changes, overruled, occasion }: Deed): object[] {
     const difference = differenceOf(change);
     if (!difference) continue;
     const { entity, id, before, after } = change;
-    const parent_id =
-      entity.travelsWith && valueOf(after ?? before ?? {}, entity.travelsWith);
+    const parent_id = parentIdOf(entity, after ?? before);
     entries.push({
       entity: entity.name,
       row_id: id,
@@ -57,6 +61,7 @@ function entriesOf({ changes, overruled, occasion }: Deed): object[] {
     entries.push({
       entity: overruled.entity.name,
       row_id: overruled.id,
+      parent_id: parentIdOf(overruled.entity, overruled.row),
       user_id,
       at,
       overruled: overruled.values,

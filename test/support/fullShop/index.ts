@@ -8,6 +8,7 @@ import {
   standInsForThisFile,
   type StandIns,
 } from '../standIns';
+import { fillErasure } from './erasure';
 import { fillFrontDesk } from './frontDesk';
 import { fillGoods } from './goods';
 import { fillGettingPaid } from './gettingPaid';
@@ -27,6 +28,7 @@ export { distinctiveCents } from './plants';
 const fillers: ((full: FullShop) => Promise<void>)[] = [
   fillPeople,
   fillPayroll,
+  fillErasure,
   fillJobs,
   fillMoney,
   fillGoods,

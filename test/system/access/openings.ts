@@ -4,6 +4,7 @@
 /** Routes that need no token, and what guards each. */
 export const publicRoutes = {
   'GET /health': 'Tells nothing of any shop',
+  'GET /openapi.json': 'Tells nothing of any shop',
   'GET /auth/options': 'Tells nothing of any shop',
   'POST /auth/signup': 'Throttled, and the operator can close it',
   'POST /auth/login': 'The password',
@@ -39,6 +40,8 @@ export const signedInRoutes = {
   'POST /jobs/:id/on-my-way': 'Only the job’s crew',
   'GET /alerts/push-token': 'This device’s own',
   'POST /auth/password': 'The current password',
+  'POST /account/delete': 'The current password',
+  'GET /deletion-terms': 'Tells nothing of any shop',
   'GET /users/:id/devices': 'Their own, or an owner',
   'DELETE /devices/:id': 'Their own, or an owner',
 };

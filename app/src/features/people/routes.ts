@@ -59,7 +59,7 @@ export const people: Feature = {
         section: 'Account',
         label: 'My account',
         icon: 'person-circle-outline',
-        hint: 'Password and signed-in devices',
+        hint: 'Password, devices and deletion',
       },
     },
   },

@@ -12,6 +12,7 @@ import type { ApiClient } from '../api/client';
 import { readJson, removeUnder, writeJson } from '../storage/keyValue';
 import { inTurn } from '../sync/inTurn';
 import { Observable } from '../sync/observable';
+import { outboxPrefix } from '../sync/outbox';
 import { Repeater } from '../sync/repeater';
 import { cachePrefix } from '../sync/rowCache';
 import { Credentials } from './credentials';
@@ -122,6 +123,17 @@ export class Session {
   signOut(): Promise<void> {
     return this.transition(async () => {
       await this.close(null);
+      await this.endOnServer();
+    });
+  }
+
+  /** For a shop that is no more: signs out, and also drops what these people had queued for it. */
+  wipe(personIds: readonly string[], reason: Problem): Promise<void> {
+    return this.transition(async () => {
+      await this.close(reason);
+      this.state.set({ signedOutBecause: reason });
+      for (const id of personIds)
+        await removeUnder(this.device.storage, outboxPrefix(id));
       await this.endOnServer();
     });
   }

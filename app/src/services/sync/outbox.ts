@@ -13,6 +13,8 @@ export interface OutboxEntry {
   refusal?: Problem;
 }
 
+export const outboxPrefix = (personId: string) => `outbox/${personId}/`;
+
 /** One person's unsent work. Each item has its own key, so browser tabs cannot overwrite each other's. */
 export class Outbox {
   entries: readonly OutboxEntry[] = [];
@@ -25,7 +27,7 @@ export class Outbox {
     private readonly storage: KeyValue,
     personId: string,
   ) {
-    this.prefix = `outbox/${personId}/`;
+    this.prefix = outboxPrefix(personId);
   }
 
   get retiredIds(): string[] {

@@ -1,6 +1,8 @@
 import type { Customer } from '@pilotlight/domain';
 import { useState } from 'react';
+import { useCan } from '../../../services/session';
 import { Card, confirm, ListRow, Section } from '../../../shared/components';
+import { EraseCustomerSheet } from '../../deletion';
 import { useCustomerRemoval } from '../hooks/useRemoval';
 import { CustomerPicker } from './CustomerPicker';
 import { mergeInto } from './SameCustomerNotice';
@@ -14,6 +16,8 @@ export function CustomerActions({
 }) {
   const { archive, remove } = useCustomerRemoval(customer);
   const [merging, setMerging] = useState(false);
+  const [erasing, setErasing] = useState(false);
+  const mayErase = useCan('manageShop');
 
   async function merge(kept: Customer) {
     const sure = await confirm({
@@ -50,7 +54,22 @@ export function CustomerActions({
           chevron={false}
           onPress={async () => (await remove()) && onDeleted()}
         />
+        {mayErase && (
+          <ListRow
+            icon="eye-off-outline"
+            tone="danger"
+            title="Erase their details"
+            subtitle="When a customer asks to be forgotten"
+            onPress={() => setErasing(true)}
+          />
+        )}
       </Card>
+      {erasing && (
+        <EraseCustomerSheet
+          customer={customer}
+          onClose={() => setErasing(false)}
+        />
+      )}
       {merging && (
         <CustomerPicker
           existingOnly

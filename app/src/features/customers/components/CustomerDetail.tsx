@@ -95,6 +95,13 @@ function Detail({
       }
     >
       <SyncBadge entity={Customer} id={customerId} />
+      {erased && (
+        <Notice
+          tone="neutral"
+          icon="eye-off-outline"
+          message="This customer’s details were erased. Only dates and amounts are kept."
+        />
+      )}
       {archived && !erased && (
         <Notice
           tone="neutral"

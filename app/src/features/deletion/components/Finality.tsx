@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { deletionApi } from '../../../services/api/deletion.api';
+import { useOnline } from '../../../services/sync';
+import { Notice } from '../../../shared/components';
+
+/** What every deletion has in common: it needs the server, it is final, and backups outlast it. */
+export function Finality() {
+  const online = useOnline();
+  const days = useQuery({
+    queryKey: ['deletionTerms'],
+    queryFn: deletionApi.terms,
+    enabled: online,
+  }).data?.backupDays;
+  if (!online)
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message="This is done on the server, so it needs a connection."
+      />
+    );
+
+  return (
+    <Notice
+      tone="warning"
+      title="This cannot be undone"
+      message={
+        days
+          ? `The server’s backups keep a copy for about ${days === 1 ? '1 more day' : `${days} more days`}, and then it is gone from them too.`
+          : 'The server’s backups keep a copy until they expire. Whoever runs the server can tell you how long that is.'
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { EraseCustomerSheet } from './components/EraseCustomerSheet';

@@ -1,0 +1,1 @@
+export const exportFileName = (day: string) => `pilotlight-export-${day}.zip`;

@@ -1,0 +1,204 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import {
+  addAddress,
+  addCustomer,
+  defaultPermissions,
+  editJob,
+  rulebook,
+} from '@pilotlight/domain';
+import Papa from 'papaparse';
+import yauzl from 'yauzl';
+import { exportsByPerson } from '.';
+import { queued, type Account } from '../../../test/support/account';
+import { cash } from '../../../test/support/books';
+import { download } from '../../../test/support/busyShop';
+import { fullShopForThisFile } from '../../../test/support/fullShop';
+import { signUpShop } from '../../../test/support/shop';
+import { tableOf } from '../db/tables';
+import { pageRows } from './files';
+import { writeZip } from './zip';
+
+const full = fullShopForThisFile();
+
+async function exportedBy(person: Account) {
+  const zip: any = await promisify(yauzl.fromBuffer)(
+    await download(person, '/export'),
+  );
+  const entries: any[] = [];
+  await new Promise(resolve =>
+    zip.on('entry', entry => entries.push(entry)).on('end', resolve),
+  );
+  const files: Record<string, Buffer> = {};
+  for (const entry of entries)
+    files[entry.fileName] = await buffer(
+      await promisify(zip.openReadStream).call(zip, entry),
+    );
+  return {
+    files,
+    text: Object.values(files).join(),
+    table: (path: string) =>
+      Papa.parse<any>(String(files[path]), {
+        header: true,
+        skipEmptyLines: true,
+        delimiter: ',',
+      }).data,
+  };
+}
+
+test('an owner gets every record of any age, and every photo', async () => {
+  const { files, table, text } = await exportedBy(full.owner);
+  const stored = await full.stored();
+  const leftOut = ['alert', 'connection', 'failure'];
+  for (const entity of rulebook.entities) {
+    if (
+      leftOut.includes(entity.name) ||
+      entity.reach(full.owner.user) === 'none'
+    )
+      continue;
+    const path = `records/${tableOf(entity)}.csv`;
+    expect([path, table(path).map(row => row.ID)]).toEqual([
+      path,
+      stored[entity.name].map(({ id }) => id),
+    ]);
+    const headings = String(files[path]).split('\r\n')[0].split(',');
+    expect(headings).toEqual([...new Set(headings)]);
+  }
+  for (const { id, jobId } of stored.photo)
+    expect(files[`photos/${jobId}/${id}.png`]).toEqual(
+      await download(full.owner, `/photos/${id}`),
+    );
+  expect(String(files['README.txt'])).toContain('America/Chicago');
+  expect(full.plants.foundIn(text)).toContain('an hourly rate');
+  expect(full.plants.foundIn(text, full.owner.user)).toEqual([]);
+  expect(text).not.toMatch(/\/pay\/\w|argon2/);
+});
+
+test('others get only what they may see', async () => {
+  expect((await full.tech.get('/export')).status).toBe(403);
+  expect((await (await full.shop.hire('office')).get('/export')).status).toBe(
+    403,
+  );
+
+  const bookkeeper = await full.shop.hire('office', {
+    permissions: [...defaultPermissions('office'), 'seeMoney'],
+  });
+  const { files, text } = await exportedBy(bookkeeper);
+  expect(files).toHaveProperty(['records/payments.csv']);
+  expect(files).not.toHaveProperty(['records/wages.csv']);
+  expect(full.plants.foundIn(text, bookkeeper.user)).toEqual([]);
+});
+
+test('a spreadsheet shows dollars, local times and names, and runs nothing', async () => {
+  const shop = await signUpShop(full.server);
+  const job = await shop.book({}, { name: '=1+1', lat: 39.9, lng: -83.1 });
+  const invoice = await shop.bill({ jobId: job.id });
+  await shop.owner.save(
+    addAddress.with({
+      id: randomUUID(),
+      customerId: job.ids.customerId,
+      line: '7 Peña Ct, Boston, MA 02108',
+    }),
+    editJob.with({
+      id: job.id,
+      notes: 'Sent https://example.com/pay/0123abcd, "twice"\nfor $154',
+    }),
+    queued(cash(invoice.id, 15_400), '2026-07-02T01:30:00.000Z'),
+  );
+  const { table } = await exportedBy(shop.owner);
+
+  const customer = {
+    Name: "'=1+1",
+    Phones: '(614) 555-0142',
+    Email: '',
+    Notes: '',
+    'Tax exempt': 'No',
+    Archived: 'No',
+  };
+  expect(
+    table('customers.csv').sort((a, b) => a.Address.localeCompare(b.Address)),
+  ).toEqual([
+    {
+      ...customer,
+      Address: '418 Alder St, Columbus, OH 43215',
+      Latitude: '39.9',
+      Longitude: '-83.1',
+    },
+    {
+      ...customer,
+      Address: '7 Peña Ct, Boston, MA 02108',
+      Latitude: '',
+      Longitude: '',
+    },
+  ]);
+  expect(table('records/payments.csv')).toMatchObject([
+    {
+      Document: '1',
+      'Amount ($)': '154.00',
+      At: '2026-07-01 20:30:00',
+      Day: '2026-07-01',
+    },
+  ]);
+  expect(table('records/jobs.csv')).toMatchObject([
+    {
+      Customer: "'=1+1",
+      Notes: 'Sent https://example.com/pay/…, "twice"\nfor $154',
+    },
+  ]);
+});
+
+test('a table longer than a page comes whole, with no row twice', async () => {
+  const { owner } = await signUpShop(full.server);
+  const names = Array.from(
+    { length: pageRows + 1 },
+    (_, index) => `Customer ${index}`,
+  );
+  const intents = names.map(name =>
+    addCustomer.with({ id: randomUUID(), name }),
+  );
+  await owner.save(...intents.slice(0, 600));
+  await owner.save(...intents.slice(600));
+  const { table } = await exportedBy(owner);
+  for (const path of ['customers.csv', 'records/customers.csv'])
+    expect(
+      table(path)
+        .map(row => row.Name)
+        .sort(),
+    ).toEqual(names.sort());
+});
+
+test('too many exports are refused', async () => {
+  const { id, owner } = await signUpShop(full.server);
+  for (let count = 0; count < exportsByPerson.most; count++)
+    await full.server.services.rateLimits.spend(
+      exportsByPerson,
+      `${id} ${owner.id}`,
+    );
+  expect((await owner.get('/export')).status).toBe(429);
+});
+
+test('nothing is read ahead of a stalled client, and reading stops when it leaves', async () => {
+  let [taken, isClosed] = [0, false];
+  async function* photos() {
+    try {
+      for (;;)
+        yield {
+          path: `${++taken}.jpg`,
+          content: [randomBytes(200_000)],
+          isCompressed: true,
+        };
+    } finally {
+      isClosed = true;
+    }
+  }
+  const stalled = new Writable({ write() {} });
+  const writing = writeZip(photos(), stalled);
+  await exportedBy((await signUpShop(full.server)).owner);
+  expect(taken).toBeLessThan(5);
+
+  stalled.destroy();
+  await writing;
+  expect(isClosed).toBe(true);
+});

@@ -6,7 +6,9 @@ export const historyKinds = [
   'prices',
   'payments',
   'customers',
+  'parts',
   'people',
+  'pay',
   'settings',
   'other',
 ] as const;
@@ -17,7 +19,9 @@ export const historyKindLabels: Record<HistoryKind, string> = {
   prices: 'Prices and invoices',
   payments: 'Payments',
   customers: 'Customers',
+  parts: 'Parts',
   people: 'People',
+  pay: 'Time and pay',
   settings: 'Settings',
   other: 'Other',
 };

@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import { formatMoney } from '../amounts';
 import { field, isPresent, type Entity, type Rows } from '../core';
-import { formatClock, formatDate, localDay, localTime } from '../dates';
+import {
+  addDays,
+  formatClock,
+  formatDate,
+  localDay,
+  localTime,
+} from '../dates';
 import { formatPhone } from '../phones';
 import { shopOf } from '../shop';
 
@@ -15,6 +21,11 @@ export function inWords(name: string): string {
 
 export const labelFor = (name: string) =>
   inWords(name.replace(/(Cents|Pct|Json|Id)$/, '').replace(/Ids$/, 's'));
+
+const aSunday = '2023-01-01';
+
+export const weekdayName = (weekday: number) =>
+  formatDate(addDays(aSunday, weekday), 'dddd');
 
 function coreOf(schema: unknown): unknown {
   const isWrapper =

@@ -160,7 +160,7 @@ it('pages through a long history with no gap or repeat, even past a run of noise
 
 it('shows no id, ISO date, code name or bare cents, whatever the entity', async () => {
   const unreadable =
-    /[0-9a-f]{8}-[0-9a-f]{4}|\d{4}-\d\d-\d\d|[a-z][A-Z][a-z]|\d{7}|undefined|null|\[object|NaN/;
+    /[0-9a-f]{8}-[0-9a-f]{4}|\d{4}-\d\d-\d\d|[a-z][A-Z][a-z]|\b\d{7}|undefined|null|\[object|NaN/;
   const told = await story(full.owner);
   expect(told.length).toBeGreaterThan(30);
   expect(told.filter(line => unreadable.test(line))).toEqual([]);

@@ -34,6 +34,13 @@ export async function fillGoods({
     provider: words('a warranty provider'),
     claimNo: words('a claim number'),
   });
+  const unitCents = plants.cents('claimed labor', 'seeAllInvoices');
+  const othersClaim = claimed(
+    await shop.bill({ jobId: othersJob.id }, [
+      { category: 'labor', unitCents },
+    ]),
+  );
+  await owner.save(othersClaim, decided(othersClaim.payload.id, 'Paid'));
   const walkIn = await shop.bill({}, [partLine(partId)]);
   await owner.save(
     claim,

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, editDocument, seesPrices } from '@pilotlight/domain';
+import {
+  addDays,
+  editDocument,
+  rulebook,
+  seesPrices,
+} from '@pilotlight/domain';
 import type { FullShop } from '.';
 import { queued } from '../account';
 import { cash, listed, refund } from '../books';
@@ -82,22 +87,25 @@ export async function fillMoney(full: FullShop) {
 /** Totals, tax, balances and payment links, which the server worked out from what was planted. */
 export async function plantDerivedAmounts({
   stored,
+  tech,
   ownJob,
   plants,
 }: FullShop) {
-  const { document, payment } = await stored();
-  for (const row of [
-    ...document.filter(({ jobId }) => jobId !== ownJob.id),
-    ...payment,
-  ]) {
-    for (const [field, value] of Object.entries<any>(row)) {
+  const rows = await stored();
+  function plantAmounts(what: string, right, row: object) {
+    for (const [field, value] of Object.entries(row)) {
       if (field.endsWith('Cents') && Math.abs(value) >= distinctiveCents)
-        plants.note(
-          `${field} of another’s invoice`,
-          'seeAllInvoices',
-          Math.abs(value),
-        );
+        plants.note(`${field} of ${what}`, right, Math.abs(value));
     }
+  }
+
+  for (const { name, noun, reach } of rulebook.entities) {
+    const right = person => reach(person) !== 'none';
+    if (!right(tech.user))
+      rows[name].forEach(row => plantAmounts(`a ${noun}`, right, row));
+  }
+  for (const row of rows.document.filter(({ jobId }) => jobId !== ownJob.id)) {
+    plantAmounts('another’s invoice', 'seeAllInvoices', row);
     if (row.paymentLinkUrl)
       plants.note(
         'another’s payment link',

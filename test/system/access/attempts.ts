@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, rulebook, type Intent } from '@pilotlight/domain';
+import { tableOf } from '../../../server/src/db/tables';
 import type { Route } from '../../../server/src/http/route';
 import { picture } from '../../support/pictures';
 
 // Requests and outbox items aimed at a shop's real rows. They are worked out
 // from the schemas, so a new route or rule is tried without anyone listing it.
 
+/** Rows by entity. A field named `jobId` draws on `job`, and a bare `id` on the empty name or else on all. */
 type Stored = Record<string, any[]>;
 
 export const nameOf = ({ method, path }: Route) =>
@@ -88,7 +90,13 @@ const recordSearches = (stored: Stored) =>
 
 function pathsFor(route: Route, stored: Stored): string[] {
   if (route.path === '/records/:entity') return recordSearches(stored);
-  return inputsFor(route.params, stored).flatMap(params =>
+  const subject = rulebook.entities.find(entity =>
+    route.path.startsWith(`/${tableOf(entity).replaceAll('_', '-')}/:id`),
+  );
+  return inputsFor(
+    route.params,
+    subject ? { ...stored, '': stored[subject.name] } : stored,
+  ).flatMap(params =>
     inputsFor(route.query, stored).map(
       query =>
         `${route.path.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   addJobNote,
   can,
+  Document,
   editJob,
   rulebook,
   type Actor,
@@ -11,6 +12,7 @@ import type { Account } from '../../support/account';
 import { TestDevice } from '../../support/device';
 import { eventually } from '../../support/eventually';
 import { distinctiveCents, fullShopForThisFile } from '../../support/fullShop';
+import { downloadPages } from '../../support/pdf';
 import { signUpShop } from '../../support/shop';
 import { nameOf, requestsTo, writesTo } from './attempts';
 import {
@@ -28,20 +30,40 @@ const readers = routes.filter(
   route => route.method === 'get' && route.access !== 'public',
 );
 
+/** An answer as text, a PDF's too. */
+async function read(account: Account, path: string) {
+  const reply = await account.get(path);
+  const isPdf = reply.headers.get('content-type') === 'application/pdf';
+  const pages = isPdf
+    ? await downloadPages(account.serverUrl + path, account)
+    : [];
+  return {
+    status: reply.status,
+    text: [...reply.headers, reply.text, ...pages].join(' '),
+  };
+}
+
 /** Asks every route for every record, and gives each planted value that came back against the rights. */
 async function pry(account: Account, rights?: Actor) {
   const stored = await full.stored();
+  // Sync has the same policies, so a few searches of each entity are enough. Old invoices come only this way.
+  const few = Object.fromEntries(
+    Object.entries(stored).map(([name, rows]) => [
+      name,
+      ['document', 'payment'].includes(name) ? rows : rows.slice(0, 1),
+    ]),
+  );
   const found: string[] = [];
   for (const route of readers) {
     const isOpen =
       route.access === 'signedIn' || can(account.user, route.access as any);
-    for (const { path } of requestsTo(route, stored).slice(
-      0,
-      isOpen ? undefined : 1,
-    )) {
-      const { status, text, headers } = await account.get(path);
+    for (const { path } of requestsTo(
+      route,
+      route.path === '/records/:entity' ? few : stored,
+    ).slice(0, isOpen ? undefined : 1)) {
+      const { status, text } = await read(account, path);
       expect([path, status === 401 || status >= 500]).toEqual([path, false]);
-      for (const what of full.plants.foundIn(`${[...headers]} ${text}`, rights))
+      for (const what of full.plants.foundIn(text, rights))
         found.push(`${nameOf(route)} sent ${what}`);
     }
   }
@@ -106,6 +128,20 @@ it.each([
 ])('sends no planted value to $title', async persona => {
   await become(full.tech, persona, full.owner);
   expectNone(await pry(full.tech, persona), 'These leak:');
+});
+
+it('shows no payment or claim behind the payment links that a technician holds', async () => {
+  const { tech, owner, plants } = full;
+  await become(tech, asHired('tech'), owner);
+  let shown = '';
+  for (const { id } of (await tech.rows()).all(Document)) {
+    const { pathname } = new URL(
+      (await tech.post(`/documents/${id}/link`)).body.staffUrl,
+    );
+    for (const page of ['', '/card', '/pdf'])
+      shown += (await read(tech, pathname + page)).text;
+  }
+  expect(plants.foundIn(shown)).toEqual(['a note on their own invoice']);
 });
 
 it('sends nothing of this shop to another’s owner', async () => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   can,
   Document,
   editJob,
   editPerson,
+  editShift,
   editWage,
   grantOf,
   permissions,
@@ -13,6 +15,7 @@ import {
 import { routes } from '../../../server/src/server';
 import { call, type Account } from '../../support/account';
 import { fullShopForThisFile } from '../../support/fullShop';
+import { shift } from '../../support/shifts';
 import { signUpShop } from '../../support/shop';
 import { nameOf, namesARecord, requestsTo, writesTo } from './attempts';
 import { publicRoutes, signedInRoutes } from './openings';
@@ -97,10 +100,14 @@ it('refuses every other route with no token, an altered one, or one from before 
   expectNone(faults, 'These must answer 401:');
 });
 
-it('opens each route and rule to exactly those with its permission, for every role and switch', async () => {
-  const person = await full.shop.hire('tech');
-  const faults = [];
-  for (const persona of personas) {
+describe('each route and rule opens to exactly those with its permission', () => {
+  let person: Account;
+  beforeAll(async () => {
+    person = await full.shop.hire('tech');
+  });
+
+  it.each(personas)('$title', async persona => {
+    const faults = [];
     await become(person, persona, full.owner);
     const judge = (name: string, needs, status: number) => {
       const isRight =
@@ -132,8 +139,8 @@ it('opens each route and rule to exactly those with its permission, for every ro
         results[index].status,
       ),
     );
-  }
-  expectNone(faults, 'These do not follow their declared permission:');
+    expectNone(faults, 'These do not follow their declared permission:');
+  });
 });
 
 /** Tries every write on every row, and gives what it changed in the shop that is not the person's own. */
@@ -263,6 +270,23 @@ it('lets a technician neither set a total or Paid, nor take over a billed job', 
     ...takeOvers.map(() => 403),
   ]);
   expect((await tech.rows()).all(Document)).toEqual(before);
+});
+
+it('lets nobody but an owner approve time, their own included', async () => {
+  for (const role of ['tech', 'office'] as const) {
+    const person = await full.shop.hire(role, {
+      permissions: withEverything(role).permissions,
+    });
+    const day = addDays(full.shop.today, -2);
+    const own = shift(day, 8);
+    expect(
+      await person.send(
+        own,
+        editShift.with({ id: own.payload.id, approved: true }),
+        shift(day, 1, { approved: true }),
+      ),
+    ).toMatchObject([{ status: 200 }, { status: 403 }, { status: 403 }]);
+  }
 });
 
 it('sends a strict content policy with every answer, and lets none be cached', async () => {

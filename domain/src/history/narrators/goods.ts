@@ -18,7 +18,7 @@ const partName = (rows: Rows, id: string) =>
 
 export const goodsNarrators: Narrator[] = [
   narrate(Part, {
-    kind: 'other',
+    kind: 'parts',
     shortName: part => part.name,
     isDerived: ({ action, after }) =>
       action === 'changed' && ('onHand' in after || 'needsRecount' in after),
@@ -32,12 +32,12 @@ export const goodsNarrators: Narrator[] = [
     untold: ['pastPricesCents'],
   }),
   narrate(PartCost, {
-    kind: 'other',
+    kind: 'parts',
     name: ({ partId }, rows) => `a cost of ${partName(rows, partId)}`,
   }),
-  narrate(PartCostTotal, { kind: 'other', isDerived: () => true }),
+  narrate(PartCostTotal, { kind: 'parts', isDerived: () => true }),
   narrate(PartMovement, {
-    kind: 'other',
+    kind: 'parts',
     name: (movement, rows) => goodsOf(rows, movement),
     deed: ({ row, name, rows }) =>
       row.kind === 'recount'

@@ -12,6 +12,7 @@ import { Conversation, TextMessage } from '../../texts';
 import type { Narrator } from '../narrator';
 import { goodsNarrators } from './goods';
 import { moneyNarrators } from './money';
+import { payNarrators } from './pay';
 import { shopNarrators } from './shop';
 import { workNarrators } from './work';
 
@@ -19,6 +20,7 @@ const narrators = [
   ...workNarrators,
   ...moneyNarrators,
   ...goodsNarrators,
+  ...payNarrators,
   ...shopNarrators,
 ];
 

@@ -5,7 +5,7 @@ import {
   unusualPermissions,
 } from '../../access';
 import { Connection, serviceNouns } from '../../addons';
-import { addDays, formatDate, formatSpan } from '../../dates';
+import { formatSpan } from '../../dates';
 import {
   countOfChanges,
   HandIn,
@@ -17,6 +17,7 @@ import {
 import { hoursOf, Shop } from '../../shop';
 import type { Particular } from '../entry';
 import { narrate, type Happening, type Narrator } from '../narrator';
+import { weekdayName } from '../values';
 
 function flippedSwitches({
   action,
@@ -37,8 +38,6 @@ function flippedSwitches({
   }));
 }
 
-const aSunday = '2023-01-01';
-
 function changedHours({ before, after, row }: Happening<Shop>): Particular[] {
   if (!before.hoursJson || !after.hoursJson) return [];
   const [was = [], is = []] = [before, after].map(values =>
@@ -48,7 +47,7 @@ function changedHours({ before, after, row }: Happening<Shop>): Particular[] {
   );
   return is
     .map((to, weekday) => ({
-      label: `${formatDate(addDays(aSunday, weekday), 'dddd')} hours`,
+      label: `${weekdayName(weekday)} hours`,
       from: was[weekday],
       to,
     }))
@@ -74,7 +73,7 @@ export const shopNarrators: Narrator[] = [
     particulars: flippedSwitches,
   }),
   narrate(Wage, {
-    kind: 'people',
+    kind: 'pay',
     name: ({ id }, rows) => `${personName(rows, id)}’s pay`,
     labels: { salaryCents: 'Yearly salary' },
     spell: ({ payType }) => ({ payType: payType && payTypeLabels[payType] }),

@@ -25,6 +25,8 @@ const icons: Record<HistoryKind, IconName> = {
   payments: 'cash-outline',
   customers: 'person-outline',
   people: 'shield-checkmark-outline',
+  parts: 'cube-outline',
+  pay: 'time-outline',
   settings: 'settings-outline',
   other: 'create-outline',
 };

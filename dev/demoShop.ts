@@ -1,5 +1,6 @@
 import { Account } from '../test/support/account';
 import { buildSampleShop } from './sampleShop';
+import { addStockAndClaims } from './sampleShop/stockAndClaims';
 import type { StandIns } from './standIns';
 
 export const demoLogins = {
@@ -21,5 +22,6 @@ export async function ensureDemoShop(url: string, standIns: StandIns) {
     jobs: 700,
     customers: 560,
   });
+  await addStockAndClaims(shop);
   await standIns.connect(url, shop.owner.session);
 }

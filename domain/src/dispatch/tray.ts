@@ -1,5 +1,6 @@
 import { groupedBy, sortedBy, type Rows } from '../core';
 import { awaitsInvoice, isFinished, Job } from '../jobs';
+import { isReadyToBook } from '../parts';
 import { User } from '../people';
 import { absenceOf } from './capacity';
 import { DayOff } from './dayOff';
@@ -9,6 +10,7 @@ export const concerns = [
   'unassigned',
   'uncovered',
   'nobodyHome',
+  'partsIn',
   'unfinished',
   'needsParts',
   'notInvoiced',
@@ -19,6 +21,7 @@ export const concernLabels: Record<Concern, string> = {
   unassigned: 'Unassigned',
   uncovered: 'Needs cover',
   nobodyHome: 'Nobody home',
+  partsIn: 'Parts are in',
   unfinished: 'Unfinished',
   needsParts: 'Waiting on parts',
   notInvoiced: 'Not invoiced',
@@ -27,6 +30,7 @@ export const concernLabels: Record<Concern, string> = {
 export function concernOf(rows: Rows, job: Job, today: string): Concern | null {
   if (isFinished(job)) return awaitsInvoice(job) ? 'notInvoiced' : null;
   if (!job.techId) return 'unassigned';
+  if (isReadyToBook(rows, job)) return 'partsIn';
   if (job.status === 'NeedsParts') return 'needsParts';
   if (job.status === 'Requested') return 'nobodyHome';
   if (job.date < today) return 'unfinished';

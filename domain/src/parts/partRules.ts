@@ -28,35 +28,36 @@ export const newPartInput = z.object({
 });
 export type NewPart = z.input<typeof newPartInput>;
 
-function storeAmounts(
-  change: Change,
-  {
-    id,
-    priceCents,
-    lastCostCents,
-    onHand = 0,
-  }: Pick<NewPart, 'id' | 'priceCents' | 'lastCostCents' | 'onHand'>,
-) {
-  if (isPresent(priceCents)) {
-    if (!seesPrices(change.actor)) {
-      throw forbidden('Only someone who sees prices can set one.');
-    }
-    const listing = change.find(PartPrice, id) ?? {
-      priceCents,
-      pastPricesCents: [],
-    };
-    change.upsert(PartPrice, { id, ...repriced(listing, priceCents) });
+function setPrice(change: Change, id: string, priceCents: number | null) {
+  if (!seesPrices(change.actor)) {
+    throw forbidden('Only someone who sees prices can set one.');
   }
-  if (isPresent(lastCostCents)) {
-    change.insert(PartCost, {
-      id: change.idFor(`cost/${id}`),
-      partId: id,
-      costCents: lastCostCents,
-      qty: onHand,
-      at: change.at,
+  const listing = change.find(PartPrice, id);
+  if (priceCents !== null) {
+    change.upsert(PartPrice, {
+      id,
+      ...(listing
+        ? repriced(listing, priceCents)
+        : { priceCents, pastPricesCents: [] }),
     });
+  } else if (listing) {
+    change.remove(PartPrice, id);
   }
 }
+
+const noteCost = (
+  change: Change,
+  partId: string,
+  costCents: number,
+  qty: number,
+) =>
+  change.insert(PartCost, {
+    id: change.idFor(`cost/${partId}`),
+    partId,
+    costCents,
+    qty,
+    at: change.at,
+  });
 
 /** It takes a part number that is already listed: two people may add one offline, and then sell it. */
 export const addPart = defineRule({
@@ -65,15 +66,11 @@ export const addPart = defineRule({
   needs: 'manageParts',
   input: newPartInput,
   describe: ({ name }) => `New part: ${name}`,
-  apply(change, input) {
-    const { id, sku, name, category, reorderAt, onHand } = input;
+  apply(change, { id, onHand, priceCents, lastCostCents, ...values }) {
     change.insert(Part, {
       id,
-      sku,
-      name,
-      category,
-      reorderAt,
-      skuKey: skuKeyOf(sku),
+      ...values,
+      skuKey: skuKeyOf(values.sku),
       onHand: 0,
       needsRecount: false,
       archived: false,
@@ -86,7 +83,8 @@ export const addPart = defineRule({
         qty: onHand,
       });
     }
-    storeAmounts(change, input);
+    if (isPresent(priceCents)) setPrice(change, id, priceCents);
+    if (isPresent(lastCostCents)) noteCost(change, id, lastCostCents, onHand);
   },
 });
 
@@ -100,7 +98,8 @@ export const editPart = defineRule({
       ...values,
       skuKey: values.sku && skuKeyOf(values.sku),
     });
-    storeAmounts(change, { id, priceCents, lastCostCents });
+    if (priceCents !== undefined) setPrice(change, id, priceCents);
+    if (isPresent(lastCostCents)) noteCost(change, id, lastCostCents, 0);
   },
 });
 

@@ -24,6 +24,7 @@ import {
   rulebook,
   stockEffect,
   sumOf,
+  trayOf,
   Visit,
 } from '@pilotlight/domain';
 import fc from 'fast-check';
@@ -242,6 +243,9 @@ it('fills backorders oldest first, and lists a job as ready until it is booked',
   expect(shop.rows.all(Alert)).toMatchObject([
     { title: 'Drain pump is in', recordId: shop.job.id },
   ]);
+  expect(trayOf(shop.rows, shop.today).map(group => group.concern)).toContain(
+    'partsIn',
+  );
   shop.mark('Scheduled');
   shop.mark('NeedsParts');
   expect(jobsReadyToBook(shop.rows)).toEqual([]);

@@ -31,6 +31,12 @@ export function claimableLines(rows: Rows, documentId: string): LineItem[] {
   );
 }
 
+/** Whether the customer is still charged for something that a claim could take. */
+export const isClaimable = (rows: Rows, { id, kind, status }: Document) =>
+  kind === 'invoice' &&
+  status !== 'Void' &&
+  claimableLines(rows, id).some(line => !line.covered);
+
 /** What some lines come to on the customer's total, with their tax and their share of any discount. */
 export function worthOf(
   invoice: Document,

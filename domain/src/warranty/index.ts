@@ -4,7 +4,7 @@ import { claimsFollowInvoices, draftClaimsFollowLines } from './drafts';
 import { deleteClaim, editClaim, startClaim } from './rules';
 
 export * from './claim';
-export { claimableLines, worthOf } from './drafts';
+export { claimableLines, isClaimable, worthOf } from './drafts';
 export * from './rules';
 
 export const warrantyFeature: Feature = {

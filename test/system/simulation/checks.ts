@@ -5,13 +5,16 @@ import {
   isOnCrew,
   Job,
   LineItem,
+  Part,
   Payment,
   rulebook,
   seesPrices,
   sortedBy,
+  stockEffect,
   sumOf,
   totalsOf,
   wasTaken,
+  type PartMovement,
   type Person,
   type Rows,
 } from '@pilotlight/domain';
@@ -79,5 +82,12 @@ export function expectSoundInvoices(rows: Rows) {
         document,
       ).totalCents,
     });
+  }
+}
+
+export function expectSoundStock(rows: Rows, everyMovement: PartMovement[]) {
+  for (const { id, onHand } of rows.all(Part)) {
+    const movements = everyMovement.filter(({ partId }) => partId === id);
+    expect(onHand).toBe(sumOf(movements, stockEffect));
   }
 }

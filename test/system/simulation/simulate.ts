@@ -1,5 +1,7 @@
-import { recordPayment } from '@pilotlight/domain';
+import { PartMovement, recordPayment } from '@pilotlight/domain';
 import Chance from 'chance';
+import { selectRows } from '../../../server/src/db/tables';
+import { asShop } from '../../../server/src/db/transaction';
 import { onBehalfOf, shelveSettled } from '../../../server/src/store';
 import { Account } from '../../support/account';
 import { syncFully } from '../../support/device';
@@ -9,6 +11,7 @@ import {
   contentsOf,
   expectOnlyWhatTheyMaySee,
   expectSoundInvoices,
+  expectSoundStock,
 } from './checks';
 import { Phone } from './phone';
 import { snapshotShop } from './snapshot';
@@ -168,6 +171,10 @@ export async function simulate(
     [...payments].filter(([id]) => !mayBeLost.has(id)).sort();
   expect(certain(counted)).toEqual(certain(moneyTaken));
   expectSoundInvoices(everything);
+  expectSoundStock(
+    everything,
+    await asShop(database, shop.id, sql => selectRows(sql, PartMovement)),
+  );
   return Object.entries(contentsOf(everything)).flatMap(([name, rows]) =>
     rows.length > 0 ? name : [],
   );

@@ -1,4 +1,4 @@
-export { AddressFields } from './components/AddressSheet';
+export { AddressFields, AddressSheet } from './components/AddressSheet';
 export { ApplianceFields } from './components/ApplianceFields';
 export { ApplianceSheet } from './components/ApplianceSheet';
 export { applianceIcon, plateOf } from './components/applianceLook';

@@ -1,2 +1,3 @@
+export { OlderRecordsNote, type Older } from './components/OlderRecordsNote';
 export { SyncBadge } from './components/SyncBadge';
 export { SyncIndicator } from './components/SyncIndicator';

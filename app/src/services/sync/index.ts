@@ -5,3 +5,4 @@ export type { OutboxEntry } from './outbox';
 export * from './rowHooks';
 export * from './statusHooks';
 export * from './useOlderRecords';
+export * from './useRowOfAnyAge';

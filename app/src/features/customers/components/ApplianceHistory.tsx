@@ -25,7 +25,7 @@ import {
   type IconName,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
-import { OlderJobs } from './OlderJobs';
+import { OlderRecordsNote } from '../../sync';
 
 /** Every job on one appliance, newest first, with its trips and notes. */
 export function ApplianceHistory({ applianceId }: { applianceId: string }) {
@@ -57,7 +57,7 @@ export function ApplianceHistory({ applianceId }: { applianceId: string }) {
           />
         </Card>
       )}
-      <OlderJobs {...older} />
+      <OlderRecordsNote of="jobs" {...older} />
     </Section>
   );
 }

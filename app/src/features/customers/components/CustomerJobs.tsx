@@ -19,7 +19,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
-import { OlderJobs, type Older } from './OlderJobs';
+import { OlderRecordsNote, type Older } from '../../sync';
 
 export function CustomerJobs({
   customerId,
@@ -56,7 +56,7 @@ export function CustomerJobs({
           />
         </Card>
       )}
-      <OlderJobs {...older} />
+      <OlderRecordsNote of="jobs" {...older} />
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { Document } from '@pilotlight/domain';
 import { useState } from 'react';
-import { recordsOf, useOlderRecords, useRow } from '../../../services/sync';
+import { useRowOfAnyAge } from '../../../services/sync';
 import { EmptyState, Screen, Skeleton } from '../../../shared/components';
 import { DocumentEditor } from './editor/DocumentEditor';
 
@@ -20,14 +20,8 @@ const missing = {
 
 /** A document's screen, or why there is none. Give it the document's id as its key. */
 export function DocumentLoader({ documentId }: { documentId: string }) {
-  const document = useRow(Document, documentId);
+  const { row: document, status } = useRowOfAnyAge(Document, documentId);
   const [wasHere] = useState(!!document);
-  // Once borrowed, the row is there, and giving it back for that reason would lose it again.
-  const [borrows, setBorrows] = useState(false);
-  if (!document && !borrows) setBorrows(true);
-  const { status } = useOlderRecords(
-    borrows ? recordsOf(Document, 'id', documentId) : null,
-  );
 
   if (document) return <DocumentEditor document={document} />;
   return (

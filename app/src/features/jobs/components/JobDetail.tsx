@@ -12,7 +12,9 @@ import {
 import { JobSuggestions } from '../../customers';
 import { HistoryLink } from '../../history';
 import { JobDocuments } from '../../invoices';
+import { JobParts } from '../../parts';
 import { JobPhotos } from '../../photos';
+import { JobClaims } from '../../warranty';
 import { useJobSteps, type JobSheet } from '../hooks/useJobSteps';
 import { jobFacts } from '../jobFacts';
 import { JobAppliance } from './JobAppliance';
@@ -75,7 +77,9 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
           <PastVisits job={job} isWhole={hasWholeHistory} />
           <JobNotes job={job} />
           <JobPhotos job={job} />
+          <JobParts job={job} />
           <JobDocuments job={job} />
+          <JobClaims jobId={job.id} />
           <HistoryLink recordId={job.id} />
         </Stack>
       </Columns>

@@ -21,6 +21,8 @@ import {
   Text,
   type Figure,
 } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import { OwedByProviders } from '../../warranty';
 import { Holders } from '../components/Holders';
 import { LooseEnds } from '../components/LooseEnds';
 import { Outstanding } from '../components/Outstanding';
@@ -31,6 +33,7 @@ import { TakingsSheet, type Drilldown } from '../components/TakingsSheet';
 import { useTakings } from '../hooks/useTakings';
 
 export default function MoneyScreen() {
+  const navigation = useAppNavigation();
   const today = useToday();
   const online = useOnline();
   // Null follows the shop's day past midnight.
@@ -89,6 +92,7 @@ export default function MoneyScreen() {
           <LooseEnds />
           <TakingsChart day={day} span={span} onSpan={setSpan} onDay={goTo} />
           <Outstanding />
+          <OwedByProviders onPress={() => navigation.navigate('Claims')} />
         </Stack>
         <Stack gap="lg">
           <Holders holders={summary.holders} onOpen={setDrilldown} />

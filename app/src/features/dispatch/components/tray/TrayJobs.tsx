@@ -14,6 +14,7 @@ const advice: Record<Concern, string> = {
   unassigned: 'Hold a job and drag it onto a lane.',
   uncovered: 'The technician is off, or takes no jobs then.',
   nobodyHome: 'Call the customer and book another visit.',
+  partsIn: 'Call the customer and book the return visit.',
   unfinished: 'Left open on an earlier day.',
   needsParts: 'Book the return visit once the parts are in.',
   notInvoiced: 'The work is done, but nobody has billed it.',

@@ -24,6 +24,7 @@ const looks: Record<Concern, { name: IconName; tone: Tone }> = {
   unassigned: { name: 'file-tray-outline', tone: 'brand' },
   uncovered: { name: 'bed-outline', tone: 'danger' },
   nobodyHome: { name: 'home-outline', tone: 'warning' },
+  partsIn: { name: 'checkmark-circle-outline', tone: 'success' },
   unfinished: { name: 'hourglass-outline', tone: 'warning' },
   needsParts: { name: 'cube-outline', tone: 'neutral' },
   notInvoiced: { name: 'receipt-outline', tone: 'neutral' },

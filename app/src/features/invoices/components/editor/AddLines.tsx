@@ -18,7 +18,7 @@ import { useEditing } from '../../hooks/useEditing';
 import { useListedPrices } from '../../hooks/useListedPrices';
 import { Offer } from './Offer';
 
-export type LinesSheet = 'line' | 'prices' | 'discount';
+export type LinesSheet = 'line' | 'part' | 'prices' | 'discount';
 
 interface Props {
   document: Document;
@@ -56,6 +56,14 @@ export function AddLines({ document, onOpen }: Props) {
           label="Line"
           accessibilityLabel="Add line"
           onPress={() => onOpen('line')}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          label="Part"
+          accessibilityLabel="Add part"
+          onPress={() => onOpen('part')}
         />
         {items.length > 0 && (
           <Button

@@ -7,9 +7,11 @@ import {
   Screen,
   Stack,
 } from '../../../../shared/components';
+import { SaleDetails } from '../../../counter';
 import { HistoryLink } from '../../../history';
 import { PaymentHistory } from '../../../payments';
 import { SendSheet } from '../../../sending';
+import { InvoiceClaims } from '../../../warranty';
 import {
   useDocumentSteps,
   type DocumentSheet,
@@ -61,6 +63,8 @@ export function DocumentEditor({ document }: { document: Document }) {
         </Stack>
         <Stack gap="lg">
           <PaymentHistory documentId={document.id} />
+          <SaleDetails documentId={document.id} />
+          <InvoiceClaims documentId={document.id} />
           <Details document={document} />
           <HistoryLink recordId={document.id} />
         </Stack>

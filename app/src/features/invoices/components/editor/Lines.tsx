@@ -1,15 +1,19 @@
 import {
+  addLine,
   cameFromRefund,
   deleteLine,
+  lineForPart,
   lineName,
   whyLineIsFixed,
   type Document,
   type LineItem,
+  type Part,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../../services/session';
-import { currentRows, save } from '../../../../services/sync';
+import { currentRows, newId, save } from '../../../../services/sync';
 import { confirm, notify } from '../../../../shared/components';
+import { TakePartSheet } from '../../../parts';
 import { useEditing } from '../../hooks/useEditing';
 import { Bill } from '../Bill';
 import { DiscountSheet } from '../sheets/DiscountSheet';
@@ -41,6 +45,17 @@ export function Lines({ document }: { document: Document }) {
       await save(deleteLine.with({ id: line.id, ...mark }));
   }
 
+  const billPart = (part: Part, qty: number) =>
+    save(
+      addLine.with({
+        id: newId(),
+        documentId: document.id,
+        ...lineForPart(currentRows(), part),
+        qty,
+        ...mark,
+      }),
+    );
+
   function actionFor(line: LineItem) {
     if (line.kind === 'discount')
       return mayReprice ? () => setSheet('discount') : undefined;
@@ -61,6 +76,15 @@ export function Lines({ document }: { document: Document }) {
         />
       )}
       {sheet === 'line' && <LineSheet {...sheetProps} />}
+      {sheet === 'part' && (
+        <TakePartSheet
+          jobId={document.jobId}
+          isEstimate={document.kind === 'estimate'}
+          submitLabel={`Add to ${document.kind}`}
+          onTake={billPart}
+          onClose={sheetProps.onClose}
+        />
+      )}
       {sheet === 'prices' && <PricePicker {...sheetProps} />}
       {sheet === 'discount' && <DiscountSheet {...sheetProps} />}
     </>

@@ -6,11 +6,12 @@ import {
   lineCategoryLabels,
   lineCents,
   lineFields,
+  listingOf,
   type Document,
   type LineItem,
 } from '@pilotlight/domain';
 import * as z from 'zod';
-import { newId, save } from '../../../../services/sync';
+import { newId, save, useRows } from '../../../../services/sync';
 import {
   Button,
   Card,
@@ -47,13 +48,15 @@ export function LineSheet({ document, line, onClose }: Props) {
       description: '',
       qty: 1,
       taxable: true,
+      covered: false,
     },
     draftKey: `line/${line?.id ?? document.id}`,
   });
   const { control } = form;
   const typed = form.watch();
   const ratePct = document.taxExempt ? 0 : document.taxRates[typed.category];
-  const isPriceFixed = !mayReprice && !!line?.priceItemId;
+  const isListed = useRows(rows => !!line && !!listingOf(rows, line), [line]);
+  const isPriceFixed = !mayReprice && isListed;
   const priced = schema.safeParse(typed).data;
 
   const submit = form.submit(async values => {
@@ -140,6 +143,12 @@ export function LineSheet({ document, line, onClose }: Props) {
           name="taxable"
           label="Taxable"
           hint={`Tax on ${lineCategoryLabels[typed.category].toLowerCase()} is ${ratePct}% on this ${document.kind}.`}
+        />
+        <SwitchField
+          control={control}
+          name="covered"
+          label="Under warranty"
+          hint="The customer is not charged, and the office claims it."
         />
       </Card>
     </Sheet>

@@ -1,0 +1,1 @@
+export { SaleDetails } from './components/SaleDetails';

@@ -1,0 +1,40 @@
+import {
+  formatMoney,
+  needsReorder,
+  PartPrice,
+  type Part,
+} from '@pilotlight/domain';
+import { useRow } from '../../../services/sync';
+import { Badge, ListRow, type Action } from '../../../shared/components';
+import { stockWords } from '../words';
+
+export function StockWarning({ part }: { part: Part }) {
+  if (part.needsRecount) return <Badge tone="accent" label="Recount" />;
+  return (
+    needsReorder(part) && (
+      <Badge tone="warning" icon="alert-circle-outline" label="Reorder" />
+    )
+  );
+}
+
+interface Props {
+  part: Part;
+  /** Also says what the stock needs. */
+  warns?: boolean;
+  onPress: Action;
+}
+
+export function PartRow({ part, warns, onPress }: Props) {
+  const price = useRow(PartPrice, part.id);
+  return (
+    <ListRow
+      icon={part.category === 'part' ? 'cog-outline' : 'cube-outline'}
+      title={part.name}
+      subtitle={`${part.sku} · ${stockWords(part)}`}
+      value={price && formatMoney(price.priceCents)}
+      trailing={warns && <StockWarning part={part} />}
+      chevron={false}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import {
+  addPart,
+  editPart,
+  invalid,
+  newPartInput,
+  Part,
+  PartPrice,
+  partWithSku,
+  seesPrices,
+  skuKeyOf,
+} from '@pilotlight/domain';
+import { useState } from 'react';
+import { usePerson } from '../../../services/session';
+import { currentRows, newId, save } from '../../../services/sync';
+import {
+  Card,
+  ChoiceField,
+  Columns,
+  DraftNotice,
+  MoneyField,
+  NumberField,
+  Sheet,
+  SubmitButton,
+  TextField,
+  useDraftForm,
+} from '../../../shared/components';
+import { saveChanges } from '../../../shared/utils/saveChanges';
+
+interface Props {
+  /** Leave out to add one. */
+  part?: Part;
+  /** In place of closing. */
+  onAdded?: (part: Part) => void;
+  onClose: () => void;
+}
+
+const schema = newPartInput.omit({ id: true });
+
+const categories = [
+  { value: 'part', label: 'Part' },
+  { value: 'appliance', label: 'Appliance' },
+];
+
+function checkIsUnlisted(sku: string) {
+  const listed = partWithSku(currentRows(), sku);
+  if (listed) {
+    throw invalid(
+      `“${listed.name}” already has this number${listed.archived ? ', and is archived' : ''}.`,
+      'sku',
+    );
+  }
+}
+
+export function PartSheet({ part, onClose, onAdded = onClose }: Props) {
+  const setsPrice = seesPrices(usePerson());
+  const [opened] = useState(
+    () =>
+      part && {
+        ...part,
+        priceCents: currentRows().find(PartPrice, part.id)?.priceCents,
+      },
+  );
+  const form = useDraftForm({
+    schema,
+    defaultValues: opened ?? {
+      name: '',
+      sku: '',
+      category: 'part',
+      onHand: 0,
+      reorderAt: 0,
+    },
+    draftKey: `part/${part?.id ?? 'new'}`,
+  });
+  const { control } = form;
+
+  const submit = form.submit(async values => {
+    if (skuKeyOf(values.sku) !== opened?.skuKey) checkIsUnlisted(values.sku);
+    if (opened) return saveChanges(editPart, opened, values).then(onClose);
+    const id = newId();
+    await save(addPart.with({ id, ...values }));
+    const added = currentRows().find(Part, id);
+    if (added) onAdded(added);
+  });
+
+  function abandon() {
+    form.discardDraft();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={part ? 'Edit part' : 'New part'}
+      dirty={form.formState.isDirty}
+      onClose={abandon}
+      footer={<SubmitButton form={form} label="Save part" onPress={submit} />}
+    >
+      <DraftNotice form={form} />
+      <Card gap="lg">
+        <TextField control={control} name="name" label="Name" />
+        <TextField
+          control={control}
+          name="sku"
+          label="Part number"
+          kind="code"
+        />
+        <ChoiceField
+          control={control}
+          name="category"
+          label="Billed as"
+          options={categories}
+        />
+        {setsPrice && (
+          <MoneyField
+            control={control}
+            name="priceCents"
+            label="Selling price"
+            optional
+          />
+        )}
+        {!part && (
+          <Columns minWidth={120} gap="md">
+            <NumberField
+              control={control}
+              name="onHand"
+              label="In stock"
+              kind="digits"
+            />
+            <MoneyField
+              control={control}
+              name="lastCostCents"
+              label="Cost each"
+              optional
+            />
+          </Columns>
+        )}
+        <NumberField
+          control={control}
+          name="reorderAt"
+          label="Reorder at"
+          kind="digits"
+          hint="Warns when this many are left. 0 never warns."
+        />
+      </Card>
+    </Sheet>
+  );
+}

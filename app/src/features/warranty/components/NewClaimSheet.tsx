@@ -1,0 +1,162 @@
+import {
+  claimableLines,
+  claimFields,
+  claimLineIds,
+  describeDocument,
+  field,
+  formatMoney,
+  lineCents,
+  lineName,
+  linesOf,
+  startClaim,
+  worthOf,
+  type Document,
+} from '@pilotlight/domain';
+import { useState } from 'react';
+import * as z from 'zod';
+import { newId, save, useRows } from '../../../services/sync';
+import {
+  AmountRow,
+  Card,
+  Checkbox,
+  Labelled,
+  Notice,
+  Sheet,
+  SubmitButton,
+  TextField,
+  useDraftForm,
+} from '../../../shared/components';
+import { InvoicePicker } from './InvoicePicker';
+import { UsualProviders } from './UsualProviders';
+
+interface Props {
+  onAdded: (claimId: string) => void;
+  onClose: () => void;
+}
+
+const schema = z.object({
+  provider: field.name,
+  claimNo: claimFields.claimNo,
+  lineIds: claimLineIds,
+});
+
+/** Given several invoices, it first asks which. */
+export function NewClaimSheet({
+  invoices,
+  ...props
+}: Props & { invoices: readonly Document[] }) {
+  const [invoice, setInvoice] = useState(
+    invoices.length === 1 ? invoices[0] : undefined,
+  );
+  return invoice ? (
+    <ClaimForm invoice={invoice} {...props} />
+  ) : (
+    <InvoicePicker
+      invoices={invoices}
+      onPick={setInvoice}
+      onClose={props.onClose}
+    />
+  );
+}
+
+function ClaimForm({
+  invoice,
+  onAdded,
+  onClose,
+}: Props & { invoice: Document }) {
+  const { lines, claimable, subtitle } = useRows(
+    rows => ({
+      lines: linesOf(rows, invoice.id),
+      claimable: claimableLines(rows, invoice.id),
+      subtitle: describeDocument(rows, invoice.id),
+    }),
+    [invoice.id],
+  );
+  const covered = claimable.filter(line => line.covered);
+  const form = useDraftForm({
+    schema,
+    defaultValues: {
+      provider: '',
+      claimNo: '',
+      lineIds: (covered.length > 0 ? covered : claimable).map(line => line.id),
+    },
+  });
+  const { provider, lineIds } = form.watch();
+  const billedIds = lineIds.filter(id => !covered.some(line => line.id === id));
+  const isAlreadyPaid =
+    worthOf(invoice, lines, billedIds) > Math.max(0, invoice.balanceCents);
+
+  const submit = form.submit(async values => {
+    const id = newId();
+    await save(startClaim.with({ id, documentId: invoice.id, ...values }));
+    onClose();
+    onAdded(id);
+  });
+
+  return (
+    <Sheet
+      title="New warranty claim"
+      subtitle={subtitle}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <SubmitButton form={form} label="Create claim" onPress={submit} />
+      }
+    >
+      <Card gap="lg">
+        <TextField
+          control={form.control}
+          name="provider"
+          label="Provider"
+          kind="name"
+        />
+        <UsualProviders
+          value={provider}
+          onChange={name => form.setValue('provider', name)}
+        />
+        <TextField
+          control={form.control}
+          name="claimNo"
+          label="Claim number"
+          kind="code"
+          optional
+        />
+      </Card>
+      <Card>
+        <Labelled
+          label="Lines to claim"
+          hint="They come off the customer’s total."
+          error={form.formState.errors.lineIds?.message}
+        >
+          {claimable.map(line => (
+            <Checkbox
+              key={line.id}
+              label={lineName(line)}
+              hint={formatMoney(lineCents(line))}
+              value={lineIds.includes(line.id)}
+              onChange={isOn =>
+                form.setValue(
+                  'lineIds',
+                  isOn
+                    ? [...lineIds, line.id]
+                    : lineIds.filter(id => id !== line.id),
+                )
+              }
+            />
+          ))}
+        </Labelled>
+        <AmountRow
+          total
+          label="Claim, with tax"
+          cents={worthOf(invoice, lines, lineIds)}
+        />
+      </Card>
+      {isAlreadyPaid && (
+        <Notice
+          tone="warning"
+          message="The customer has already paid for some of this, and will be owed a refund."
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { formatMoney, owedByProviders, sumOf } from '@pilotlight/domain';
+import { useRows } from '../../../services/sync';
+import { ListRow, LongCard, Section } from '../../../shared/components';
+
+/** Draws nothing while no claim waits to be paid. */
+export function OwedByProviders({
+  onPress,
+}: {
+  onPress: (provider: string) => void;
+}) {
+  const debts = useRows(rows => owedByProviders(rows), []);
+  if (debts.length === 0) return null;
+  return (
+    <Section
+      title={`Warranty providers owe ${formatMoney(sumOf(debts, debt => debt.cents))}`}
+    >
+      <LongCard
+        first={4}
+        items={debts}
+        renderItem={({ provider, count, cents }) => (
+          <ListRow
+            icon="shield-checkmark-outline"
+            tone="info"
+            title={provider}
+            subtitle={count === 1 ? '1 claim' : `${count} claims`}
+            value={formatMoney(cents)}
+            onPress={() => onPress(provider)}
+          />
+        )}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { InvoiceClaims, JobClaims } from './components/ClaimLinks';
+export { OwedByProviders } from './components/OwedByProviders';

@@ -1,11 +1,16 @@
 import {
   addDays,
+  addLine,
   addPart,
   Address,
+  deleteLine,
+  Document,
+  editDocument,
   editJob,
   editLine,
   instantAt,
   Job,
+  linesOf,
   percentOf,
   type Intent,
 } from '@pilotlight/domain';
@@ -71,13 +76,11 @@ export async function addStockAndClaims({
   await record(34, ...parts.map(addPart.with));
   await record(
     9,
-    ...parts
-      .slice(counterGoods.length)
-      .map(part =>
-        moved('receive', part.id, 2, {
-          costCents: percentOf(part.priceCents, 57),
-        }),
-      ),
+    ...parts.slice(counterGoods.length).map(part =>
+      moved('receive', part.id, 2, {
+        costCents: percentOf(part.priceCents, 57),
+      }),
+    ),
   );
 
   const waiting = rows.where(Job, 'status', 'NeedsParts').slice(0, 3);
@@ -86,6 +89,10 @@ export async function addStockAndClaims({
       ({ problem }) => problem === job.problem,
     );
     const id = chance.guid();
+    const [{ id: documentId }] = rows.where(Document, 'jobId', job.id);
+    const quoted = linesOf(rows, documentId).find(
+      line => line.category === 'part',
+    );
     await record(
       0,
       addPart.with({
@@ -94,7 +101,9 @@ export async function addStockAndClaims({
         name: `${part}, special order`,
         priceCents: partCents,
       }),
-      moved('use', id, 1, { jobId: job.id }),
+      deleteLine.with({ id: quoted.id }),
+      addLine.with({ ...quoted, id: chance.guid(), partId: id }),
+      editDocument.with({ id: documentId, status: 'Accepted' }),
       ...(index === 1
         ? [moved('receive', id, 1, { costCents: percentOf(partCents, 60) })]
         : []),

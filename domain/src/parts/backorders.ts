@@ -62,7 +62,11 @@ export function askForRecount(
 }
 
 /** Call after a use or a sale, which may have taken stock below zero. */
-export function backorderShortfall(change: Change, outgoing: PartMovement) {
+export function backorderShortfall(
+  change: Change,
+  outgoing: PartMovement,
+  since = change.at,
+) {
   const { partId, jobId, documentId } = outgoing;
   const shortfall = -change.get(Part, partId).onHand;
   if (shortfall <= 0) return;
@@ -78,7 +82,7 @@ export function backorderShortfall(change: Change, outgoing: PartMovement) {
     kind: 'backorder',
     status: 'open',
     qty: (waiting?.qty ?? 0) + shortfall,
-    at: waiting?.at ?? change.at,
+    at: waiting?.at ?? since,
   });
   if (job) change.patch(Job, job.id, { status: 'NeedsParts' });
 }

@@ -6,7 +6,7 @@ import {
   type Change,
   type Rows,
 } from '../core';
-import { Document, LineItem, linesOf } from '../invoices';
+import { Document, LineItem, linesOf, retotal } from '../invoices';
 import { Job } from '../jobs';
 import {
   askForRecount,
@@ -75,6 +75,40 @@ function followInvoice(change: Change, invoice: Document) {
   }
 }
 
+/** A draft with a credit on it is left alone, since without the part its total could go below zero. */
+const canGiveUp = (rows: Rows, { documentId, covered }: LineItem) =>
+  !covered &&
+  rows.find(Document, documentId)?.status === 'Draft' &&
+  linesOf(rows, documentId).every(
+    line => line.unitCents >= 0 || line.kind === 'discount',
+  );
+
+/**
+ * A part that was both used on the job and quoted is one part. It leaves the draft invoice
+ * for the accepted estimate's, and keeps its place among the backorders.
+ */
+function takeOutAsQuoted(change: Change, jobId: string, movement: NewMovement) {
+  const earlier = usesOf(change, jobId).flatMap(
+    ({ id, partId, documentId, at }) => {
+      const line = change.find(LineItem, id);
+      const isSamePart =
+        partId === movement.partId && documentId !== movement.documentId;
+      return line && isSamePart && canGiveUp(change, line) ? { line, at } : [];
+    },
+  );
+  const use = insertMovement(change, movement);
+  let left = use.qty;
+  for (const { line } of earlier) {
+    if (left <= 0) break;
+    if (left < line.qty)
+      change.patch(LineItem, line.id, { qty: line.qty - left });
+    else change.remove(LineItem, line.id);
+    retotal(change, line.documentId);
+    left -= line.qty;
+  }
+  backorderShortfall(change, use, earlier[0]?.at);
+}
+
 export const stockFollowsLines = whenChanged(
   LineItem,
   (change, before, after) => {
@@ -89,18 +123,23 @@ export const stockFollowsLines = whenChanged(
     if (!Number.isInteger(qty))
       throw invalid(`Enter a whole number of “${name}”.`, 'qty');
     const document = change.get(Document, documentId);
-    const { kind, status, jobId } = document;
-    if (before) {
-      followLine(change, document, id);
-    } else if (kind === 'invoice' && status !== 'Void') {
-      takeOut(change, {
-        id,
-        partId,
-        qty,
-        jobId,
-        documentId,
-        kind: jobId ? 'use' : 'sell',
-      });
+    const { kind, status, jobId, estimateId } = document;
+    if (before) return followLine(change, document, id);
+    if (kind !== 'invoice' || status === 'Void') return;
+
+    const movement: NewMovement = {
+      id,
+      partId,
+      qty,
+      jobId,
+      documentId,
+      kind: jobId ? 'use' : 'sell',
+    };
+    // An estimate's invoice is a draft only while its lines are being copied.
+    if (jobId && estimateId && status === 'Draft') {
+      takeOutAsQuoted(change, jobId, movement);
+    } else {
+      takeOut(change, movement);
     }
   },
 );

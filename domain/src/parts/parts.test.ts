@@ -233,6 +233,23 @@ it('moves an estimate’s parts when it is accepted, and only once', () => {
   expect(shop.counts).toEqual([3, 0]);
 });
 
+it('bills and orders once a part that was both used and quoted', () => {
+  const shop = new Shelf(1);
+  shop.use(2);
+  const [draft] = shop.invoices;
+  shop.use(1, shop.book().id);
+  const { id } = shop.bill({ jobId: shop.job.id, kind: 'estimate' }, [
+    partLine(shop.partId, 2),
+  ]);
+  shop.edit(id, { status: 'Accepted' });
+  expect([shop.counts, shop.document(draft.id).totalCents]).toEqual([
+    [0, 2],
+    0,
+  ]);
+  shop.move('receive', 1);
+  expect(jobsReadyToBook(shop.rows)).toMatchObject([{ id: shop.job.id }]);
+});
+
 it('fills backorders oldest first, and lists a job as ready until it is booked', () => {
   const shop = new Shelf(0);
   shop.use(2);

@@ -13,12 +13,15 @@ export async function fillGoods({
 }: FullShop) {
   const cost = (what: string) => plants.cents(what, 'manageParts');
   const words = (what: string) => plants.words(what, 'seeAllInvoices');
-  const pump = stocked(5, { lastCostCents: cost('a part’s opening cost') });
+  const pump = stocked(5, {
+    sku: 'DP-347',
+    lastCostCents: cost('a part’s opening cost'),
+  });
   const partId = pump.payload.id;
   await owner.save(
     pump,
     stocked(1, {
-      sku: 'WPW10309990',
+      sku: 'CMP-990',
       name: 'Compressor',
       priceCents: plants.cents('a part’s price', seesPrices),
     }),

@@ -1,7 +1,7 @@
-import { isFinished, Job, Part, stockQty } from '@pilotlight/domain';
+import { isFinished, Job, Part, stockQty, usesOf } from '@pilotlight/domain';
 import { useState } from 'react';
 import * as z from 'zod';
-import { useRow } from '../../../services/sync';
+import { useRow, useRows } from '../../../services/sync';
 import {
   Card,
   Notice,
@@ -48,6 +48,10 @@ function HowMany({
   onClose,
 }: Props & { part: Part }) {
   const job = useRow(Job, jobId);
+  const isOnJob = useRows(
+    rows => !!jobId && usesOf(rows, jobId).some(use => use.partId === part.id),
+    [jobId, part.id],
+  );
   const form = useDraftForm({ schema, defaultValues: { qty: 1 } });
   const warning = !isEstimate && shortfallWarning(part, form.watch('qty'));
   const submit = form.submit(({ qty }) => onTake(part, qty).then(onClose));
@@ -67,6 +71,9 @@ function HowMany({
           onEnter={submit}
         />
       </Card>
+      {isOnJob && !isEstimate && (
+        <Notice message="This part is already on the job. Go on only if it needs more." />
+      )}
       {!!warning && (
         <Notice
           tone="warning"

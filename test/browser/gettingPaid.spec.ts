@@ -86,9 +86,9 @@ test(
     await goOnline(phone);
 
     const office = await open(shop.owner, 'money');
-    await expect(figure(office, 'Takings: $154.00')).toBeVisible();
-    await expect(button(office, /^Card.*\$50\.00/)).toBeVisible();
-    await expect(button(office, /^Cash.*\$104\.00/)).toBeVisible();
+    await expect(button(office, 'Takings: $154.00')).toBeVisible();
+    await expect(button(office, 'Card: $50.00')).toBeVisible();
+    await expect(button(office, 'Cash: $104.00')).toBeVisible();
     await customer.goto(link);
     await expect(
       text(customer, 'This invoice is paid. Thank you.'),

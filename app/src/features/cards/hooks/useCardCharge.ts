@@ -23,9 +23,9 @@ export type CardStep =
 
 const checkEveryMs = 2000;
 
-/** A refusal means that nothing was charged. Any other error says nothing either way. */
+/** Our server's refusal means that nothing was charged. Any other error, a proxy's too, says nothing either way. */
 const resultFrom = (error: unknown): CardResult =>
-  error instanceof Refusal && !isTemporary(error)
+  error instanceof Refusal && !isTemporary(error) && error.code !== 'failed'
     ? { status: 'failed', reason: error.message }
     : { status: 'pending' };
 

@@ -2,6 +2,15 @@ import { useOnline } from '../../../services/sync';
 import { messageOf, Notice } from '../../../shared/components';
 import type { Link } from '../hooks/useLink';
 
+function offlineAdvice({ url, mayAskTwice }: Link): string {
+  if (!url) {
+    return 'The link is made once you have signal. You can print a copy, or send the amount from this device.';
+  }
+  return mayAskTwice
+    ? 'You can still print, or send a message from this device. Until this syncs, the link may ask for money already paid.'
+    : 'You can still print, or share the link from this device. It shows your latest changes once they sync.';
+}
+
 /** Why there is no link to give, or why the shop cannot send it. */
 export function LinkNotice({ link }: { link: Link }) {
   if (!useOnline()) {
@@ -10,11 +19,7 @@ export function LinkNotice({ link }: { link: Link }) {
         tone="neutral"
         icon="cloud-offline-outline"
         title="No signal"
-        message={
-          link.url
-            ? 'You can still print, or share the link from this device. It shows your latest changes once they sync.'
-            : 'The link is made once you have signal. You can print a copy, or send the amount from this device.'
-        }
+        message={offlineAdvice(link)}
       />
     );
   }

@@ -109,10 +109,10 @@ export function OtherWays({
                 size={260}
                 label={`Opens ${documentTitle(document)}`}
               />
-              <Text variant="caption" tone="muted" align="center" selectable>
-                {url}
-              </Text>
             </Stack>
+            <Text variant="caption" tone="muted" align="center" selectable>
+              {url}
+            </Text>
           </Card>
         </Sheet>
       )}

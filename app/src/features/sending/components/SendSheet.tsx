@@ -56,7 +56,7 @@ export function SendSheet({ document, receipt = false, onClose }: Props) {
   const { timezone } = useShop();
   const today = useToday();
   const link = useLink(document);
-  const { url } = link;
+  const url = link.mayAskTwice ? null : link.url;
   const { form, channel, isFromShop, hasFailed, send, sendByHand } =
     useSendForm(document, { receipt, url }, onClose);
   const payer = useRows(rows => payerName(rows, document), [document]);

@@ -47,7 +47,8 @@ export function useSendForm(
     schema,
     defaultValues: {
       channel: contacts.email && !contacts.sms ? 'email' : 'sms',
-      ...contacts,
+      sms: formatPhone(contacts.sms),
+      email: contacts.email,
     },
   });
   const channel = form.watch('channel');

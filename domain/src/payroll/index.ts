@@ -21,6 +21,7 @@ export {
   formatPayPeriod,
   payPeriodAround,
   payPeriodInput,
+  workweekStarts,
   type PayPeriod,
 } from './periods';
 export { PayrollRun, type Earning, type PayLine } from './run';

@@ -2,7 +2,7 @@ import { shareOf } from '../amounts';
 import { isPresent, sumOf, type Rows } from '../core';
 import { Document, isIssuedInvoice, lineCents, LineItem } from '../invoices';
 import { Payment, Refund, wasTaken } from '../payments';
-import { WarrantyClaim } from '../warranty';
+import { claimPaidLaborCents, WarrantyClaim } from '../warranty';
 import { centsOf } from './run';
 
 /** What one payer owes for a job, and the money that they have paid or had back. */
@@ -44,13 +44,13 @@ function customersBill(rows: Rows, invoice: Document): Bill {
 }
 
 const providersBills = (rows: Rows, invoice: Document): Bill[] =>
-  rows
-    .where(WarrantyClaim, 'documentId', invoice.id)
-    .map(({ laborCents, claimedCents, paidOn, paidCents }) => ({
-      laborCents,
-      totalCents: claimedCents,
-      receipts: paidOn ? [{ day: paidOn, cents: paidCents }] : [],
-    }));
+  rows.where(WarrantyClaim, 'documentId', invoice.id).map(claim => ({
+    laborCents: claimPaidLaborCents(claim),
+    totalCents: claim.paidCents,
+    receipts: claim.paidOn
+      ? [{ day: claim.paidOn, cents: claim.paidCents }]
+      : [],
+  }));
 
 export const billsOn = (rows: Rows, invoices: readonly Document[]): Bill[] =>
   invoices

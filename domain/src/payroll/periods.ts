@@ -23,6 +23,11 @@ export const weeksInYear = 52;
 
 const someSunday = '2023-01-01';
 
+/** The name of each value of `weekStartsOn`. */
+export const workweekStarts = daysFrom(someSunday, 7).map(day =>
+  formatDate(day, 'dddd'),
+);
+
 export const periodLength = ({ from, to }: PayPeriod) =>
   daysBetween(from, to) + 1;
 

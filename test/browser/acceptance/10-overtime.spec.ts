@@ -24,7 +24,7 @@ test('10. With overtime after 40 hours at 1.5×, 45 hours show as 40 regular and
   );
   await press(page, 'Back');
   await press(page, 'Previous pay period');
-  await press(page, /Terry Vance.*40 h regular · 5 h overtime.*\$950\.00/);
+  await press(page, /Terry Vance.*40 h regular 5 h overtime.*\$950\.00/);
   await expect(text(dialog(page), '40 h × $20.00')).toBeVisible();
   await expect(text(dialog(page), '5 h × $20.00 × 1.5')).toBeVisible();
 });

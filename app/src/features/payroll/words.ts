@@ -1,16 +1,9 @@
 import {
-  daysFrom,
-  formatDate,
   formatMoney,
   isOnCommission,
   type PayLine,
   type Wage,
 } from '@pilotlight/domain';
-
-/** Sunday is first. */
-export const weekdayNames = daysFrom('2023-01-01', 7).map(day =>
-  formatDate(day, 'dddd'),
-);
 
 export const hoursInWords = (hours: number) => `${Number(hours.toFixed(2))} h`;
 
@@ -32,4 +25,4 @@ export const lineInWords = (line: PayLine) =>
       `${formatMoney(line.commissionCents)} commission`,
   ]
     .filter(Boolean)
-    .join(' · ') || 'No hours';
+    .join('\n') || 'No hours';

@@ -6,6 +6,7 @@ import {
   payFrequencies,
   payFrequencyLabels,
   setOvertimeRule,
+  workweekStarts,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,9 +21,8 @@ import {
   useDraftForm,
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
-import { weekdayNames } from '../words';
 
-const weekdays = weekdayNames.map((label, value) => ({ value, label }));
+const weekdays = workweekStarts.map((label, value) => ({ value, label }));
 const frequencies = payFrequencies.map(value => ({
   value,
   label: payFrequencyLabels[value],

@@ -2,7 +2,14 @@ import { formatMoney, Wage, type Payroll } from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { useRow } from '../../../services/sync';
-import { Avatar, Badge, Card, ListRow, Row } from '../../../shared/components';
+import {
+  Avatar,
+  Badge,
+  Card,
+  ListRow,
+  Row,
+  Text,
+} from '../../../shared/components';
 import { PaySheet } from '../../people';
 import { lacksRate, lineInWords } from '../words';
 import { PayLineSheet } from './PayLineSheet';
@@ -31,10 +38,12 @@ export function PayLines({ payroll: { lines, status }, onPayChanged }: Props) {
               key={line.userId}
               leading={<Avatar name={line.name} />}
               title={line.name}
-              subtitle={lineInWords(line)}
               value={formatMoney(line.grossCents)}
               onPress={() => setOpenId(line.userId)}
             >
+              <Text variant="caption" tone="muted">
+                {lineInWords(line)}
+              </Text>
               {(isCorrected || lacksRate(line)) && (
                 <Row wrap gap="xs">
                   {lacksRate(line) && (

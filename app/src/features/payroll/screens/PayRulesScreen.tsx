@@ -7,6 +7,7 @@ import {
   payPeriodAround,
   shopOf,
   type Rows,
+  workweekStarts,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRows, useToday } from '../../../services/sync';
@@ -22,7 +23,6 @@ import {
   type JobTypeRate,
 } from '../components/CommissionSheet';
 import { OvertimeSheet } from '../components/OvertimeSheet';
-import { weekdayNames } from '../words';
 
 /** The shop's job types, and any that it has dropped but still has a rule for. */
 function ratesOf(rows: Rows): JobTypeRate[] {
@@ -70,7 +70,7 @@ export default function PayRulesScreen() {
           />
           <KeyValue
             label="Workweek starts on"
-            value={weekdayNames[terms.weekStartsOn]}
+            value={workweekStarts[terms.weekStartsOn]}
           />
           <KeyValue
             label="People are paid"

@@ -1,7 +1,6 @@
 import {
   formatClock,
   formatDate,
-  formatDay,
   formatWorked,
   isOverlong,
   localDay,
@@ -55,7 +54,11 @@ export function ShiftRow({ shift, now, onEdit }: Props) {
 
   return (
     <ListRow
-      title={formatDay(day, localDay(now, timezone))}
+      title={
+        day === localDay(now, timezone)
+          ? 'Today'
+          : formatDate(day, 'ddd, MMM D')
+      }
       subtitle={breakMinutes ? `${times} · ${breakMinutes} min break` : times}
       value={formatWorked(shift.countedMs)}
       onPress={mayEdit ? () => onEdit(shift) : undefined}

@@ -61,7 +61,6 @@ export class TestDevice {
     if (!this.keystore) await credentials.adopt(session);
     api.authorizer = credentials;
     await workspace.store.open();
-    await workspace.store.loadDirectory();
     return workspace;
   }
 

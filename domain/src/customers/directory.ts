@@ -38,6 +38,8 @@ export function searchTerms(query: string): string[] {
 /** A shop's customers in order of name, ready to be searched at every keystroke. */
 export class CustomerDirectory {
   private inOrder: Entry[] = [];
+  /** Customers who have come, gone or changed since they were last put in order. */
+  private unfiled: Customer[] = [];
   private readonly byId = new Map<string, Entry>();
   private readonly seen = new Map<Entity, readonly Row[]>();
   private rows: Rows | undefined;
@@ -48,27 +50,7 @@ export class CustomerDirectory {
     const isFirstTime = !this.rows;
     this.rows = rows;
     this.lastSearch = undefined;
-    const stale = new Set<Entry>();
-    const added: Entry[] = [];
-    for (const { id } of this.changedRows(rows, Customer)) {
-      const [entry, customer] = [this.byId.get(id), rows.find(Customer, id)];
-      if (entry?.customer === customer) continue;
-      if (entry) stale.add(entry);
-      this.byId.delete(id);
-      if (!customer || customer.erased) continue;
-      const fresh = {
-        customer,
-        name: spaced(plainWords(customer.name)),
-        text: undefined,
-      };
-      this.byId.set(id, fresh);
-      added.push(fresh);
-    }
-    if (stale.size > 0)
-      this.inOrder = this.inOrder.filter(entry => !stale.has(entry));
-    if (added.length > 0)
-      this.inOrder = merged(this.inOrder, added.sort(byName));
-
+    this.unfiled = this.unfiled.concat(this.changedRows(rows, Customer));
     const belongings = [
       this.changedRows(rows, Address),
       this.changedRows(rows, Appliance),
@@ -82,6 +64,8 @@ export class CustomerDirectory {
 
   /** Readies some more customers for searching, and tells whether that was the last of them. */
   prepare(count: number): boolean {
+    this.file(count);
+    if (this.unfiled.length > 0) return false;
     let left = count;
     for (const entry of this.inOrder) {
       if (entry.text !== undefined) continue;
@@ -93,6 +77,7 @@ export class CustomerDirectory {
 
   /** Those who have every word of the query: first in their name, then at the start of any word, then anywhere. */
   search(query: string): Customer[] {
+    this.file();
     if (!query.trim()) return this.inOrder.map(entry => entry.customer);
     const terms = searchTerms(query).sort(
       (one, other) => other.length - one.length,
@@ -113,10 +98,37 @@ export class CustomerDirectory {
 
   /** Those who have each of these plain words, whole. */
   withWords(words: readonly string[]): Customer[] {
+    this.file();
     const whole = words.map(word => ` ${word} `);
     return this.inOrder
       .filter(entry => hasAll(this.textOf(entry), whole))
       .map(entry => entry.customer);
+  }
+
+  private file(count = Infinity) {
+    const stale = new Set<Entry>();
+    const added: Entry[] = [];
+    for (const { id } of this.unfiled.splice(0, count)) {
+      const [entry, customer] = [
+        this.byId.get(id),
+        this.rows?.find(Customer, id),
+      ];
+      if (entry?.customer === customer) continue;
+      if (entry) stale.add(entry);
+      this.byId.delete(id);
+      if (!customer || customer.erased) continue;
+      const fresh = {
+        customer,
+        name: spaced(plainWords(customer.name)),
+        text: undefined,
+      };
+      this.byId.set(id, fresh);
+      added.push(fresh);
+    }
+    if (stale.size > 0)
+      this.inOrder = this.inOrder.filter(entry => !stale.has(entry));
+    if (added.length > 0)
+      this.inOrder = merged(this.inOrder, added.sort(byName));
   }
 
   /** Another keystroke can only narrow a search, so it looks through the last one's findings alone. */

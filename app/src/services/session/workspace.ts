@@ -42,7 +42,9 @@ export class Workspace {
       loop.push();
     };
 
-    await store.loadDirectory();
+    loop.push();
+    // If it fails, the first pull tries again and reports it.
+    await store.loadRest().catch(() => {});
     if (this.isClosed) return;
     this.cleanUps.push(
       device.watchConnection(this.api.serverUrl, reachable =>

@@ -22,6 +22,11 @@ export class Buckets {
       this.counts.set(entityNameIn(key), Number(key.split('/')[1]));
   }
 
+  keyFor(entity: Entity, id: string) {
+    const count = this.counts.get(entity.name) ?? 1;
+    return keyOf(entity, count, bucketOf(id, count));
+  }
+
   touch(
     entity: Entity,
     ids: readonly string[],
@@ -30,8 +35,7 @@ export class Buckets {
   ) {
     const count = this.counts.get(entity.name) ?? 0;
     if (count * rowsPerBucket >= Math.max(1, rowCount)) {
-      for (const id of ids)
-        this.versions[keyOf(entity, count, bucketOf(id, count))] = version;
+      for (const id of ids) this.versions[this.keyFor(entity, id)] = version;
       return;
     }
     const grown =

@@ -46,6 +46,7 @@ export class Exchange {
   /** Fetches one page, and returns whether that completed a pull. Pages are held back until it does. */
   async pullPage(waitSeconds = 0, signal?: AbortSignal): Promise<boolean> {
     const { store } = this;
+    await store.loadRest();
     const acceptedBefore = Array.from(this.accepted);
     const since = this.staged.at(-1)?.cursor ?? store.cursor;
     const queuedSince = store.state

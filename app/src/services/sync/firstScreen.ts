@@ -4,9 +4,15 @@ import {
   isPresent,
   Job,
   valueOf,
+  Visit,
+  type Entity,
   type Rows,
   type RowsByEntity,
 } from '@pilotlight/domain';
+
+/** The board and My Day can be drawn without these, which are most of a shop. */
+export const canWait = (entity: Entity) =>
+  !!entity.directory || (!!entity.travelsWith && entity !== Visit);
 
 /** The customers, addresses and appliances that the board and My Day show on opening. */
 export function directoryForFirstScreen(rows: Rows): RowsByEntity {

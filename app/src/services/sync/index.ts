@@ -1,6 +1,7 @@
 export * from './actions';
 export { canDiscard } from './localStore';
 export { newId } from './newId';
+export { orSuspend } from './onDisk';
 export type { OutboxEntry } from './outbox';
 export * from './rowHooks';
 export * from './statusHooks';

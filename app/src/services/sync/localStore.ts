@@ -15,6 +15,7 @@ import {
 import type { KeyValue } from '../storage/keyValue';
 import { inTurn } from './inTurn';
 import { Observable } from './observable';
+import { StillOnDisk, withRowsLoaded } from './onDisk';
 import { Outbox, type OutboxEntry } from './outbox';
 import { RowCache } from './rowCache';
 import { View } from './view';
@@ -22,12 +23,15 @@ import { View } from './view';
 export interface StoreState {
   /** The shop has arrived, so screens can be shown. */
   hasShop: boolean;
-  /** Every customer has been read from disk. Until then only those of current jobs are there. */
-  hasDirectory: boolean;
+  /** Every row has been read from disk. */
+  isLoaded: boolean;
   entries: readonly OutboxEntry[];
   /** The last write to this device's storage failed. */
   cannotStore: boolean;
 }
+
+/** Lets a pulled change be drawn first, and a burst of them share one write. */
+const saveDelayMs = 50;
 
 const notStored = () =>
   new Error(
@@ -39,7 +43,7 @@ export class LocalStore {
   readonly view = new View();
   readonly state = new Observable<StoreState>({
     hasShop: false,
-    hasDirectory: false,
+    isLoaded: false,
     entries: [],
     cannotStore: false,
   });
@@ -49,6 +53,7 @@ export class LocalStore {
   private readonly outbox: Outbox;
   private readonly saving = inTurn();
   private readonly queueing = inTurn();
+  private saveTimer: ReturnType<typeof setTimeout> | undefined;
   private isSaveDue = false;
   private isClosed = false;
 
@@ -74,13 +79,13 @@ export class LocalStore {
   async open() {
     await this.outbox.load();
     this.outbox.retire(await this.cache.open());
-    this.refresh(rulebook.entities);
+    await withRowsLoaded(() => this.refresh(rulebook.entities));
   }
 
-  async loadDirectory() {
-    await this.cache.loadDirectory();
-    this.refresh(rulebook.entities.filter(entity => entity.directory));
-    this.state.set({ hasDirectory: true });
+  /** A large shop opens with most of its rows still on disk. `receive` and `borrow` need them all read. */
+  async loadRest() {
+    await this.cache.loadRest();
+    this.state.set({ isLoaded: true });
   }
 
   /** Queues what a person did, all of it or none. It resolves once that is on disk. */
@@ -91,19 +96,14 @@ export class LocalStore {
         this.outbox.entries.filter(entry => !entry.refusal).at(-1)?.item
           .updatedAt ?? '';
       const updatedAt = this.now() > latest ? this.now() : latest;
-      const trial = new Overlay(this.view.rows);
-      const additions = intents.map(intent => {
-        // Through JSON now, so that this run of the rule sees exactly what the server's will.
-        const item = JSON.parse(
-          JSON.stringify({ ...intent, id: this.newId(), updatedAt }),
-        ) as OutboxItem;
-        const summary = rulebook.describe(
-          rulebook.check(item, this.person),
-          trial,
-        );
-        this.play(item, trial);
-        return { item, summary };
-      });
+      // Through JSON now, so that this run of the rule sees exactly what the server's will.
+      const items = intents.map(
+        intent =>
+          JSON.parse(
+            JSON.stringify({ ...intent, id: this.newId(), updatedAt }),
+          ) as OutboxItem,
+      );
+      const additions = await withRowsLoaded(() => this.rehearse(items));
       await this.writeOutbox(this.outbox.add(additions));
     });
   }
@@ -127,7 +127,7 @@ export class LocalStore {
 
   async rereadOutbox() {
     await this.outbox.load();
-    this.refresh();
+    await withRowsLoaded(() => this.refresh());
   }
 
   /** Takes in a complete pull. Items retire in the same step in which the rows that reflect them arrive. */
@@ -154,6 +154,8 @@ export class LocalStore {
       this.state.get().cannotStore
     )
       this.saveSoon();
+    // A first sync has nothing on disk to fall back on, and a reset may have withdrawn rows.
+    if (pages.some(page => page.reset)) void this.saved();
   }
 
   /** Shows rows from beyond the working set, until the returned function is called. They are never stored. */
@@ -167,9 +169,17 @@ export class LocalStore {
     };
   }
 
-  /** Resolves when all that has been received is on disk. */
+  /** Puts all that has been received on disk. */
   saved(): Promise<void> {
-    return this.saving(async () => {});
+    clearTimeout(this.saveTimer);
+    return this.saving(async () => {
+      if (!this.isSaveDue) return;
+      this.isSaveDue = false;
+      await this.outbox.erase(
+        await this.cache.save(() => this.outbox.retiredIds),
+      );
+      this.state.set({ cannotStore: false });
+    }).catch(() => this.state.set({ cannotStore: true }));
   }
 
   close(): Promise<void> {
@@ -180,13 +190,7 @@ export class LocalStore {
   private saveSoon() {
     if (this.isSaveDue || this.isClosed) return;
     this.isSaveDue = true;
-    this.saving(async () => {
-      this.isSaveDue = false;
-      await this.outbox.erase(
-        await this.cache.save(() => this.outbox.retiredIds),
-      );
-      this.state.set({ cannotStore: false });
-    }).catch(() => this.state.set({ cannotStore: true }));
+    this.saveTimer = setTimeout(() => this.saved(), saveDelayMs);
   }
 
   private async writeOutbox(write: Promise<void>) {
@@ -194,8 +198,21 @@ export class LocalStore {
       this.state.set({ cannotStore: true });
       throw notStored();
     });
-    this.refresh();
+    await withRowsLoaded(() => this.refresh());
     this.onOutboxWritten();
+  }
+
+  /** Throws if a rule refuses any of the items. */
+  private rehearse(items: readonly OutboxItem[]) {
+    const trial = new Overlay(this.view.rows);
+    return items.map(item => {
+      const summary = rulebook.describe(
+        rulebook.check(item, this.person),
+        trial,
+      );
+      this.play(item, trial);
+      return { item, summary };
+    });
   }
 
   private play(item: OutboxItem, rows: Overlay) {
@@ -217,12 +234,13 @@ export class LocalStore {
         try {
           if (!refusal) this.play(item, rows);
         } catch (error) {
+          if (error instanceof StillOnDisk) throw error;
           // Things have moved on since it was queued. The server has the last word on it.
           if (!(error instanceof Refusal)) console.error(error);
         }
       }
     });
-    this.state.set({ entries, hasShop: this.cache.rows.count(Shop) > 0 });
+    this.state.set({ entries, hasShop: this.cache.rows.all(Shop).length > 0 });
   }
 }
 

@@ -3,13 +3,15 @@ import {
   RowSet,
   rulebook,
   type Entity,
+  type Rows,
   type RowsByEntity,
   type SyncPage,
 } from '@pilotlight/domain';
 import isEqual from 'fast-deep-equal';
 import { readJson, type KeyValue } from '../storage/keyValue';
 import { Buckets, entityNameIn } from './buckets';
-import { directoryForFirstScreen } from './firstScreen';
+import { canWait, directoryForFirstScreen } from './firstScreen';
+import { LazyRows } from './lazyRows';
 
 interface Head {
   cursor?: string;
@@ -23,7 +25,6 @@ interface StoredBucket {
   rows: RowsByEntity;
 }
 
-const bucketsAtATime = 32;
 const firstScreenKey = 'firstScreen/1/0';
 
 function parseBucket(text: string | null | undefined): StoredBucket {
@@ -33,6 +34,9 @@ function parseBucket(text: string | null | undefined): StoredBucket {
     return { rows: {} };
   }
 }
+
+const byEntityName = (keys: string[]) =>
+  Object.fromEntries(groupedBy(keys, entityNameIn));
 
 export const cachePrefix = (personId: string) => `cache/${personId}/`;
 
@@ -48,10 +52,11 @@ export function eachEntity<T>(
 
 /** The rows that the server has confirmed, in memory and on disk. It can always be fetched again. */
 export class RowCache {
-  rows = new RowSet();
   cursor: string | undefined;
   /** The server's clock less this device's. */
   clockOffsetMs = 0;
+  private held = new RowSet();
+  private lazy: LazyRows | undefined;
   private buckets = new Buckets();
   private firstScreen: RowsByEntity = {};
   private readonly damaged = new Set<string>();
@@ -64,6 +69,10 @@ export class RowCache {
     this.prefix = cachePrefix(personId);
   }
 
+  get rows(): Rows {
+    return this.lazy ?? this.held;
+  }
+
   /** Loads enough for the first screen, and returns the outbox items that these rows already reflect. */
   async open(): Promise<string[]> {
     const head = await readJson<Head>(this.storage, `${this.prefix}head`).catch(
@@ -73,31 +82,41 @@ export class RowCache {
     this.cursor = head.cursor;
     this.clockOffsetMs = head.clockOffsetMs;
     this.buckets = new Buckets(head.versions);
-    await this.read(this.keysOf({ directory: false }));
+
+    const keys = Object.keys(head.versions);
+    const unread = new Map<Entity, Set<string>>();
+    eachEntity(byEntityName(keys), (entity, own) => {
+      if (own.length > 1 && canWait(entity)) unread.set(entity, new Set(own));
+    });
+    const later = Array.from(unread.values());
+    await this.read(keys.filter(key => !later.some(own => own.has(key))));
+    this.lazy = new LazyRows(this.held, unread, {
+      bucketFor: (entity, id) => this.buckets.keyFor(entity, id),
+      read: buckets => this.read(buckets),
+    });
     return head.retiredIds;
   }
 
-  /** Loads the rest a little at a time, so that the screen stays alive. */
-  async loadDirectory() {
-    const keys = this.keysOf({ directory: true });
-    while (keys.length > 0) await this.read(keys.splice(0, bucketsAtATime));
+  async loadRest() {
+    await this.lazy?.loadRest();
+    this.lazy = undefined;
   }
 
-  /** Takes in a complete pull, and returns the entities that it changed. */
+  /** Takes in a complete pull, once all is loaded, and returns the entities that it changed. */
   apply(pages: readonly SyncPage[]): readonly Entity[] {
     const isReset = pages.some(page => page.reset);
-    if (isReset) [this.rows, this.buckets] = [new RowSet(), new Buckets()];
+    if (isReset) [this.held, this.buckets] = [new RowSet(), new Buckets()];
     const touched = new Map<Entity, string[]>();
     const touch = (entity: Entity, ids: string[]) =>
       touched.set(entity, isReset ? [] : ids.concat(touched.get(entity) ?? []));
     for (const page of pages) {
       eachEntity(page.removed, (entity, ids) => {
-        const held = ids.filter(id => this.rows.find(entity, id));
-        for (const id of held) this.rows.delete(entity, id);
+        const held = ids.filter(id => this.held.find(entity, id));
+        for (const id of held) this.held.delete(entity, id);
         if (held.length > 0) touch(entity, held);
       });
       eachEntity(page.changes, (entity, rows) => {
-        for (const row of rows) this.rows.put(entity, row);
+        for (const row of rows) this.held.put(entity, row);
         touch(
           entity,
           rows.map(row => row.id),
@@ -109,7 +128,7 @@ export class RowCache {
       this.buckets.touch(
         entity,
         ids,
-        this.rows.count(entity),
+        this.held.count(entity),
         this.cursor ?? '',
       ),
     );
@@ -147,17 +166,10 @@ export class RowCache {
     const stale = Object.keys(versions).filter(
       key => versions[key] !== stored[key] || this.damaged.has(key),
     );
-    eachEntity(
-      Object.fromEntries(groupedBy(stale, entityNameIn)),
-      (entity, keys) => {
-        for (const [key, rows] of this.buckets.contents(
-          this.rows,
-          entity,
-          keys,
-        ))
-          put(key, { [entity.name]: rows });
-      },
-    );
+    eachEntity(byEntityName(stale), (entity, keys) => {
+      for (const [key, rows] of this.buckets.contents(this.held, entity, keys))
+        put(key, { [entity.name]: rows });
+    });
     if (stale.includes(firstScreenKey)) put(firstScreenKey, this.firstScreen);
     // Emptied in the same write, so that a crash cannot leave rows that the person may no longer see.
     const unused = Object.keys(stored)
@@ -172,7 +184,7 @@ export class RowCache {
   }
 
   private chooseFirstScreen() {
-    const chosen = directoryForFirstScreen(this.rows);
+    const chosen = directoryForFirstScreen(this.held);
     if (
       firstScreenKey in this.buckets.versions &&
       isEqual(chosen, this.firstScreen)
@@ -182,12 +194,6 @@ export class RowCache {
     this.buckets.versions[firstScreenKey] = this.cursor ?? '';
   }
 
-  private keysOf({ directory }: { directory: boolean }) {
-    return Object.keys(this.buckets.versions).filter(
-      key => !!rulebook.entityNamed(entityNameIn(key))?.directory === directory,
-    );
-  }
-
   private async read(keys: string[]) {
     const texts = await this.storage.getMany(
       keys.map(key => this.prefix + key),
@@ -195,7 +201,7 @@ export class RowCache {
     for (const key of keys) {
       const { version, rows } = parseBucket(texts[this.prefix + key]);
       eachEntity(rows, (entity, content) =>
-        content.forEach(row => this.rows.put(entity, row)),
+        content.forEach(row => this.held.put(entity, row)),
       );
       if (version === this.buckets.versions[key]) continue;
       // Damaged, or two tabs wrote at the same moment. It will do until the server sends all afresh.

@@ -14,14 +14,18 @@ import {
   type DependencyList,
 } from 'react';
 import { useWorkspace } from '../session/hooks';
+import { orSuspend } from './onDisk';
 
-/** Reads the device's rows, with unsent work applied, and follows them as they change. */
+/**
+ * Reads the device's rows, with unsent work applied, and follows them as they change.
+ * Just after a large shop opens, it suspends until the rows that it asks for are in memory.
+ */
 export function useRows<T>(select: (rows: Rows) => T, deps: DependencyList): T {
   const { view } = useWorkspace().store;
   // The linter checks `deps` against `select` where this hook is called.
   // eslint-disable-next-line react-hooks/exhaustive-deps
   const read = useMemo(() => view.watch(select), deps);
-  return useSyncExternalStore(view.changes.subscribe, read);
+  return useSyncExternalStore(view.changes.subscribe, () => orSuspend(read));
 }
 
 export function useRow<R extends Row>(

@@ -10,8 +10,8 @@ function useStoreState<T>(select: (state: StoreState) => T): T {
 
 export const useOutbox = () => useStoreState(state => state.entries);
 
-/** False for a moment after opening a large shop. A search should show that it is still loading. */
-export const useHasDirectory = () => useStoreState(state => state.hasDirectory);
+/** False for a moment after opening a large shop. Work that nobody has asked for should wait for it. */
+export const useIsLoaded = () => useStoreState(state => state.isLoaded);
 
 export function useOnline(): boolean {
   const { connection } = useWorkspace().loop;

@@ -34,8 +34,10 @@ export function useOlderRecords(search: RecordSearch | null) {
   const params = { ...search?.params, limit: limits[step] };
   const { data, isError, isPlaceholderData } = useQuery({
     queryKey: ['olderRecords', search?.path, params],
-    queryFn: ({ signal }) =>
-      api.get<OlderRecords>(search?.path ?? '', { params, signal }),
+    async queryFn({ signal }) {
+      await store.loadRest();
+      return api.get<OlderRecords>(search?.path ?? '', { params, signal });
+    },
     enabled: !!search && online,
     placeholderData: keepPreviousData,
     gcTime: 0,

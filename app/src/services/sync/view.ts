@@ -30,9 +30,9 @@ export class View {
       );
       withLoans.absorb(loan.rows);
     }
-    const previous = this.rows;
-    this.rows = new Overlay(withLoans);
-    replay(this.rows);
+    const [previous, next] = [this.rows, new Overlay(withLoans)];
+    replay(next);
+    this.rows = next;
 
     const count = this.changes.get().count + 1;
     for (const entity of [

@@ -1,3 +1,4 @@
+import { Suspense } from 'react';
 import { CountBadge } from '../components';
 import type { MenuItem } from './menu';
 
@@ -11,12 +12,9 @@ export function MenuCount({ items, sum = 0 }: Props) {
   const [first, ...rest] = items.filter(item => item.useCount);
   if (!first?.useCount) return <CountBadge count={sum} />;
   return (
-    <Addend
-      key={first.screen}
-      useCount={first.useCount}
-      items={rest}
-      sum={sum}
-    />
+    <Suspense key={first.screen}>
+      <Addend useCount={first.useCount} items={rest} sum={sum} />
+    </Suspense>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { currentRows, useRow } from '../../../services/sync';
+import { currentRows, orSuspend, useRow } from '../../../services/sync';
 import { useDraftForm } from '../../../shared/components';
 import type { Routes } from '../../../shared/navigation';
 import {
@@ -35,7 +35,9 @@ export type BookingForm = ReturnType<typeof useBookingForm>;
 
 /** The answers so far, and how each one leads to the next. */
 export function useBookingForm(params: Routes['BookJob'] = {}) {
-  const [first] = useState(() => firstAnswers(currentRows(), params));
+  const [first] = useState(() =>
+    orSuspend(() => firstAnswers(currentRows(), params)),
+  );
   const draftKey = [
     'book-job',
     params.customerId,

@@ -1,5 +1,4 @@
 import { FormProvider } from 'react-hook-form';
-import { useHasDirectory } from '../../../services/sync';
 import {
   Card,
   Columns,
@@ -8,7 +7,6 @@ import {
   Row,
   Screen,
   Section,
-  Skeleton,
   Stack,
   Steps,
   SubmitButton,
@@ -29,14 +27,6 @@ const title = 'Book a job';
 export default function BookJobScreen({
   route: { params },
 }: ScreenProps<'BookJob'>) {
-  const hasDirectory = useHasDirectory();
-  if (!hasDirectory && (params?.customerId || params?.applianceId)) {
-    return (
-      <Screen title={title}>
-        <Skeleton />
-      </Screen>
-    );
-  }
   return <Booking key={JSON.stringify(params)} params={params} />;
 }
 

@@ -5,7 +5,6 @@ import {
   IconTile,
   ListRow,
   SearchBox,
-  Skeleton,
   Stack,
   Text,
   type Action,
@@ -37,7 +36,7 @@ export function CustomerSearch({
   onAdd,
   exceptId,
 }: Props) {
-  const { found, loading } = useCustomerSearch(query);
+  const found = useCustomerSearch(query);
   const mayAdd = useCan('dispatch') && !!onAdd;
   const typed = query.trim();
   const offered = found.filter(
@@ -75,8 +74,7 @@ export function CustomerSearch({
           ))}
         </Card>
       )}
-      {loading && <Skeleton rows={1} />}
-      {!loading && offered.length === 0 && (
+      {offered.length === 0 && (
         <Text tone="muted" align="center">
           {typed
             ? 'No customer matches. Try part of their phone number.'

@@ -4,6 +4,7 @@ import {
   settleDuplicate,
   suggestedMatches,
 } from '@pilotlight/domain';
+import { Suspense } from 'react';
 import { useCan } from '../../../services/session';
 import { newId, save, useRows } from '../../../services/sync';
 import { Button, Notice, notify } from '../../../shared/components';
@@ -36,7 +37,11 @@ export function SameCustomerNotice({ customerId }: { customerId: string }) {
     [customerId],
   );
   // Only a newcomer is worth opening the whole directory for.
-  return mayMerge && newcomer ? <Matches customer={newcomer} /> : null;
+  return mayMerge && newcomer ? (
+    <Suspense>
+      <Matches customer={newcomer} />
+    </Suspense>
+  ) : null;
 }
 
 function Matches({ customer }: { customer: Customer }) {

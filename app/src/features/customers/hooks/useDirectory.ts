@@ -1,7 +1,7 @@
 import { CustomerDirectory, type Person } from '@pilotlight/domain';
 import { useEffect, useMemo } from 'react';
 import { usePerson } from '../../../services/session';
-import { useHasDirectory, useRows } from '../../../services/sync';
+import { useRows } from '../../../services/sync';
 
 /** One for all screens. Held weakly, so that it goes when its person signs out. */
 const directories = new WeakMap<Person, CustomerDirectory>();
@@ -36,9 +36,5 @@ export function useDirectory() {
 
 export function useCustomerSearch(query: string) {
   const current = useDirectory();
-  const found = useMemo(
-    () => current.directory.search(query),
-    [current, query],
-  );
-  return { found, loading: !useHasDirectory() };
+  return useMemo(() => current.directory.search(query), [current, query]);
 }

@@ -27,7 +27,7 @@ export default function CustomersScreen({
   const [shelf, setShelf] = useState<'active' | 'archived'>('active');
   const [shown, setShown] = useState(firstPage);
   const [adding, setAdding] = useState(false);
-  const { found, loading } = useCustomerSearch(query);
+  const found = useCustomerSearch(query);
   const shelves = useMemo(
     () => ({
       active: found.filter(({ archived }) => !archived),
@@ -69,12 +69,12 @@ export default function CustomersScreen({
           {
             value: 'active',
             label: 'Active',
-            count: loading ? undefined : shelves.active.length,
+            count: shelves.active.length,
           },
           {
             value: 'archived',
             label: 'Archived',
-            count: loading ? undefined : shelves.archived.length,
+            count: shelves.archived.length,
           },
         ],
       }}
@@ -84,7 +84,6 @@ export default function CustomersScreen({
         navigation.isFocused() &&
         setShown(shown * 2)
       }
-      loading={loading}
       renderItem={customer => (
         <Card
           rows
@@ -94,9 +93,7 @@ export default function CustomersScreen({
           <CustomerRow customer={customer} query={query} />
         </Card>
       )}
-      listFooter={
-        add && !loading && !!query.trim() && <Button variant="quiet" {...add} />
-      }
+      listFooter={add && !!query.trim() && <Button variant="quiet" {...add} />}
       empty={{
         icon: 'people-outline',
         title: 'No customers yet',

@@ -18,6 +18,7 @@ import * as z from 'zod';
 import { cardsApi } from '../../../services/api/cards.api';
 import {
   currentRows,
+  orSuspend,
   flushOutbox,
   newId,
   save,
@@ -71,7 +72,7 @@ function factsOf(rows: Rows, payment: Payment) {
 /** Undefined while what is typed would be refused. Saving then says why. */
 function tryPlan(payment: Payment, request: Parameters<typeof planRefund>[2]) {
   try {
-    return planRefund(currentRows(), payment, request);
+    return orSuspend(() => planRefund(currentRows(), payment, request));
   } catch (error) {
     if (error instanceof Refusal) return undefined;
     throw error;

@@ -12,7 +12,7 @@ import { accessChanged } from '../store';
 type Claims = Omit<Caller, 'id'> & { sub: string };
 
 /** Counted in each process, so that it costs a request nothing. */
-const requestsByDevice = new RateLimiterMemory({
+export const requestsByDevice = new RateLimiterMemory({
   points: 30_000,
   duration: 60,
 });

@@ -15,7 +15,7 @@ import { jest } from '@jest/globals';
 import { call } from '../../../test/support/account';
 import { serverForThisFile } from '../../../test/support/server';
 import { signUpShop } from '../../../test/support/shop';
-import { requestsPerNetwork } from './submission';
+import { requestsPerNetwork, requestsPerShop } from './submission';
 
 const server = serverForThisFile();
 
@@ -176,6 +176,14 @@ test('a filled honeypot, no token and another shop’s token are each asked to s
       status: 400,
       text: expect.stringMatching(/send it again.*value="Pat Lee"/s),
     });
+  expect(await jobs()).toEqual([]);
+});
+
+test('a shop takes only so many requests, whoever sends them', async () => {
+  const { shop, send, jobs } = await openShop();
+  for (let sent = 0; sent < requestsPerShop.most; sent++)
+    await server.services.rateLimits.spend(requestsPerShop, shop.id);
+  expect((await send()).status).toBe(429);
   expect(await jobs()).toEqual([]);
 });
 

@@ -19,7 +19,7 @@ export const requestsPerNetwork: RateLimit = {
   most: 30,
   perSeconds: 3600,
 };
-const requestsPerShop: RateLimit = {
+export const requestsPerShop: RateLimit = {
   name: 'booking by shop',
   most: 200,
   perSeconds: 3600,

@@ -8,7 +8,7 @@ import { route } from '../http/route';
 import { filesOf, type Read } from './files';
 import { writeZip } from './zip';
 
-export const exportsByPerson: RateLimit = {
+const exportsByPerson: RateLimit = {
   name: 'export',
   most: 20,
   perSeconds: 3600,

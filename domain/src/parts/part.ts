@@ -25,6 +25,7 @@ export const Part = defineEntity({
     archived: z.boolean(),
   }),
   reach: everyone,
+  tallies: ['onHand'],
   audited: true,
 });
 export type Part = RowOf<typeof Part>;

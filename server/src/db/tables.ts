@@ -23,14 +23,21 @@ export function isInstant(schema: unknown): boolean {
     : schema === field.instant;
 }
 
+const selectLists = new Map<string, string>();
+
 /** The select list that gives an entity's rows: each declared field by name, and no other column. */
 export function columnsOf(entity: Entity, alias = tableOf(entity)): string {
-  return entity.fields
-    .map(name => {
-      const column = `${alias}.${columnOf(name)}`;
-      return `${isInstant(entity.schema.shape[name]) ? isoInstant(column) : column} as "${name}"`;
-    })
-    .join();
+  const key = `${entity.name} ${alias}`;
+  const list =
+    selectLists.get(key) ??
+    entity.fields
+      .map(name => {
+        const column = `${alias}.${columnOf(name)}`;
+        return `${isInstant(entity.schema.shape[name]) ? isoInstant(column) : column} as "${name}"`;
+      })
+      .join();
+  selectLists.set(key, list);
+  return list;
 }
 
 /** `clauses` is the SQL that follows `select … from table`. */

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Person } from '@pilotlight/domain';
 import pg from 'pg';
 import type { Database } from './pool';
@@ -56,6 +57,19 @@ export function asShop<T>(database: Database, shopId: string, work: Work<T>) {
   );
 }
 
+const roleOf = (member: Member) =>
+  member.permissions.includes('seeAllJobs')
+    ? 'pilotlight_overseer'
+    : 'pilotlight_person';
+
+/** Names a statement, so that it is planned once for each connection. Row security needs a plan for each role. */
+export const preparedFor = (member: Member, text: string) => ({
+  name: createHash('sha256')
+    .update(roleOf(member) + text)
+    .digest('base64url'),
+  text,
+});
+
 /**
  * Reads one snapshot of what the row policies give this person. A technician's own jobs
  * are those of the working set, unless `withOlderJobs` asks for the slower, whole list.
@@ -66,9 +80,7 @@ export function asPerson<T>(
   work: Work<T>,
   { withOlderJobs = false } = {},
 ) {
-  const role = member.permissions.includes('seeAllJobs')
-    ? 'pilotlight_overseer'
-    : 'pilotlight_person';
+  const role = roleOf(member);
   const identity = settings({
     shop: member.shopId,
     person: member.id,

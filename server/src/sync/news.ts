@@ -1,4 +1,4 @@
-import type { Sql } from '../db/transaction';
+import { preparedFor, type Member, type Sql } from '../db/transaction';
 import { stillAssigned } from '../store';
 import type { Cursor } from './cursor';
 
@@ -15,13 +15,11 @@ export interface News {
 
 export async function readNews(
   sql: Sql,
-  personId: string,
+  member: Member,
   cursor: Cursor | undefined,
 ): Promise<News | undefined> {
   const since = cursor?.head ?? stillAssigned;
-  const { rows } = await sql.query<News>({
-    name: 'read-news',
-    text: `select seq as head, token,
+  const text = `select seq as head, token,
              exists (select from commits where seq = $1 and token = $2) as "canResume",
              array(select distinct unnest(entities) from commits where seq > $3) as entities,
              to_json(array(select unnest(item_ids) from commits where seq > $1 and user_id::text = $4)) as receipts,
@@ -29,9 +27,13 @@ export async function readNews(
              exists (
                select from assignments where to_seq > $1 and (from_seq > $1 or to_seq < ${stillAssigned})
              ) as "isReassigned"
-           from commits order by seq desc limit 1`,
-    values: [since, cursor?.token, cursor?.pass?.from || since, personId],
-  });
+           from commits order by seq desc limit 1`;
+  const { rows } = await sql.query<News>(preparedFor(member, text), [
+    since,
+    cursor?.token,
+    cursor?.pass?.from || since,
+    member.id,
+  ]);
   return rows[0];
 }
 

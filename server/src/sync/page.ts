@@ -1,6 +1,6 @@
 import { distinct, type Entity, type SyncPage } from '@pilotlight/domain';
 import { columnsOf, tableOf } from '../db/tables';
-import type { Sql } from '../db/transaction';
+import { preparedFor, type Member, type Sql } from '../db/transaction';
 
 interface Batch {
   json: string | null;
@@ -24,10 +24,12 @@ export class RowsAsJson {
     entity: Entity,
     clauses: string,
     values: unknown[],
+    planFor?: Member,
   ): Promise<number> {
+    const text = `select string_agg(row_to_json(r)::text, ',') as json, count(*)
+                  from (select ${columnsOf(entity)} from ${tableOf(entity)} ${clauses}) r`;
     const { rows } = await sql.query<Batch>(
-      `select string_agg(row_to_json(r)::text, ',') as json, count(*)
-       from (select ${columnsOf(entity)} from ${tableOf(entity)} ${clauses}) r`,
+      planFor ? preparedFor(planFor, text) : { text },
       values,
     );
     const { json, count = 0 } = rows[0] ?? {};

@@ -49,11 +49,13 @@ async function walk(
         ? [pass.lastSeq, pass.lastId]
         : [pass.from, highestId];
     const nextRows = rowsAfter(entity, member, pass);
-    const count = await changes.add(sql, entity, `${nextRows} limit $4`, [
-      ...after,
-      pass.to,
-      room,
-    ]);
+    const count = await changes.add(
+      sql,
+      entity,
+      `${nextRows} limit $4`,
+      [...after, pass.to, room],
+      member,
+    );
     if (count === room) {
       const { rows } = await sql.query<Pick<Pass, 'lastSeq' | 'lastId'>>(
         `select seq as "lastSeq", id as "lastId" from ${tableOf(entity)} ${nextRows} offset $4 limit 1`,
@@ -106,7 +108,7 @@ export async function pull(
   const presented = decodeCursor(since);
   const news = await readNews(
     sql,
-    member.id,
+    member,
     presented?.view === view ? presented : undefined,
   );
   if (!news) throw accessChanged();

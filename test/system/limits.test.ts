@@ -196,6 +196,18 @@ test('a request for or with too many rows is refused', async () => {
   );
 });
 
+test('an import brings only so many addresses of one customer', async () => {
+  const rows = several(
+    importLimits.addressesEach + 1,
+    index => `Elm Rentals,614-555-0199,${index + 1} Elm St`,
+  );
+  const { text } = await shop.owner.post(
+    '/imports/customers?dryRun',
+    ['Name,Phone,Address', ...rows].join('\n'),
+  );
+  expect(text).toContain('at most 1000 addresses');
+});
+
 test('one device’s requests are refused past the stated rate', async () => {
   const tech = await shop.hire('tech');
   const [device] = succeeded(

@@ -1,4 +1,4 @@
-import { field, limits } from '../core';
+import { field } from '../core';
 import type { Column } from './importer';
 
 const unprintable = /[^\P{Cc}\n]|[\p{Cs}\u200b\u202a-\u202e\ufeff]/gu;
@@ -8,11 +8,12 @@ const textFormula = /^="([^"]*)"$/;
 /** The apostrophe with which exports, ours too, keep a spreadsheet from running a cell. */
 const formulaGuard = /^'(?=\s*[=+\-@＝＋－＠]|\d+$)/;
 
+const mayNeedCleaning = /^[ =']|[^ -~]| {2}| $/;
+
 /** A cell's text as its author saw it. */
-export const cleanCell = (cell = '') =>
-  cell &&
-  cell
-    .slice(0, 2 * limits.textLength)
+export function cleanCell(cell = ''): string {
+  if (!mayNeedCleaning.test(cell)) return cell;
+  return cell
     .replace(/\r\n?/g, '\n')
     .replace(oddSpaces, ' ')
     .replace(unprintable, '')
@@ -21,21 +22,23 @@ export const cleanCell = (cell = '') =>
     .replace(textFormula, '$1')
     .replace(formulaGuard, '')
     .trim();
+}
 
 export const saysNothing = (text: string) =>
   /^(#?n\/?a|none|null|unknown|[-–—?.]*)$/i.test(text);
 
 /** Gives, for a row, the filled cells of the columns that hold one thing. */
-export const cellsIn =
-  <Role extends string>(
-    columns: readonly Column<Role>[],
-    cells: readonly string[],
-  ) =>
-  (role: Role): string[] =>
-    columns
-      .filter(column => column.role === role)
-      .map(column => cleanCell(cells[column.index]))
-      .filter(Boolean);
+export function cellsIn<Role extends string>(
+  columns: readonly Column<Role>[],
+  cells: readonly string[],
+) {
+  const byRole = new Map<Role | null, string[]>();
+  for (const { role, index } of columns) {
+    const text = cleanCell(cells[index]);
+    if (text) byRole.set(role, [...(byRole.get(role) ?? []), text]);
+  }
+  return (role: Role): string[] => byRole.get(role) ?? [];
+}
 
 export const oneLine = (text = '') => text.replace(/\s+/g, ' ');
 

@@ -119,6 +119,18 @@ describe('a customer’s row', () => {
     });
   });
 
+  it.each(['Phone', 'Email', 'Address'])(
+    'does not pick through a page of text under %s',
+    heading => {
+      expect(
+        customerWith({ [heading]: '5 Elm St;'.repeat(500) }),
+      ).toMatchObject({
+        lines: [],
+        problems: [{ reason: expect.stringContaining('too long') }],
+      });
+    },
+  );
+
   it('keeps in the notes what has no field', () => {
     expect(
       customerWith({

@@ -10,6 +10,8 @@ import Papa from 'papaparse';
 import { rowTooLong, Sheet, unreadable } from './sheet';
 
 const separators = [',', ';', '\t', '|'];
+/** How many characters are parsed before other requests get a turn. */
+const usualPiece = 10_000;
 const separatorLine = /^"?sep=(.)"?[,;\t]*\n/i;
 
 function textOf(bytes: Uint8Array): string {
@@ -51,18 +53,28 @@ function withQuotesFirst(text: string, separator: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
-function linesIn(text: string, delimiter: string) {
-  const lines: { cells: string[]; end: number; isBroken: boolean }[] = [];
-  Papa.parse<string[]>(text, {
+/** The whole rows in a piece of the text, each with the place where the next begins. */
+function linesIn(
+  text: string,
+  start: number,
+  length: number,
+  delimiter: string,
+) {
+  const lines: { cells: string[]; next: number; isBroken: boolean }[] = [];
+  Papa.parse<string[]>(text.slice(start, start + length), {
     delimiter,
     newline: '\n',
     step: ({ data, meta, errors }) =>
       lines.push({
         cells: data,
-        end: meta.cursor,
+        next: start + meta.cursor,
         isBroken: errors.length > 0,
       }),
   });
+  // The last may be cut short, unless the text ends with it.
+  const last = lines.pop();
+  if (last && start + length >= text.length)
+    lines.push({ ...last, next: text.length });
   return lines;
 }
 
@@ -78,13 +90,12 @@ export async function readCsv(
   const sheet = new Sheet();
   let number = 0;
   for (let start = 0; start < text.length; await breathe()) {
-    const end = start + importLimits.rowLength;
-    const lines = linesIn(text.slice(start, end), separator);
-    // The last may be cut short, so the next piece begins with it.
-    if (end < text.length) lines.pop();
-    const last = lines.at(-1);
-    if (!last) throw rowTooLong(number + 1);
-    for (const { cells, isBroken } of lines) {
+    let lines = linesIn(text, start, usualPiece, separator);
+    if (lines.length === 0)
+      lines = linesIn(text, start, importLimits.rowLength, separator);
+    if (lines.length === 0) throw rowTooLong(number + 1);
+    for (const { cells, next, isBroken } of lines) {
+      start = next;
       number += 1;
       // It has swallowed the rows after it, so carrying on would lose them unseen.
       if (isBroken)
@@ -93,7 +104,6 @@ export async function readCsv(
         );
       sheet.add(number, cells);
     }
-    start = end < text.length ? start + last.end : end;
   }
   return sheet;
 }

@@ -14,6 +14,9 @@ import type { Leftovers } from './contacts';
 export type Place = Pick<Address, 'line' | 'lat' | 'lng'>;
 type Parts = (role: AddressRole) => string[];
 
+/** Each street repeats the town, so without a bound the work would grow as the square of the text. */
+const longestSet = 4 * limits.lineLength;
+
 const unitedStates = /^(u\.?s\.?a?\.?|united states( of america)?)$/i;
 const startsWithHouse = /^\d+[a-z]? \S+ \S/i;
 const endsWithZip = /\s\d{5}(-\d{4})?$/;
@@ -115,6 +118,9 @@ export function placesIn(
   names: readonly string[],
   leftovers: Leftovers,
 ): Place[] {
+  const whole = addressRoles.flatMap(cells).join(', ');
+  if (!whole || leftovers.keepIfLonger(longestSet, 'Address', whole)) return [];
+
   // Google Contacts puts several addresses in one set of columns, with ::: in every cell.
   const layers: Partial<Record<AddressRole, string[]>>[] = [];
   for (const role of addressRoles) {
@@ -131,11 +137,15 @@ export function placesIn(
   return layers.flatMap(layer => {
     const parts: Parts = role => layer[role] ?? [];
     const pin = pinOf(parts, leftovers);
-    return linesOf(parts, names).flatMap((line, index) => {
-      if (line.length <= limits.lineLength)
-        return { line, lat: null, lng: null, ...(index === 0 && pin) };
-      leftovers.keep('Address', line, 'is too long for an address');
-      return [];
-    });
+    return linesOf(parts, names)
+      .filter(
+        line => !leftovers.keepIfLonger(limits.lineLength, 'Address', line),
+      )
+      .map((line, index) => ({
+        line,
+        lat: null,
+        lng: null,
+        ...(index === 0 && pin),
+      }));
   });
 }

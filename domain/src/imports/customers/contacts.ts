@@ -1,4 +1,4 @@
-import { distinct, field } from '../../core';
+import { distinct, field, limits } from '../../core';
 import { dialableNumber } from '../../phones';
 import { quoted, restoredDigits, saysNothing } from '../cells';
 
@@ -6,6 +6,13 @@ import { quoted, restoredDigits, saysNothing } from '../cells';
 export class Leftovers {
   readonly notes: string[] = [];
   readonly remarks: string[] = [];
+
+  /** Keeps a text that is too long to be what its column says, and tells whether it was. */
+  keepIfLonger(length: number, label: string, text: string): boolean {
+    if (text.length > length)
+      this.keep(label, text, `is too long for “${label}”`);
+    return text.length > length;
+  }
 
   keep(label: string, text: string, fault?: string) {
     this.notes.push(`${label}: ${text}`);
@@ -39,10 +46,14 @@ function phonesInPiece(piece: string, leftovers: Leftovers): string[] {
   if (isFaulty) leftovers.keep('Phone', piece, 'is not a whole phone number');
   // Words such as “wife” or “after 5” are worth having.
   else if (/[\p{L}\d]/u.test(rest)) leftovers.keep('Phone', piece);
-  return numbers.map(number => dialableNumber(number) ?? number);
+  // Without its leading 1, a number takes the quick way.
+  return numbers.map(
+    number => dialableNumber(number.replace(/^\+?1[ .-]?/, '')) ?? number,
+  );
 }
 
 export function phonesIn(cell: string, leftovers: Leftovers): string[] {
+  if (leftovers.keepIfLonger(limits.lineLength, 'Phone', cell)) return [];
   const text = restoredDigits(cell);
   if (text === null) {
     leftovers.keep(
@@ -63,7 +74,11 @@ export function phonesIn(cell: string, leftovers: Leftovers): string[] {
 const standInEmail = /^(no|none|na|no-?e?mail|unknown)@/i;
 
 export function emailsIn(cell: string, leftovers: Leftovers): string[] {
-  if (saysNothing(cell)) return [];
+  if (
+    saysNothing(cell) ||
+    leftovers.keepIfLonger(limits.lineLength, 'Email', cell)
+  )
+    return [];
   const emails = cell
     .split(/[\s,;:|/<>()"]+/)
     .filter(word => word.includes('@'))

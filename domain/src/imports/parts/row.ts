@@ -70,7 +70,12 @@ export const partReader =
 
     function count(role: PartRole) {
       const value = countIn(cell(role) || '0');
-      refuse(role, field.count.safeParse(value).error?.issues[0]?.message);
+      refuse(
+        role,
+        Number.isNaN(value)
+          ? 'Write a whole number, like 4 or 1200.'
+          : field.count.safeParse(value).error?.issues[0]?.message,
+      );
       return value;
     }
 

@@ -15,6 +15,7 @@ import {
   useSplitSelection,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { ImportLink } from '../../imports';
 import { PartDetail } from '../components/PartDetail';
 import { PartRow } from '../components/PartRow';
 import { PartSheet } from '../components/PartSheet';
@@ -108,6 +109,7 @@ export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
         title: 'No parts yet',
         message:
           'List what you stock, and the count follows every job and sale.',
+        children: <ImportLink kind="parts" />,
         action: {
           label: 'Add a part',
           icon: 'add',

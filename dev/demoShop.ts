@@ -15,7 +15,10 @@ export async function ensureDemoShop(url: string, standIns: StandIns) {
     `dana@${demoLogins.domain}`,
     demoLogins.password,
   ).catch(() => undefined);
-  if (owner) return void (await standIns.connect(url, owner.session));
+  if (owner) {
+    await standIns.connect(url, owner.session);
+    return;
+  }
 
   const shop = await buildSampleShop(url, demoLogins, {
     days: 35,
@@ -23,5 +26,10 @@ export async function ensureDemoShop(url: string, standIns: StandIns) {
     customers: 560,
   });
   await addStockAndClaims(shop);
-  await standIns.connect(url, shop.owner.session);
+  const line = await standIns.connect(url, shop.owner.session);
+  await line.missCall('+12165550131');
+  await line.text(
+    '+12165550131',
+    'Our dishwasher is full of water and beeping',
+  );
 }

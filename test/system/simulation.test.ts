@@ -1,6 +1,8 @@
 import { commandLine } from '../support/command';
 import { postgresUrl } from '../support/database';
+import { fillShop } from '../support/fullShop';
 import { serverForThisFile } from '../support/server';
+import { standInsForThisFile } from '../support/standIns';
 import { simulate } from './simulation/simulate';
 
 // SEEDS=1-1000 runs a range, and SEEDS=37 one seed.
@@ -10,6 +12,7 @@ const [first, last = first] = (process.env.SEEDS ?? '1-5')
 const seedsPerTest = 25;
 
 const server = serverForThisFile();
+const standIns = standInsForThisFile();
 const pilotlight = commandLine();
 
 const starts = Array.from(
@@ -29,7 +32,12 @@ it.each(starts)(
       seed <= Math.min(last, start + seedsPerTest - 1);
       seed++
     ) {
-      await simulate(seed, server, [server.url, ...secondProcess]).catch(
+      // Some start with a row of every entity, those that only the server writes too.
+      const full =
+        seed % seedsPerTest === 1
+          ? await fillShop(server, standIns)
+          : undefined;
+      await simulate(seed, server, [server.url, ...secondProcess], full).catch(
         error => {
           throw new Error(`Seed ${seed}: ${error.stack}`);
         },

@@ -5,6 +5,7 @@ import { asShop } from '../../../server/src/db/transaction';
 import { onBehalfOf, shelveSettled } from '../../../server/src/store';
 import { Account } from '../../support/account';
 import { syncFully } from '../../support/device';
+import type { FullShop } from '../../support/fullShop';
 import type { TestServer } from '../../support/server';
 import { signUpShop } from '../../support/shop';
 import {
@@ -33,11 +34,14 @@ export async function simulate(
   seed: number,
   server: TestServer,
   serverUrls: string[],
+  start?: FullShop,
 ) {
   const chance = new Chance(seed);
   const { database, writer } = server.services;
-  const shop = await signUpShop(server);
-  const techs = [await shop.hire('tech'), await shop.hire('tech')];
+  const shop = start?.shop ?? (await signUpShop(server));
+  const techs = start
+    ? [start.tech, start.colleague]
+    : [await shop.hire('tech'), await shop.hire('tech')];
   const again = ({ email, password }) =>
     Account.signIn(server.url, email, password);
   const accounts = [
@@ -64,7 +68,7 @@ export async function simulate(
         [shop.id],
       )
     ).rows.map(row => [row.id, row.amount_cents] as const);
-  const moneyTaken = new Map<string, number>();
+  const moneyTaken = new Map<string, number>(await paymentsOnServer());
   const mayBeLost = new Set<string>();
   let restore = await snapshotShop(database, shop.id);
 
@@ -176,8 +180,5 @@ export async function simulate(
   expectSoundStock(
     everything,
     await asShop(database, shop.id, sql => selectRows(sql, PartMovement)),
-  );
-  return Object.entries(contentsOf(everything)).flatMap(([name, rows]) =>
-    rows.length > 0 ? name : [],
   );
 }

@@ -7,6 +7,7 @@ export * from './auth';
 export * from './booking';
 export * from './brand';
 export * from './cards';
+export * from './catalog';
 export * from './core';
 export * from './counter';
 export * from './customers';

@@ -5,6 +5,8 @@ create table parts (
   sku_key text not null,
   name text not null,
   category text not null check (category in ('part', 'appliance')),
+  price_cents integer check (price_cents >= 0),
+  past_prices_cents integer[] not null,
   on_hand integer not null check (on_hand >= 0),
   reorder_at integer not null check (reorder_at >= 0),
   needs_recount boolean not null,
@@ -12,17 +14,7 @@ create table parts (
   primary key (shop_id, id)
 );
 create index on parts (sku_key);
-call store_entity('parts', 'true');
-
-create table part_prices (
-  shop_id uuid not null,
-  id uuid not null,
-  price_cents integer not null check (price_cents >= 0),
-  past_prices_cents integer[] not null,
-  primary key (shop_id, id),
-  foreign key (shop_id, id) references parts deferrable initially deferred
-);
-call store_entity('part_prices', $$ (select sees_prices()) $$);
+call store_entity('parts', $$ (select sees_prices() or can('manageParts')) $$);
 
 create table part_costs (
   shop_id uuid not null,
@@ -69,4 +61,4 @@ create index on part_movements (job_id) where job_id is not null;
 create index on part_movements (document_id) where document_id is not null;
 create index on part_movements (shop_id) where status = 'open';
 call store_entity('part_movements', $$
-  (select can('manageParts') or can('seeAllInvoices')) or job_id in (select id from my_jobs()) $$);
+  (select can('manageParts') or can('seeAllInvoices')) or job_id in (select id from my_jobs() where sees_prices()) $$);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { formatMoney } from '../amounts';
+import { Part } from '../catalog';
 import {
   checked,
   conflict,
@@ -21,7 +22,7 @@ import {
 import { Document } from './document';
 import { describeDocument } from './documentRules';
 import { appendLine, lineFields, LineItem, linesOf } from './lineItem';
-import { checkListedPrice, PartPrice, PriceItem } from './priceList';
+import { checkListedPrice, PriceItem } from './priceList';
 import { retotal } from './standing';
 import { lineCents } from './totals';
 
@@ -70,8 +71,12 @@ function editableLine(
 }
 
 /** Where a line's price comes from, if it is a listed one. */
-export const listingOf = (rows: Rows, { partId, priceItemId }: LineItem) =>
-  rows.find(PartPrice, partId) ?? rows.find(PriceItem, priceItemId);
+export function listingOf(rows: Rows, { partId, priceItemId }: LineItem) {
+  const part = rows.find(Part, partId);
+  return part && part.priceCents !== null
+    ? part
+    : rows.find(PriceItem, priceItemId);
+}
 
 function checkPrice(change: Change, line: LineItem, before?: LineItem) {
   if (line.unitCents < 0) demandAtTheTime(change, 'changePrices');

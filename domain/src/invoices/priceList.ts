@@ -5,6 +5,7 @@ import {
   defineRule,
   distinct,
   field,
+  isPresent,
   sortedBy,
   type Change,
   type RowOf,
@@ -16,18 +17,20 @@ import { lineCategories, lineCategoryLabels } from './categories';
 
 /** Anything that the shop sells at a set price. */
 export interface Listing {
-  priceCents: number;
+  priceCents: number | null;
   /** A device that was offline may still have sold at one of these. */
   pastPricesCents: number[];
 }
 
 /** The fields to store when a listed price changes. */
-export const repriced = (listing: Listing, priceCents: number): Listing => ({
+export const repriced = <Price extends number | null>(
+  listing: Listing,
+  priceCents: Price,
+) => ({
   priceCents,
-  pastPricesCents: distinct([
-    ...listing.pastPricesCents,
-    listing.priceCents,
-  ]).filter(cents => cents !== priceCents),
+  pastPricesCents: distinct([...listing.pastPricesCents, listing.priceCents])
+    .filter(isPresent)
+    .filter(cents => cents !== priceCents),
 });
 
 /** Anyone may charge a price that the shop really had. Any other takes a permission. */
@@ -66,19 +69,6 @@ export const PriceItem = defineEntity({
   audited: true,
 });
 export type PriceItem = RowOf<typeof PriceItem>;
-
-/** The selling price of a part, under the part's id. A part without one is priced on each invoice. */
-export const PartPrice = defineEntity({
-  name: 'partPrice',
-  noun: 'part price',
-  schema: z.object({
-    id: field.id,
-    priceCents: field.cents,
-    pastPricesCents: z.array(field.cents),
-  }),
-  reach: PriceItem.reach,
-});
-export type PartPrice = RowOf<typeof PartPrice>;
 
 /** What is on offer, by category and name. */
 export const priceList = (rows: Rows) =>

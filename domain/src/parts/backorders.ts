@@ -1,8 +1,8 @@
 import { raiseAlert } from '../alerts';
+import { Part } from '../catalog';
 import { derivedId, sortedBy, type Change, type Rows } from '../core';
 import { isFinished, Job } from '../jobs';
-import { insertMovement, PartMovement } from './movement';
-import { Part } from './part';
+import { insertMovement, isOrder, PartMovement } from './movement';
 
 /** Oldest first. */
 export const openBackorders = (rows: Rows) =>
@@ -126,6 +126,7 @@ export function fillBackorders(change: Change, partId: string) {
     const { onHand } = change.get(Part, partId);
     if (onHand <= 0) return;
     if (backorder.partId !== partId) continue;
+    if (isOrder(backorder) && backorder.qty > onHand) continue;
     const { status } = lowerBackorder(change, backorder, onHand, 'fulfilled');
     if (status === 'fulfilled') announceArrival(change, backorder);
   }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { shareOf } from '../amounts';
+import { Part } from '../catalog';
 import {
   defineEntity,
   defineRule,
@@ -8,7 +9,6 @@ import {
   whenChanged,
   type RowOf,
 } from '../core';
-import { Part } from './part';
 
 /** What each one cost on one purchase. With a quantity of zero it is only a quote. */
 export const PartCost = defineEntity({

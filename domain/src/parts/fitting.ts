@@ -1,4 +1,5 @@
-import { can, seesPrices, type Actor } from '../access';
+import { can, type Actor } from '../access';
+import { Part, seesParts } from '../catalog';
 import { derivedId, invalid, type Change, type Rows } from '../core';
 import { Customer } from '../customers';
 import {
@@ -13,26 +14,37 @@ import {
   linesOf,
   mostLines,
   newestFirst,
-  PartPrice,
   retotal,
   type TaxRates,
 } from '../invoices';
 import { isOnCrew, Job, leftCrewLately, notYourJob } from '../jobs';
 import { demandAtTheTime } from '../people';
 import { seesAllMovements } from './movement';
-import { takeOut } from './outgoing';
-import { Part } from './part';
 
 /** A part as a line of a bill, at its listed price. */
-export const lineForPart = (rows: Rows, { id, category, name, sku }: Part) => ({
+export const lineForPart = ({ id, category, name, sku, priceCents }: Part) => ({
   partId: id,
   category,
   description: `${name} (${sku})`,
-  unitCents: rows.find(PartPrice, id)?.priceCents ?? 0,
+  unitCents: priceCents ?? 0,
 });
 
 export const mayFitParts = (actor: Actor, job: Job) =>
-  seesAllMovements(actor) || isOnCrew(job, actor.id);
+  seesAllMovements(actor) || (seesParts(actor) && isOnCrew(job, actor.id));
+
+export function jobTakingParts(change: Change, jobId: string): Job {
+  const { actor } = change;
+  if (!seesParts(actor)) demandAtTheTime(change, 'writeInvoices');
+  const job = change.get(Job, jobId);
+  if (
+    seesAllMovements(actor) ||
+    isOnCrew(job, actor.id) ||
+    leftCrewLately(change, job)
+  ) {
+    return job;
+  }
+  throw notYourJob();
+}
 
 const openInvoiceOf = (rows: Rows, jobId: string) =>
   newestFirst(rows.where(Document, 'jobId', jobId)).find(isUnsettledInvoice);
@@ -52,7 +64,7 @@ interface Fitting {
 /** How this device would bill a use. Sent with it, this keeps the server to the same invoice, price and rates. */
 export const billingAsSeen = (rows: Rows, { id, jobId, partId }: Fitting) => ({
   documentId: openInvoiceOf(rows, jobId)?.id ?? draftIdFor(id),
-  unitCents: rows.find(PartPrice, partId)?.priceCents,
+  unitCents: rows.find(Part, partId)?.priceCents ?? undefined,
   taxRates: currentTaxRates(rows),
 });
 
@@ -82,23 +94,16 @@ function invoiceFor(change: Change, job: Job, fitting: Fitting): Document {
 
 function checkSeenPrice(change: Change, { partId, unitCents }: Fitting) {
   if (unitCents === undefined) return;
-  const listing = change.find(PartPrice, partId);
-  if (listing) checkListedPrice(change, listing, unitCents);
+  const part = change.get(Part, partId);
+  if (part.priceCents !== null) checkListedPrice(change, part, unitCents);
   else demandAtTheTime(change, 'writeInvoices');
 }
 
 /** Takes a part for a job and bills it. That needs no right to write invoices, since the price is the shop's. */
 export function fitPart(change: Change, fitting: Fitting) {
   const { id, partId, jobId, qty, unitCents } = fitting;
-  const job = change.get(Job, jobId);
-  if (!mayFitParts(change.actor, job) && !leftCrewLately(change, job)) {
-    throw notYourJob();
-  }
-  if (!change.onServer && !seesPrices(change.actor)) {
-    return takeOut(change, { id, partId, jobId, qty, kind: 'use' });
-  }
-
-  const listed = lineForPart(change, change.get(Part, partId));
+  const job = jobTakingParts(change, jobId);
+  const listed = lineForPart(change.get(Part, partId));
   const invoice = invoiceFor(change, job, fitting);
   if (!can(change.actor, 'manageParts')) demandDocumentAccess(change, invoice);
   if (linesOf(change, invoice.id).length >= mostLines) {

@@ -1,5 +1,5 @@
+import { Part } from '../catalog';
 import type { Feature } from '../core';
-import { PartPrice } from '../invoices';
 import {
   addPartCost,
   correctPartCost,
@@ -14,7 +14,6 @@ import {
   stockFollowsLines,
   voidsPutStockBack,
 } from './outgoing';
-import { Part } from './part';
 import { addPart, editPart } from './partRules';
 
 export {
@@ -34,11 +33,10 @@ export { billingAsSeen, lineForPart, mayFitParts } from './fitting';
 export { PartMovement, stockEffect } from './movement';
 export * from './movementRules';
 export { usesOf } from './outgoing';
-export * from './part';
 export * from './partRules';
 
 export const partsFeature: Feature = {
-  entities: [Part, PartPrice, PartCost, PartCostTotal, PartMovement],
+  entities: [Part, PartCost, PartCostTotal, PartMovement],
   rules: [addPart, editPart, moveStock, addPartCost, correctPartCost],
   reactions: [
     costsAreSummed,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { can, type Actor } from '../access';
+import { Part, seesParts } from '../catalog';
 import {
   defineEntity,
   field,
@@ -9,7 +10,6 @@ import {
 } from '../core';
 import { Document } from '../invoices';
 import { Job } from '../jobs';
-import { Part } from './part';
 
 export const movementKind = z.enum([
   'receive',
@@ -42,7 +42,10 @@ export const PartMovement = defineEntity({
   links: { partId: Part, jobId: Job, documentId: Document },
   travelsWith: 'jobId',
   settledOn: ({ status, at }) => (status === 'open' ? null : at),
-  reach: actor => (seesAllMovements(actor) ? 'all' : 'some'),
+  reach(actor) {
+    if (seesAllMovements(actor)) return 'all';
+    return seesParts(actor) ? 'some' : 'none';
+  },
   audited: true,
 });
 export type PartMovement = RowOf<typeof PartMovement>;
@@ -59,8 +62,14 @@ export const insertMovement = (change: Change, movement: NewMovement) =>
     ...movement,
   });
 
+/** A backorder that someone asked for, where the others follow from a use or a sale. */
+export const isOrder = ({ kind, jobId, documentId }: PartMovement) =>
+  kind === 'backorder' && jobId !== null && documentId === null;
+
 /** What a movement adds to the shelf. A use counts in full, and its open backorder makes up what the shelf lacked. */
-export function stockEffect({ kind, qty, status }: PartMovement): number {
+export function stockEffect(movement: PartMovement): number {
+  const { kind, qty, status } = movement;
+  if (isOrder(movement)) return status === 'fulfilled' ? -qty : 0;
   if (kind === 'backorder') return status === 'open' ? qty : 0;
   if (status === 'closed') return 0;
   return kind === 'receive' || kind === 'recount' ? qty : -qty;
@@ -70,10 +79,14 @@ export function stockEffect({ kind, qty, status }: PartMovement): number {
 export const stockFollowsMovements = whenChanged(
   PartMovement,
   (change, before, after) => {
-    if (!after) return;
-    const { id, onHand } = change.get(Part, after.partId);
+    const movement = after ?? before;
+    if (!movement || (!after && !isOrder(movement))) return;
+    const { id, onHand } = change.get(Part, movement.partId);
     change.patch(Part, id, {
-      onHand: onHand + stockEffect(after) - (before ? stockEffect(before) : 0),
+      onHand:
+        onHand +
+        (after ? stockEffect(after) : 0) -
+        (before ? stockEffect(before) : 0),
     });
   },
 );

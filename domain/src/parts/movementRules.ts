@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Part } from '../catalog';
 import {
   defineRule,
   demand,
@@ -10,15 +11,15 @@ import {
 import { seenTaxRates } from '../invoices';
 import { fillBackorders } from './backorders';
 import { PartCost } from './costs';
-import { fitPart } from './fitting';
+import { fitPart, jobTakingParts } from './fitting';
 import {
   insertMovement,
   movementKind,
   PartMovement,
   type NewMovement,
 } from './movement';
+import { orderPart } from './orders';
 import { takeOut } from './outgoing';
-import { Part } from './part';
 
 export const movementLabels: Record<PartMovement['kind'], string> = {
   receive: 'Received',
@@ -73,16 +74,14 @@ export const moveStock = defineRule({
   input: z.object({
     id: field.id,
     partId: field.id,
-    kind: movementKind.exclude(
-      ['backorder'],
-      'Use receive, use, sell, return or recount. A backorder follows from using more than is in stock.',
-    ),
+    kind: movementKind,
     /** For a recount, how many are on the shelf. */
     qty: field.count.default(1),
     /** For a receipt, what each one cost. */
     costCents: field.cents.nullish(),
-    // The rest are for a use.
+    /** For a use or a backorder. */
     jobId: field.id.nullish(),
+    // The rest are for a use.
     documentId: field.id.optional(),
     unitCents: field.cents.optional(),
     taxRates: seenTaxRates.optional(),
@@ -94,11 +93,16 @@ export const moveStock = defineRule({
     if (qty === 0 && kind !== 'recount') throw invalid(atLeastOne, 'qty');
     if (kind === 'use' && jobId) return fitPart(change, { ...input, jobId });
 
-    demand(change.actor, 'manageParts');
     const movement = { id, partId, kind, qty };
+    if (kind === 'backorder' && jobId) {
+      return orderPart(change, jobTakingParts(change, jobId), movement);
+    }
+
+    demand(change.actor, 'manageParts');
     switch (kind) {
       case 'use':
-        throw invalid('Name the job on which the part was used.', 'jobId');
+      case 'backorder':
+        throw invalid('Name the job that the part is for.', 'jobId');
       case 'sell':
         return takeOut(change, movement);
       case 'receive':

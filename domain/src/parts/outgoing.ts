@@ -1,3 +1,4 @@
+import { Part } from '../catalog';
 import {
   invalid,
   sortedBy,
@@ -7,7 +8,7 @@ import {
   type Rows,
 } from '../core';
 import { Document, LineItem, linesOf, retotal } from '../invoices';
-import { Job } from '../jobs';
+import { isFinished, Job } from '../jobs';
 import {
   askForRecount,
   backorderShortfall,
@@ -16,13 +17,20 @@ import {
   lowerBackorder,
   openBackorderOf,
 } from './backorders';
-import { insertMovement, PartMovement, type NewMovement } from './movement';
-import { Part } from './part';
+import { drawOnOrders, standingOrdersOf } from './orders';
+import {
+  insertMovement,
+  isOrder,
+  PartMovement,
+  type NewMovement,
+} from './movement';
 
 // Stock goes out with an invoice line, however the line was made, and comes back when the line no longer stands.
 
 export function takeOut(change: Change, movement: NewMovement) {
-  backorderShortfall(change, insertMovement(change, movement));
+  const outgoing = insertMovement(change, movement);
+  drawOnOrders(change, outgoing);
+  backorderShortfall(change, outgoing);
 }
 
 const takenQty = ({ status, qty }: PartMovement) =>
@@ -97,6 +105,7 @@ function takeOutAsQuoted(change: Change, jobId: string, movement: NewMovement) {
     },
   );
   const use = insertMovement(change, movement);
+  drawOnOrders(change, use);
   let left = use.qty;
   for (const { line } of earlier) {
     if (left <= 0) break;
@@ -168,13 +177,20 @@ export const stockFollowsJobs = whenChanged(Job, (change, before, after) => {
     change.patch(PartMovement, id, { status: 'closed' });
 
   if (before.status === 'NeedsParts') {
-    backordersOfJob(change, after.id, 'fulfilled').forEach(close);
+    backordersOfJob(change, after.id, 'fulfilled')
+      .filter(backorder => !isOrder(backorder))
+      .forEach(close);
   } else if (before.status === 'Canceled') {
     for (const invoice of change.where(Document, 'jobId', after.id)) {
       followInvoice(change, invoice);
     }
   }
 
+  for (const order of isFinished(after)
+    ? standingOrdersOf(change, after.id).map(close)
+    : []) {
+    fillBackorders(change, order.partId);
+  }
   if (after.status === 'Canceled') {
     releaseParts(change, after.id);
   } else if (after.status === 'Completed') {

@@ -1,17 +1,9 @@
 import * as z from 'zod';
-import { seesPrices } from '../access';
-import {
-  defineRule,
-  field,
-  forbidden,
-  isPresent,
-  perform,
-  type Change,
-} from '../core';
-import { PartPrice, repriced } from '../invoices';
+import { Part, partFields, partWithSku, skuKeyOf } from '../catalog';
+import { defineRule, field, isPresent, perform, type Change } from '../core';
+import { repriced } from '../invoices';
 import { PartCost } from './costs';
 import { insertMovement } from './movement';
-import { Part, partFields, partWithSku, skuKeyOf } from './part';
 
 const amounts = {
   priceCents: field.cents.nullish(),
@@ -27,23 +19,6 @@ export const newPartInput = z.object({
   ...amounts,
 });
 export type NewPart = z.input<typeof newPartInput>;
-
-function setPrice(change: Change, id: string, priceCents: number | null) {
-  if (!seesPrices(change.actor)) {
-    throw forbidden('Only someone who sees prices can set one.');
-  }
-  const listing = change.find(PartPrice, id);
-  if (priceCents !== null) {
-    change.upsert(PartPrice, {
-      id,
-      ...(listing
-        ? repriced(listing, priceCents)
-        : { priceCents, pastPricesCents: [] }),
-    });
-  } else if (listing) {
-    change.remove(PartPrice, id);
-  }
-}
 
 const noteCost = (
   change: Change,
@@ -71,6 +46,8 @@ export const addPart = defineRule({
       id,
       ...values,
       skuKey: skuKeyOf(values.sku),
+      priceCents: priceCents ?? null,
+      pastPricesCents: [],
       onHand: 0,
       needsRecount: false,
       archived: false,
@@ -83,7 +60,6 @@ export const addPart = defineRule({
         qty: onHand,
       });
     }
-    if (isPresent(priceCents)) setPrice(change, id, priceCents);
     if (isPresent(lastCostCents)) noteCost(change, id, lastCostCents, onHand);
   },
 });
@@ -96,9 +72,10 @@ export const editPart = defineRule({
   apply(change, { id, priceCents, lastCostCents, ...values }) {
     change.patch(Part, id, {
       ...values,
+      ...(priceCents !== undefined &&
+        repriced(change.get(Part, id), priceCents)),
       skuKey: values.sku && skuKeyOf(values.sku),
     });
-    if (priceCents !== undefined) setPrice(change, id, priceCents);
     if (isPresent(lastCostCents)) noteCost(change, id, lastCostCents, 0);
   },
 });

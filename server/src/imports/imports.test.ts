@@ -7,7 +7,6 @@ import {
   importLimits,
   Part,
   PartCost,
-  PartPrice,
   settleDuplicate,
 } from '@pilotlight/domain';
 import { succeeded } from '../../../test/support/account';
@@ -143,13 +142,8 @@ it('finds the list in a workbook, with its numbers as they were meant', async ()
     skipped: 2,
   });
   const rows = await owner.rows();
-  expect([
-    rows.all(Part),
-    rows.all(PartPrice),
-    rows.all(PartCost),
-  ]).toMatchObject([
-    [{ sku: '5304506469', name: 'Drain pump', onHand: 4 }],
-    [{ priceCents: 1999 }],
+  expect([rows.all(Part), rows.all(PartCost)]).toMatchObject([
+    [{ sku: '5304506469', name: 'Drain pump', onHand: 4, priceCents: 1999 }],
     [{ costCents: 713 }],
   ]);
 });

@@ -1,4 +1,4 @@
-import { seesPrices } from '@pilotlight/domain';
+import { seesParts } from '@pilotlight/domain';
 import type { FullShop } from '.';
 import { claimed, decided, moved, partLine, sold, stocked } from '../stock';
 
@@ -23,7 +23,7 @@ export async function fillGoods({
     stocked(1, {
       sku: 'CMP-990',
       name: 'Compressor',
-      priceCents: plants.cents('a part’s price', seesPrices),
+      priceCents: plants.cents('a part’s price', seesParts),
     }),
     moved('receive', partId, 2, { costCents: cost('a received part’s cost') }),
   );

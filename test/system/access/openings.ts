@@ -64,7 +64,6 @@ export const technicianTables = [
   'leads',
   'line_items',
   'part_movements',
-  'part_prices',
   'parts',
   'photo_files',
   'photos',
@@ -86,8 +85,8 @@ export const technicianAmounts = [
   'documents.tax_cents',
   'documents.total_cents',
   'line_items.unit_cents',
-  'part_prices.past_prices_cents',
-  'part_prices.price_cents',
+  'parts.past_prices_cents',
+  'parts.price_cents',
   'price_items.past_prices_cents',
   'price_items.price_cents',
 ];

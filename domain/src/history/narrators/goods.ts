@@ -1,10 +1,9 @@
+import { Part } from '../../catalog';
 import { Sale } from '../../counter';
 import type { Rows } from '../../core';
-import { PartPrice } from '../../invoices';
 import {
   goodsOf,
   movementLabels,
-  Part,
   PartCost,
   PartCostTotal,
   PartMovement,
@@ -22,14 +21,9 @@ export const goodsNarrators: Narrator[] = [
     shortName: part => part.name,
     isDerived: ({ action, after }) =>
       action === 'changed' && ('onHand' in after || 'needsRecount' in after),
-    untold: ['skuKey'],
-    essentials: ['sku'],
+    untold: ['skuKey', 'pastPricesCents'],
+    essentials: ['sku', 'priceCents'],
     labels: { sku: 'Part number' },
-  }),
-  narrate(PartPrice, {
-    kind: 'prices',
-    name: ({ id }, rows) => `the price of ${partName(rows, id)}`,
-    untold: ['pastPricesCents'],
   }),
   narrate(PartCost, {
     kind: 'parts',

@@ -1,6 +1,7 @@
 import { seesPrices } from '../../access';
 import { formatMoney } from '../../amounts';
-import { importPart, skuKeyOf, type Part } from '../../parts';
+import { skuKeyOf, type Part } from '../../catalog';
+import { importPart } from '../../parts';
 import type { Importer } from '../importer';
 import { partVocabulary, type PartRole } from './columns';
 import { partReader, type PartDraft } from './row';

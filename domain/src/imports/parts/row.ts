@@ -1,6 +1,6 @@
 import { parseAmount, type ParsedAmount } from '../../amounts';
 import { field, limits } from '../../core';
-import type { Part } from '../../parts';
+import type { Part } from '../../catalog';
 import {
   cellsIn,
   oneLine,

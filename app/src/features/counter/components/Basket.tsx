@@ -1,7 +1,7 @@
-import { lineForPart, Part, PartPrice } from '@pilotlight/domain';
+import { isPresent, lineForPart, Part } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../services/session';
-import { currentRows, useRow } from '../../../services/sync';
+import { useRow } from '../../../services/sync';
 import {
   Button,
   Card,
@@ -46,7 +46,7 @@ export function Basket({
         ? items.map(item =>
             isIt(item) ? { ...item, qty: (item.qty || 0) + 1 } : item,
           )
-        : [...items, { ...lineForPart(currentRows(), part), qty: 1 }],
+        : [...items, { ...lineForPart(part), qty: 1 }],
     );
     setPicking(false);
   }
@@ -94,7 +94,7 @@ interface ItemProps {
 
 function ItemCard({ form: { control }, item, index, onRemove }: ItemProps) {
   const part = useRow(Part, item.partId);
-  const isListed = !!useRow(PartPrice, item.partId);
+  const isListed = isPresent(part?.priceCents);
   const mayReprice = useCan('changePrices');
   const warning = part && shortfallWarning(part, item.qty);
   return (

@@ -1,10 +1,4 @@
-import {
-  formatMoney,
-  needsReorder,
-  PartPrice,
-  type Part,
-} from '@pilotlight/domain';
-import { useRow } from '../../../services/sync';
+import { formatMoney, needsReorder, type Part } from '@pilotlight/domain';
 import { Badge, ListRow, type Action } from '../../../shared/components';
 import { stockWords } from '../words';
 
@@ -25,13 +19,14 @@ interface Props {
 }
 
 export function PartRow({ part, warns, onPress }: Props) {
-  const price = useRow(PartPrice, part.id);
   return (
     <ListRow
       icon={part.category === 'part' ? 'cog-outline' : 'cube-outline'}
       title={part.name}
       subtitle={`${part.sku} · ${stockWords(part)}`}
-      value={price && formatMoney(price.priceCents)}
+      value={
+        part.priceCents === null ? undefined : formatMoney(part.priceCents)
+      }
       trailing={warns && <StockWarning part={part} />}
       chevron={false}
       onPress={onPress}

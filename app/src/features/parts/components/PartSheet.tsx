@@ -4,13 +4,10 @@ import {
   invalid,
   newPartInput,
   Part,
-  PartPrice,
   partWithSku,
-  seesPrices,
   skuKeyOf,
 } from '@pilotlight/domain';
 import { useState } from 'react';
-import { usePerson } from '../../../services/session';
 import { currentRows, newId, save } from '../../../services/sync';
 import {
   Card,
@@ -52,14 +49,7 @@ function checkIsUnlisted(sku: string) {
 }
 
 export function PartSheet({ part, onClose, onAdded = onClose }: Props) {
-  const setsPrice = seesPrices(usePerson());
-  const [opened] = useState(
-    () =>
-      part && {
-        ...part,
-        priceCents: currentRows().find(PartPrice, part.id)?.priceCents,
-      },
-  );
+  const [opened] = useState(part);
   const form = useDraftForm({
     schema,
     defaultValues: opened ?? {
@@ -109,14 +99,12 @@ export function PartSheet({ part, onClose, onAdded = onClose }: Props) {
           label="Billed as"
           options={categories}
         />
-        {setsPrice && (
-          <MoneyField
-            control={control}
-            name="priceCents"
-            label="Selling price"
-            optional
-          />
-        )}
+        <MoneyField
+          control={control}
+          name="priceCents"
+          label="Selling price"
+          optional
+        />
         {!part && (
           <Columns minWidth={120} gap="md">
             <NumberField

@@ -4,7 +4,6 @@ import {
   openBackorders,
   Part,
   PartCostTotal,
-  PartPrice,
   sumOf,
 } from '@pilotlight/domain';
 import { useRow, useRows } from '../../../services/sync';
@@ -28,7 +27,6 @@ interface Props {
 
 export function PartSummary({ part, onStart }: Props) {
   const { id, onHand, reorderAt, archived } = part;
-  const price = useRow(PartPrice, id);
   const costs = useRow(PartCostTotal, id);
   const awaited = useRows(
     rows =>
@@ -53,8 +51,8 @@ export function PartSummary({ part, onStart }: Props) {
         {archived && <Badge label="Archived" />}
         <SyncBadge entity={Part} id={id} />
       </Row>
-      {price && (
-        <KeyValue label="Selling price" value={formatMoney(price.priceCents)} />
+      {part.priceCents !== null && (
+        <KeyValue label="Selling price" value={formatMoney(part.priceCents)} />
       )}
       {costs && (
         <KeyValue label="Last cost" value={formatMoney(costs.lastCostCents)} />

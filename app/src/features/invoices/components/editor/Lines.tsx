@@ -50,7 +50,7 @@ export function Lines({ document }: { document: Document }) {
       addLine.with({
         id: newId(),
         documentId: document.id,
-        ...lineForPart(currentRows(), part),
+        ...lineForPart(part),
         qty,
         ...mark,
       }),

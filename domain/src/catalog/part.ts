@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { defineEntity, everyone, field, type RowOf, type Rows } from '../core';
+import { can, seesPrices, type Actor } from '../access';
+import { defineEntity, field, type RowOf, type Rows } from '../core';
 import { plainWords } from '../customers';
 
 export const partFields = {
@@ -11,7 +12,10 @@ export const partFields = {
   reorderAt: field.count,
 };
 
-/** Something on the shelf. Everyone gets it, so its price and its costs are entities of their own. */
+export const seesParts = (actor: Actor) =>
+  seesPrices(actor) || can(actor, 'manageParts');
+
+/** Something on the shelf. Technicians get it, so its costs are entities of their own. */
 export const Part = defineEntity({
   name: 'part',
   noun: 'part',
@@ -19,12 +23,15 @@ export const Part = defineEntity({
     id: field.id,
     ...partFields,
     skuKey: z.string(),
+    /** Null for a part that is priced on each invoice. */
+    priceCents: field.cents.nullable(),
+    pastPricesCents: z.array(field.cents),
     onHand: z.int(),
     /** More were fitted than the shelf was thought to hold. */
     needsRecount: z.boolean(),
     archived: z.boolean(),
   }),
-  reach: everyone,
+  reach: actor => (seesParts(actor) ? 'all' : 'none'),
   tallies: ['onHand'],
   audited: true,
 });

@@ -323,6 +323,13 @@ describe('a part’s row', () => {
     ]);
   });
 
+  it('comes in without its price, and says so', () => {
+    expect(part('W1', '#N/A', '1')).toMatchObject({
+      created: 1,
+      problems: [{ outcome: 'partly' }],
+    });
+  });
+
   it.each([
     ['W1', '12,50', '1', 'Did you mean 12.50?'],
     ['W1', '1.234', '1', 'unclear'],

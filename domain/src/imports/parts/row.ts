@@ -106,5 +106,8 @@ export const partReader =
       remarks.push(
         'The price is left out, since only someone who sees prices can set one.',
       );
+    // A workbook's failed formula arrives as an empty cell too.
+    if (!cell('price') && columns.some(({ role }) => role === 'price'))
+      remarks.push(`${sku} has no selling price.`);
     return { draft, remarks };
   };

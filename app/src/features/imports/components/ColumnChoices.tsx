@@ -1,9 +1,13 @@
 import type {
   ImportChoices,
+  ImportColumn,
   ImportReport,
   Vocabulary,
 } from '@pilotlight/domain';
 import { Card, Section, Select, Toggle } from '../../../shared/components';
+
+export const columnName = ({ heading }: ImportColumn, index: number) =>
+  heading || `Column ${index + 1}`;
 
 export interface ChoiceProps {
   report: ImportReport;
@@ -53,12 +57,12 @@ export function ColumnChoices({
           onChange={headings => onChange({ ...choices, headings })}
         />
         {report.columns.map(
-          ({ heading, example }, index) =>
-            !!example && (
+          (column, index) =>
+            !!column.example && (
               <Select
                 key={index}
-                label={heading || `Column ${index + 1}`}
-                hint={`Such as “${example}”`}
+                label={columnName(column, index)}
+                hint={`Such as “${column.example}”`}
                 options={options}
                 value={roles[index] ?? ''}
                 onChange={role => choose(index, role)}

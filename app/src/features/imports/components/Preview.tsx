@@ -7,7 +7,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { counted, figure, lists } from '../lists';
-import { ColumnChoices, type ChoiceProps } from './ColumnChoices';
+import { ColumnChoices, columnName, type ChoiceProps } from './ColumnChoices';
 import { Problems } from './Problems';
 
 const mostLines = 8;
@@ -17,7 +17,10 @@ export function Preview({
   ...choice
 }: ChoiceProps & { kind: ImportKind }) {
   const { entity, vocabulary } = lists[kind];
-  const { created, skipped, samples, obstacle } = choice.report;
+  const { created, skipped, samples, obstacle, columns } = choice.report;
+  const unused = columns.flatMap((column, index) =>
+    column.example && !column.role ? columnName(column, index) : [],
+  );
   return (
     <>
       {obstacle ? (
@@ -30,6 +33,12 @@ export function Preview({
               : `This file has no new ${kind}`
           }
           message={`${skipped > 0 ? `${figure(skipped)} will be skipped. ` : ''}Nothing has been saved yet.`}
+        />
+      )}
+      {created > 0 && unused.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={`Not imported: ${unused.join(', ')}. You can change that under Columns.`}
         />
       )}
       {samples.length > 0 && (

@@ -6,7 +6,11 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
+import { useState } from 'react';
+import { Modal, Platform } from 'react-native';
 import * as z from 'zod';
+import { printHtml } from '../../app/src/services/device/print';
 import {
   Button,
   MoneyField,
@@ -93,3 +97,36 @@ test('a sheet with typed text asks before it closes', async () => {
   await press('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+test('sheets over sheets never need a second modal on iOS, and make way for printing', async () => {
+  let closeDialog;
+  printAsync.mockReturnValueOnce(
+    new Promise(resolve => (closeDialog = resolve)),
+  );
+  const isIos = Platform.OS === 'ios';
+  render(
+    <Sheet title="Invoice" onClose={() => {}}>
+      <Opener />
+    </Sheet>,
+  );
+  await userEvent.press(await screen.findByText('Send'));
+  const print = await screen.findByText('Print');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(isIos ? 1 : 2);
+
+  await userEvent.press(print);
+  if (isIos) expect(print).not.toBeVisible();
+  await act(async () => closeDialog());
+  expect(print).toBeVisible();
+});
+
+function Opener() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Send" onPress={() => setOpen(true)} />
+      <Sheet open={open} title="Ways to send" onClose={() => setOpen(false)}>
+        <Button label="Print" onPress={() => printHtml('Invoice')} />
+      </Sheet>
+    </>
+  );
+}

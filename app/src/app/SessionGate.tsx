@@ -13,6 +13,8 @@ export function SessionGate() {
   const { showBoundary } = useErrorBoundary();
   const [hadPerson, setHadPerson] = useState(false);
   if (person && !hadPerson) setHadPerson(true);
+  const [wasSignedOut, setWasSignedOut] = useState(false);
+  if (status === 'signedOut' && !wasSignedOut) setWasSignedOut(true);
 
   useEffect(() => {
     session.start().catch(showBoundary);
@@ -34,6 +36,7 @@ export function SessionGate() {
         key={tabs?.join()}
         person={person}
         ignoreAddress={hadPerson && !person}
+        justSignedIn={wasSignedOut}
       />
     </QueryProvider>
   );

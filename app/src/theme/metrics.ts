@@ -29,6 +29,8 @@ export const wideFrom = 900;
 
 export const topBarHeight = touchTarget + 2 * space.sm;
 
+export const tabBarHeight = 60;
+
 export const contentWidth = {
   narrow: 640,
   regular: 880,

@@ -1,6 +1,6 @@
 // Stands in for native code only. Each library's own mock is used if it has one.
 import { configure } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { Dimensions, Linking, View } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -48,6 +48,14 @@ jest.mock('react-native-image-picker', () => ({
 }));
 
 jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+
+// Nothing is laid out here, and React Native's mock cannot be measured at all.
+View.prototype.getBoundingClientRect = () => ({
+  x: 0,
+  y: 0,
+  width: 0,
+  height: 0,
+});
 
 const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phone, screen: phone });

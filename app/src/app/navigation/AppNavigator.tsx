@@ -4,17 +4,21 @@ import {
   StackActions,
   useNavigation,
   useNavigationContainerRef,
+  useNavigationState,
+  useRoute,
+  type DocumentTitleOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { notifyError, useIsWide } from '../../shared/components';
 import { Menu, Openable } from '../../shared/navigation';
+import { loadable } from '../../shared/utils/loadable';
 import { navigationTheme } from '../../theme';
 import { NotFound } from './DeadEnds';
 import { HomeTabs } from './HomeTabs';
 import { linkingFor, notFoundRoute, type RootRoutes } from './linking';
-import { reroute, signInRoute } from './reroute';
+import { reroute, routeAfterSignOut, signInRoute } from './reroute';
 import { ScreenHost } from './ScreenHost';
 import { backgroundWork, mayOpen, screenNamed, screens } from './screens';
 import { homeRoute, isTabOf, menuOf, tabsOf } from './tabs';
@@ -22,14 +26,22 @@ import { TopBar } from './TopBar';
 import { Visitor } from './Visitor';
 
 const Stack = createNativeStackNavigator();
+const AlreadySignedIn = loadable(() => import('./AlreadySignedIn'));
+
+const documentTitle: DocumentTitleOptions = {
+  formatter: options =>
+    options?.title ? `${options.title} · ${productName}` : productName,
+};
 
 interface Props {
   person: Person | null;
   /** Starts at sign-in, so that nobody lands on the last person's screen. */
   ignoreAddress?: boolean;
+  /** The address may still be that of the screen through which they came in. */
+  justSignedIn?: boolean;
 }
 
-export function AppNavigator({ person, ignoreAddress }: Props) {
+export function AppNavigator({ person, ignoreAddress, justSignedIn }: Props) {
   const container = useNavigationContainerRef<RootRoutes>();
   const wide = useIsWide();
 
@@ -50,9 +62,11 @@ export function AppNavigator({ person, ignoreAddress }: Props) {
       theme={navigationTheme}
       linking={linking}
       initialState={
-        ignoreAddress ? { routes: [{ name: signInRoute }] } : undefined
+        ignoreAddress
+          ? { routes: [routeAfterSignOut.get() ?? { name: signInRoute }] }
+          : undefined
       }
-      documentTitle={{ formatter: (_, route) => titleOf(person, route?.name) }}
+      documentTitle={documentTitle}
       onUnhandledAction={action => {
         const next = reroute(action, person);
         if (next) container.dispatch(next);
@@ -76,13 +90,20 @@ export function AppNavigator({ person, ignoreAddress }: Props) {
                   {() => <HomeTabs tabs={tabs} />}
                 </Stack.Screen>
               )}
-              {stacked.map(({ name, signedOut }) => (
-                <Stack.Screen
-                  key={name}
-                  name={name}
-                  component={person && signedOut ? GoHome : ScreenHost}
-                />
-              ))}
+              {stacked.map(({ name, title, signedOut }) =>
+                person && signedOut ? (
+                  <Stack.Screen key={name} name={name}>
+                    {() => <NotForSignedIn justSignedIn={justSignedIn} />}
+                  </Stack.Screen>
+                ) : (
+                  <Stack.Screen
+                    key={name}
+                    name={name}
+                    component={ScreenHost}
+                    options={person || signedOut ? { title } : undefined}
+                  />
+                ),
+              )}
               <Stack.Screen name={notFoundRoute} component={NotFound} />
             </Stack.Navigator>
             {person && <BackgroundWork />}
@@ -93,20 +114,21 @@ export function AppNavigator({ person, ignoreAddress }: Props) {
   );
 }
 
-function titleOf(person: Person | null, name = '') {
-  const title =
-    person || mayOpen(null, name) ? screenNamed(name)?.title : undefined;
-  return title ? `${title} · ${productName}` : productName;
-}
-
 /** Stands at the addresses of sign-in and its like, once someone is signed in. */
-function GoHome() {
+function NotForSignedIn({ justSignedIn }: Pick<Props, 'justSignedIn'>) {
   const navigation = useNavigation();
-  useEffect(
-    () => navigation.dispatch(StackActions.popTo(homeRoute)),
-    [navigation],
+  const { name } = useRoute();
+  const isOverHome = useNavigationState(
+    ({ routes }) => routes[0]?.name === homeRoute,
   );
-  return null;
+  const cameInHere = justSignedIn && !isOverHome;
+  const explains = !cameInHere && !!screenNamed(name)?.whenSignedIn;
+
+  useEffect(() => {
+    if (!explains) navigation.dispatch(StackActions.popTo(homeRoute));
+  }, [explains, navigation]);
+
+  return explains && <AlreadySignedIn fallback={null} />;
 }
 
 function BackgroundWork() {

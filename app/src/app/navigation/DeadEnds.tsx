@@ -7,7 +7,7 @@ import { signInRoute } from './reroute';
 import { homeRoute } from './tabs';
 import { Visitor } from './Visitor';
 
-function useWayHome() {
+export function useWayHome() {
   const navigation = useNavigation();
   const home = use(Visitor) ? homeRoute : signInRoute;
   return {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { useIsWide } from '../../shared/components';
 import { ScreenHost } from './ScreenHost';
+import { screenNamed } from './screens';
 import { TabBar } from './TabBar';
 import type { Tab } from './tabs';
 
@@ -16,7 +17,12 @@ export function HomeTabs({ tabs }: { tabs: Tab[] }) {
       tabBar={bar => !wide && <TabBar {...bar} tabs={tabs} />}
     >
       {tabs.map(({ screen }) => (
-        <Tabs.Screen key={screen} name={screen} component={ScreenHost} />
+        <Tabs.Screen
+          key={screen}
+          name={screen}
+          component={ScreenHost}
+          options={{ title: screenNamed(screen)?.title }}
+        />
       ))}
     </Tabs.Navigator>
   );

@@ -3,7 +3,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../shared/components';
 import { Menu, MenuCount, useCanOpen } from '../../shared/navigation';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, space, tabBarHeight } from '../../theme';
 import { bookingScreen, type Tab } from './tabs';
 
 export function TabBar({
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   tab: { flex: 1, flexDirection: 'row' },
   slot: {
     flex: 1,
-    minHeight: 60,
+    minHeight: tabBarHeight,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,

@@ -5,9 +5,16 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import * as z from 'zod';
+import { createSignal } from '../../shared/utils/createSignal';
 import { homeRoute, isTabOf } from './tabs';
 
 export const signInRoute = 'SignIn';
+
+/** Where a sign-out that is under way leads, in place of sign-in. */
+export const routeAfterSignOut = createSignal<{
+  name: string;
+  params?: object;
+} | null>(null);
 
 const destination = z.object({
   name: z.string(),

@@ -1,6 +1,7 @@
-import type { Person, Role } from '@pilotlight/domain';
+import { sortedBy, type Person, type Role } from '@pilotlight/domain';
 import type { IconName } from '../../shared/components';
 import type { MenuItem } from '../../shared/navigation';
+import { menuRank } from './menuOrder';
 import { mayOpen, screens } from './screens';
 
 export interface Tab {
@@ -54,7 +55,7 @@ export const isTabOf = (person: Person | null, name: string) =>
   !!person && tabsOf(person).some(tab => tab.screen === name);
 
 export const menuOf = (person: Person): MenuItem[] =>
-  screens.flatMap(({ name, menu }) =>
+  sortedBy(screens, ({ name }) => menuRank(name)).flatMap(({ name, menu }) =>
     menu && mayOpen(person, name) && !isTabOf(person, name)
       ? [{ ...menu, screen: name }]
       : [],

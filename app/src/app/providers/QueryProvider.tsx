@@ -1,6 +1,19 @@
 import type { Person } from '@pilotlight/domain';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+
+// Left alone, it refreshes the server's figures on return to a browser's tab, but not to a phone app.
+focusManager.setEventListener(setFocused => {
+  const listener = AppState.addEventListener('change', state =>
+    setFocused(state === 'active'),
+  );
+  return () => listener.remove();
+});
 
 // With no signal a request fails and says so, where by default it would wait unseen.
 const failAtOnce = { networkMode: 'always', retry: false } as const;

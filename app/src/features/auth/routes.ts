@@ -29,12 +29,16 @@ export const auth: Feature = {
       path: 'reset-password',
       title: 'Reset your password',
       signedOut: true,
+      whenSignedIn:
+        'To reset a forgotten password, sign out first. If you know yours, you can change it under More, in My account.',
       load: () => import('./screens/ResetPasswordScreen'),
     },
     Join: {
       path: 'join',
       title: 'Join your shop',
       signedOut: true,
+      whenSignedIn:
+        'This invitation is for another account. To accept it on this device, sign out first.',
       load: () => import('./screens/JoinScreen'),
     },
   },

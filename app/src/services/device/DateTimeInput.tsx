@@ -3,17 +3,11 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useState } from 'react';
-import {
-  Keyboard,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DateTimeInputProps } from './DateTimeInput.types';
+import { Overlay } from './Overlay';
 
 const storedAs = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 const spokenAs = { date: 'LL', time: 'LT' };
@@ -83,12 +77,7 @@ export function DateTimeInput({
         {children}
       </Pressable>
       {draft && (
-        <Modal
-          transparent
-          animationType="fade"
-          supportedOrientations={['portrait', 'landscape']}
-          onRequestClose={close}
-        >
+        <Overlay aria-label={label} onRequestClose={close}>
           <Pressable
             accessible={false}
             onPress={close}
@@ -130,7 +119,7 @@ export function DateTimeInput({
               onValueChange={(_, date) => setDraft(date)}
             />
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   );

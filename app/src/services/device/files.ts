@@ -13,6 +13,7 @@ import {
   type FileKind,
   type PickedFile,
 } from './files.shared';
+import { showSystemDialog } from './systemDialog';
 
 const systemTypes = {
   // Mail and cloud apps also label a CSV as plain text or as Excel's.
@@ -56,7 +57,7 @@ export async function saveDownload({ url, headers, name }: Download) {
     const status = /status:? (\d{3})/.exec(String(error))?.[1];
     throw downloadFailure(status ? Number(status) : undefined);
   });
-  await shareAsync(file.uri, { dialogTitle: name });
+  await showSystemDialog(() => shareAsync(file.uri, { dialogTitle: name }));
 }
 
 export function forgetDownloads() {

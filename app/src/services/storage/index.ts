@@ -1,8 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { inBatches } from './inBatches';
 import { readJson, removeUnder, writeJson, type KeyValue } from './keyValue';
 
 /** SQLite on phones and IndexedDB in browsers. */
-export const deviceStorage: KeyValue = createAsyncStorage('pilotlight');
+const storage = createAsyncStorage('pilotlight');
+
+// Before Android 12, SQLite refuses a statement with over 999 keys. Only a large shop's first sync
+// writes that many, and the cache notices if such a write was cut short.
+export const deviceStorage: KeyValue =
+  Platform.OS === 'android' && Platform.Version < 31
+    ? inBatches(storage, 999)
+    : storage;
 
 const draftPrefix = 'drafts/';
 

@@ -51,6 +51,8 @@ export interface ScreenEntry<Props> {
   allowed?: (person: Person) => boolean;
   /** For people who are not signed in, and only for them. */
   signedOut?: true;
+  /** What to tell someone signed in who follows a link to such a screen. Without it they are taken home. */
+  whenSignedIn?: string;
   /** Lists it on the More screen, for those who do not have it as a tab. */
   menu?: MenuEntry;
   /** It shows the one such row that its path names. Lists of changes link to it. */

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Overlay } from '../../../services/device/Overlay';
 import { colors, radius, shadow, space } from '../../../theme';
-import { Overlay } from '../layout/Overlay';
 import { Stack } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
@@ -22,7 +22,11 @@ export function ConfirmCard() {
 
   return (
     <Overlay aria-label={title} onRequestClose={() => answer(false)}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <View style={styles.card}>
           <Stack align="center" gap="sm">
             <IconTile icon={icon} tone={tone} size={64} round />

@@ -6,22 +6,19 @@ import { space } from '../../../theme';
 import { openQuestion } from './confirm';
 import { ConfirmCard } from './ConfirmCard';
 import { failure, snack } from './notify';
-import { snackClearance } from './snackClearance';
+import { useSnackLift } from './snackClearance';
 import { Toast } from './Toast';
 
-/** Clears a tab bar or an action bar. */
-const snackLift = 88;
-
 /** Draws messages and questions. Only the top layer may render it. */
-export function Feedback() {
-  const { bottom } = useSafeAreaInsets();
-  const clearance = snackClearance.useValue();
+export function Feedback({ overSheet }: { overSheet?: boolean }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const lift = useSnackLift();
+  const place = overSheet
+    ? { top: top + space.xs }
+    : { bottom: bottom + lift + space.md };
   return (
     <>
-      <Toast
-        source={snack}
-        style={[styles.snack, { bottom: bottom + snackLift + clearance }]}
-      />
+      <Toast source={snack} style={[styles.snack, place]} />
       <ErrorFlash />
       <ConfirmCard />
     </>

@@ -2,8 +2,7 @@ import { useId, useLayoutEffect } from 'react';
 import { createSignal } from '../../utils/createSignal';
 
 // Messages and questions are drawn by the newest sheet, or with none by the app:
-// a modal hides all that is outside it, and iOS presents a second modal only
-// from within the first.
+// a modal hides all that is outside it.
 const layers = createSignal<string[]>([]);
 
 /** Counts the caller as an open sheet, and tells whether it is the top one. */

@@ -6,6 +6,7 @@ import {
   type TextInputProps as NativeProps,
 } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
+import { afterBlur } from '../../../services/device/keyboard';
 import { space, touchTarget } from '../../../theme';
 import { useAction, type Action } from '../../hooks/useAction';
 import { IconButton } from '../ui/IconButton';
@@ -56,6 +57,7 @@ export function TextInput({
   prefix,
   suffix,
   onChange,
+  onBlur,
   onEnter,
   ...input
 }: TextInputProps) {
@@ -81,6 +83,8 @@ export function TextInput({
           error={!!error}
           secureTextEntry={secret && !revealed}
           onChangeText={onChange}
+          // An error that appeared at once would move the control that is being tapped.
+          onBlur={onBlur && (() => afterBlur(onBlur))}
           onSubmitEditing={onEnter && enter.run}
           style={kind !== 'multiline' && styles.oneLine}
           contentStyle={[padding, kind === 'multiline' && manyLines]}

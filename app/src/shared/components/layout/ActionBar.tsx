@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, space, type ContentWidth } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Centered } from './Centered';
@@ -8,6 +8,8 @@ interface Props {
   children: ReactNode;
   width?: ContentWidth;
   bottomInset?: number;
+  /** Of the bar without its inset. */
+  onLayout?: ViewProps['onLayout'];
 }
 
 /** The fixed foot of a screen or sheet, under the thumb. */
@@ -15,11 +17,12 @@ export function ActionBar({
   children,
   width = 'full',
   bottomInset = 0,
+  onLayout,
 }: Props) {
   const wide = useIsWide();
   return (
     <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <Centered width={width}>
+      <Centered width={width} onLayout={onLayout}>
         <View style={[styles.actions, wide && styles.atRight]}>{children}</View>
       </Centered>
     </View>

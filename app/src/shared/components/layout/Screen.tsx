@@ -1,16 +1,14 @@
 import { use, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, topBarHeight, type ContentWidth } from '../../../theme';
+import { useHeight } from '../../hooks/useHeight';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useSnackClearance } from '../feedback/snackClearance';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
 import { Centered } from './Centered';
+import { FormScroll } from './FormScroll';
 import { Frame } from './Frame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -42,6 +40,9 @@ export function Screen({
   const { aboveTabBar, belowTopBar } = use(Frame);
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const clearOfHomeBar = { paddingBottom: footer ? 0 : bottomInset };
+  const top = belowTopBar ? insets.top + topBarHeight : 0;
+  const [footerHeight, measureFooter] = useHeight(0);
+  useSnackClearance(footer ? footerHeight : 0);
 
   const band = !!hero && (
     <View style={styles.blue}>
@@ -54,7 +55,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={belowTopBar ? insets.top + topBarHeight : 0}
+      // The keyboard covers the home bar, and so may cover the room left for it.
+      keyboardVerticalOffset={top - bottomInset}
       style={[
         styles.screen,
         { paddingLeft: insets.left, paddingRight: insets.right },
@@ -74,15 +76,12 @@ export function Screen({
         </Centered>
       </View>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrolled, clearOfHomeBar]}
-        >
+        <FormScroll contentContainerStyle={[styles.scrolled, clearOfHomeBar]}>
           {band}
           <Centered width={width} style={styles.body}>
             {children}
           </Centered>
-        </ScrollView>
+        </FormScroll>
       ) : (
         <>
           {band}
@@ -92,7 +91,11 @@ export function Screen({
         </>
       )}
       {!!footer && (
-        <ActionBar width={width} bottomInset={bottomInset}>
+        <ActionBar
+          width={width}
+          bottomInset={bottomInset}
+          onLayout={measureFooter}
+        >
           {footer}
         </ActionBar>
       )}

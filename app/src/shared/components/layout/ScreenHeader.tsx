@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
+import { useHardwareBack } from '../../../services/device/useHardwareBack';
 import { space } from '../../../theme';
 import type { Action } from '../../hooks/useAction';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -26,12 +27,15 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
-  const { hasBack, focused, indicator } = use(Frame);
+  const { hasBack, focused, belowTopBar, indicator } = use(Frame);
   const onBrand = use(OnBrand);
   const large = useIsWide() || !hasBack;
+  useHardwareBack(focused ? onBack : undefined);
   return (
     <Row gap="xs" style={styles.header}>
-      {focused && onBrand && <StatusBar barStyle="light-content" />}
+      {focused && onBrand && !belowTopBar && (
+        <StatusBar barStyle="light-content" />
+      )}
       {(hasBack || onBack) && (
         <View style={styles.back}>
           <IconButton

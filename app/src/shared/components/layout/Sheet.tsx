@@ -1,11 +1,7 @@
 import { use } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '../../../services/device/Overlay';
 import { colors, radius, shadow, space } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { loadable } from '../../utils/loadable';
@@ -14,8 +10,8 @@ import { Feedback } from '../feedback/Feedback';
 import { useLayer } from '../feedback/layers';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
+import { FormScroll } from './FormScroll';
 import { Frame } from './Frame';
-import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { SheetHeader, type SheetContent } from './SheetHeader';
 
@@ -45,6 +41,7 @@ export function Sheet({ open = true, ...props }: Props) {
 
 function OpenSheet({ dirty, onClose, ...content }: Props) {
   const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
   const onTop = useLayer();
   const asking = openQuestion.useValue() !== null;
 
@@ -54,13 +51,18 @@ function OpenSheet({ dirty, onClose, ...content }: Props) {
 
   return (
     <Overlay
+      takesText
       aria-label={content.title}
       // On a phone, what covers the sheet is inside it, and the system does the hiding.
       aria-hidden={Platform.OS === 'web' && (!onTop || asking)}
       onRequestClose={close}
     >
       <OnBrand value={false}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.fill}
+        >
           {wide ? (
             <Dialog {...content} onClose={close} />
           ) : (
@@ -72,7 +74,7 @@ function OpenSheet({ dirty, onClose, ...content }: Props) {
             />
           )}
         </KeyboardAvoidingView>
-        {onTop && <Feedback />}
+        {onTop && <Feedback overSheet />}
       </OnBrand>
     </Overlay>
   );
@@ -84,12 +86,9 @@ function Dialog(content: SheetContent) {
       <Scrim onPress={content.onClose} />
       <View style={[styles.dialog, content.tall && styles.tall]}>
         <SheetHeader {...content} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
+        <FormScroll contentContainerStyle={styles.body}>
           {content.children}
-        </ScrollView>
+        </FormScroll>
         {!!content.footer && <ActionBar>{content.footer}</ActionBar>}
       </View>
     </View>

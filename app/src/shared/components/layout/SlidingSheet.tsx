@@ -2,20 +2,17 @@ import BottomSheet, {
   BottomSheetView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useState, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../../theme';
+import { useHeight } from '../../hooks/useHeight';
 import { ActionBar } from './ActionBar';
+import { FormScroll } from './FormScroll';
 import { Scrim } from './Scrim';
 import { SheetHeader, type SheetContent } from './SheetHeader';
 
@@ -26,12 +23,8 @@ const Handle = () => use(HandleContent);
 
 const slide = { duration: 220 };
 
-function useHeight(guess: number) {
-  const [height, setHeight] = useState(guess);
-  const measure = (event: LayoutChangeEvent) =>
-    setHeight(event.nativeEvent.layout.height);
-  return [height, measure] as const;
-}
+/** Left free above the tallest sheet, where messages appear. */
+const headroom = 48;
 
 export default function SlidingSheet({
   swipeToClose,
@@ -41,7 +34,7 @@ export default function SlidingSheet({
   // The room shrinks when the keyboard opens.
   const [room, measureRoom] = useHeight(useSafeAreaFrame().height);
   const [handleHeight, measureHandle] = useHeight(72);
-  const most = room - top - space.xl - handleHeight;
+  const most = room - top - headroom - handleHeight;
 
   const handle = (
     <View onLayout={measureHandle}>
@@ -71,12 +64,9 @@ export default function SlidingSheet({
           <BottomSheetView
             style={content.tall ? { height: most } : { maxHeight: most }}
           >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
+            <FormScroll contentContainerStyle={styles.body}>
               {content.children}
-            </ScrollView>
+            </FormScroll>
             {content.footer ? (
               <ActionBar bottomInset={bottom}>{content.footer}</ActionBar>
             ) : (

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../../theme';
 import { BrandMark } from '../ui/BrandMark';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { FormScroll } from './FormScroll';
 import { Stack } from './Stack';
 
 interface Props {
@@ -20,10 +21,7 @@ export function WelcomeCard({ title, subtitle, children, footer }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView style={styles.screen}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.centre}
-        >
+        <FormScroll contentContainerStyle={styles.centre}>
           <Stack gap="xl" style={styles.column}>
             <Stack align="center" gap="lg">
               <BrandMark size={76} />
@@ -43,7 +41,7 @@ export function WelcomeCard({ title, subtitle, children, footer }: Props) {
             </Card>
             {footer}
           </Stack>
-        </ScrollView>
+        </FormScroll>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

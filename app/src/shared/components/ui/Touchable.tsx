@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { pressOnSpace } from '../../../services/device/keyboard';
 import { useAction, type Action } from '../../hooks/useAction';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -19,10 +20,12 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touchable({ onPress, style, activeStyle, ...rest }: Props) {
   const { run } = useAction(onPress);
   const [hovered, setHovered] = useState(false);
+  const isChoice = rest.role === 'checkbox' || rest.role === 'radio';
   return (
     <Pressable
       role="button"
       {...rest}
+      {...(isChoice && !rest.disabled && pressOnSpace(run))}
       onPress={run}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}

@@ -74,7 +74,11 @@ export const eraseCustomerDetails = route({
       }),
       async (sql, { customer, recordIds }) => {
         await eraseHistory(sql, shopId, id, recordIds);
-        for (const { table, column } of await customerAttachments(sql)) {
+        const declines = { table: 'card_declines', column: 'id' };
+        for (const { table, column } of [
+          declines,
+          ...(await customerAttachments(sql)),
+        ]) {
           await sql.query(
             `delete from ${table} where shop_id = $1 and ${column} = any ($2)`,
             [shopId, recordIds],

@@ -46,6 +46,7 @@ import {
 import {
   connectStandIns,
   standInsForThisFile,
+  testCards,
 } from '../../../test/support/standIns';
 import { mailResetCode } from '../auth/resetMail';
 import { tidyShop } from '../sync/tasks';
@@ -195,6 +196,13 @@ describe('erasing a customer', () => {
       await owner.post(`/documents/${invoice.id}/send`, { channel: 'sms' }),
     );
     traces.push(paymentLinkUrl.split('/').at(-1));
+    const card = {
+      id: randomUUID(),
+      documentId: invoice.id,
+      amountCents: 100,
+      token: standIns.cards.tokenFor(testCards.declined),
+    };
+    traces.push(succeeded(await owner.post('/payments/card', card)).reason);
     await line.missCall(phone);
     await line.text(phone, `The ${mark} leaks`);
     await line.text(phone, 'STOP');
@@ -224,6 +232,8 @@ describe('erasing a customer', () => {
         'history',
         'hand_in_items',
         'refunds',
+        'card_declines',
+        'payment_links',
       ]),
     );
 

@@ -25,11 +25,13 @@ export const passesFilter: Record<
   void: ({ status }) => status === 'Void',
 };
 
+const isPlain = /^[\w ]*$/;
+
 const folded = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+  (isPlain.test(text)
+    ? text
+    : text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '')
+  ).toLowerCase();
 
 /** What a search could mean: words of the payer's name, a document's number, or its total. */
 export function readDocumentSearch(typed: string) {

@@ -15,6 +15,7 @@ import {
 } from 'react';
 import { useWorkspace } from '../session/hooks';
 import { orSuspend } from './onDisk';
+import { useChanges } from './useChanges';
 
 /**
  * Reads the device's rows, with unsent work applied, and follows them as they change.
@@ -25,7 +26,7 @@ export function useRows<T>(select: (rows: Rows) => T, deps: DependencyList): T {
   // The linter checks `deps` against `select` where this hook is called.
   // eslint-disable-next-line react-hooks/exhaustive-deps
   const read = useMemo(() => view.watch(select), deps);
-  return useSyncExternalStore(view.changes.subscribe, () => orSuspend(read));
+  return useSyncExternalStore(useChanges(), () => orSuspend(read));
 }
 
 export function useRow<R extends Row>(

@@ -17,15 +17,11 @@ import { searchWords } from '../components/CustomerSearch';
 import { NewCustomerSheet } from '../components/NewCustomerSheet';
 import { useCustomerSearch } from '../hooks/useDirectory';
 
-/** The list lays out every item that it is given, so it gets only as many as have been scrolled to. */
-const firstPage = 30;
-
 export default function CustomersScreen({
   navigation,
 }: ScreenProps<'Customers'>) {
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<'active' | 'archived'>('active');
-  const [shown, setShown] = useState(firstPage);
   const [adding, setAdding] = useState(false);
   const found = useCustomerSearch(query);
   const shelves = useMemo(
@@ -46,11 +42,6 @@ export default function CustomersScreen({
       }
     : undefined;
 
-  function search(text: string) {
-    setQuery(text);
-    setShown(firstPage);
-  }
-
   function show(customer: Customer) {
     setAdding(false);
     open(customer.id);
@@ -60,7 +51,7 @@ export default function CustomersScreen({
     <ListScreen<Customer, typeof shelf>
       title="Customers"
       actions={add && <IconButton filled {...add} label="New customer" />}
-      search={{ ...searchWords, value: query, onChange: search }}
+      search={{ ...searchWords, value: query, onChange: setQuery }}
       filter={{
         label: 'Show',
         value: shelf,
@@ -78,12 +69,7 @@ export default function CustomersScreen({
           },
         ],
       }}
-      items={shelves[shelf].slice(0, shown)}
-      onEndReached={() =>
-        shown < shelves[shelf].length &&
-        navigation.isFocused() &&
-        setShown(shown * 2)
-      }
+      items={shelves[shelf]}
       renderItem={customer => (
         <Card
           rows

@@ -34,12 +34,8 @@ const kinds: Option<Document['kind']>[] = [
   },
 ];
 
-// The list lays out every item that it is given, so it gets more only as it is scrolled.
-const pageSize = 200;
-
 export default function InvoicesScreen() {
   const { documents, isWhole, older, search, filter } = useDocumentList();
-  const [shown, setShown] = useState(pageSize);
   const [previewedId, setPreviewedId] = useState<string>();
   const { selectedId, open } = useSplitSelection(setPreviewedId);
   const [starting, setStarting] = useState<Document['kind'] | 'either' | null>(
@@ -76,10 +72,7 @@ export default function InvoicesScreen() {
             }
             search={search}
             filter={filter}
-            items={documents.slice(0, shown)}
-            onEndReached={() =>
-              shown < documents.length && setShown(shown + pageSize)
-            }
+            items={documents}
             renderItem={document => (
               <Card rows selected={document.id === selectedId}>
                 <DocumentRow

@@ -45,6 +45,7 @@ export function ListScreen<Item extends { id: string }, Filter>({
         // Another filter is another list, which starts at its top.
         key={String(filter?.value)}
         filtered={!!search?.value.trim() || filter?.value !== atRest?.value}
+        query={search?.value}
         onClearFilters={clear}
         {...props}
       />

@@ -9,6 +9,7 @@ import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Stack } from './Stack';
+import { useScrolledTo } from './useScrolledTo';
 
 export interface RecordListProps<Item> {
   items: readonly Item[] | undefined;
@@ -20,6 +21,8 @@ export interface RecordListProps<Item> {
   groupOf?: (item: Item) => string;
   /** A search or filter is on, so no items means no match. */
   filtered?: boolean;
+  /** What was searched for. Another search starts again from one page of items. */
+  query?: string;
   onClearFilters?: Action;
   loading?: boolean;
   error?: unknown;
@@ -34,6 +37,7 @@ export function RecordList<Item extends { id: string }>(
   props: RecordListProps<Item>,
 ) {
   const { items, renderItem, groupOf, loading, error, onRetry } = props;
+  const { shown, showMore } = useScrolledTo(items, props.query);
 
   if (!items?.length) {
     return (
@@ -63,7 +67,7 @@ export function RecordList<Item extends { id: string }>(
 
   return (
     <FlashList
-      data={items}
+      data={shown}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
@@ -89,7 +93,7 @@ export function RecordList<Item extends { id: string }>(
           {props.listFooter}
         </Stack>
       }
-      onEndReached={props.onEndReached}
+      onEndReached={showMore ?? props.onEndReached}
       // Otherwise a record added at the top lands above the visible part.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

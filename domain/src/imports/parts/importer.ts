@@ -1,4 +1,3 @@
-import { seesPrices } from '../../access';
 import { formatMoney } from '../../amounts';
 import { skuKeyOf, type Part } from '../../catalog';
 import { importPart } from '../../parts';
@@ -10,7 +9,7 @@ export type PartIdentity = Pick<Part, 'sku'>;
 
 export const partImporter: Importer<PartRole, PartIdentity, PartDraft> = {
   vocabulary: partVocabulary,
-  readerFor: (columns, actor) => partReader(columns, seesPrices(actor)),
+  readerFor: partReader,
 
   newRegister<Entry extends PartIdentity>() {
     const bySku = new Map<string, Entry>();

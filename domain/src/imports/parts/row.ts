@@ -43,7 +43,7 @@ function countIn(cell: string): number {
 
 /** A row with a doubtful figure is left out whole, so that it can be put right and imported again. */
 export const partReader =
-  (columns: readonly Column<PartRole>[], maySetPrices: boolean) =>
+  (columns: readonly Column<PartRole>[]) =>
   (row: readonly string[]): Reading<PartDraft> => {
     const cells = cellsIn(columns, row);
     const cell = (role: PartRole) =>
@@ -93,7 +93,7 @@ export const partReader =
       sku,
       name: field.clipped(name, limits.nameLength),
       category: /^appliances?$/i.test(cell('category')) ? 'appliance' : 'part',
-      priceCents: maySetPrices ? cents('price') : null,
+      priceCents: cents('price'),
       lastCostCents: cents('cost'),
       onHand: count('onHand'),
       reorderAt: count('reorderAt'),
@@ -102,10 +102,6 @@ export const partReader =
     const remarks = [];
     if (name !== draft.name)
       remarks.push('The name is too long, so its end is cut off.');
-    if (cell('price') && !maySetPrices)
-      remarks.push(
-        'The price is left out, since only someone who sees prices can set one.',
-      );
     // A workbook's failed formula arrives as an empty cell too.
     if (!cell('price') && columns.some(({ role }) => role === 'price'))
       remarks.push(`${sku} has no selling price.`);

@@ -34,5 +34,6 @@ export * from './sending';
 export * from './shop';
 export * from './sync';
 export * from './texts';
-export * from './warranty';
 export * from './time';
+export * from './warranty';
+export * from './words';

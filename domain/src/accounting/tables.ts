@@ -1,5 +1,6 @@
 import { plainAmount } from '../amounts';
 import { groupedBy, sumOf } from '../core';
+import type { Period } from '../dates';
 import {
   documentStatusLabel,
   lineCategories,
@@ -11,7 +12,6 @@ import {
   takingMethods,
   takingsByDay,
   type Taking,
-  type TakingsPeriod,
 } from '../money';
 import type { InvoiceEntry } from './entries';
 
@@ -24,7 +24,7 @@ export type AccountingReport = (typeof accountingReports)[number];
 
 export const accountingFileName = (
   report: AccountingReport,
-  { from, to }: TakingsPeriod,
+  { from, to }: Period,
 ) => `${report}-${from}-to-${to}.csv`;
 
 const salesHeadings = [
@@ -86,7 +86,7 @@ export const paymentsTable = (takings: readonly Taking[]) => [
 export function dailyTotalsTable(
   invoices: readonly InvoiceEntry[],
   takings: readonly Taking[],
-  period: TakingsPeriod,
+  period: Period,
 ) {
   const issued = groupedBy(invoices, invoice => invoice.issuedOn);
   return [

@@ -15,10 +15,10 @@ import {
   editCustomer,
   isSameAddress,
   isSameName,
-  plainCode,
 } from '../customers';
 import { Document } from '../invoices';
 import { Job } from '../jobs';
+import { plainCode } from '../words';
 
 // Addresses and appliances are copied and deleted, never given another customer:
 // that is what makes them leave the phone of a technician who may no longer see them.

@@ -16,7 +16,7 @@ import {
   applianceName,
   customerFields,
 } from '../customers';
-import { daysFrom, formatDate } from '../dates';
+import { addMs, daysFrom, formatDate, msPerHour } from '../dates';
 import {
   bookingsOn,
   isSameWindow,
@@ -40,7 +40,7 @@ export const bookingLinkInput = z.object({
 export const mostProblemLength = 2000;
 export const requestDaysAhead = 21;
 /** The office has to see a request and send someone before its window ends. */
-const noticeMs = 2 * 60 * 60_000;
+const noticeMs = 2 * msPerHour;
 
 const windowsAhead = (rows: Rows, now: string): DayWindow[] =>
   daysFrom(shopDay(rows, now), requestDaysAhead).flatMap(date =>
@@ -49,7 +49,7 @@ const windowsAhead = (rows: Rows, now: string): DayWindow[] =>
 
 function takesRequests(rows: Rows, when: DayWindow, now: string): boolean {
   const shop = shopOf(rows);
-  const soonest = new Date(Date.parse(now) + noticeMs).toISOString();
+  const soonest = addMs(now, noticeMs);
   if (!isWindowOpen(shop, when) || isWindowPast(shop, when, soonest))
     return false;
   // A new shop has given nobody capacity yet, and still wants its first requests.

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { can, seesPrices, type Actor } from '../access';
 import { defineEntity, field, type RowOf, type Rows } from '../core';
-import { plainWords } from '../customers';
+import { plainCode, plainWords } from '../words';
 
 export const partFields = {
   sku: field.name,
@@ -38,7 +38,7 @@ export const Part = defineEntity({
 export type Part = RowOf<typeof Part>;
 
 /** `DC97-16782A` and `dc9716782a` are one part number. */
-export const skuKeyOf = (sku: string) => plainWords(sku).join('') || sku;
+export const skuKeyOf = (sku: string) => plainCode(sku) || sku;
 
 export const partWithSku = (rows: Rows, sku: string): Part | undefined =>
   rows.where(Part, 'skuKey', skuKeyOf(sku))[0];

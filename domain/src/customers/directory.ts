@@ -1,11 +1,7 @@
 import type { Entity, Row, Rows } from '../core';
+import { plainCode, plainWords } from '../words';
 import { Address, Appliance, Customer } from './entities';
-import {
-  addressSpellings,
-  nationalDigits,
-  plainCode,
-  plainWords,
-} from './spelling';
+import { addressSpellings, nationalDigits } from './spelling';
 
 interface Entry {
   customer: Customer;

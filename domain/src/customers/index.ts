@@ -20,8 +20,6 @@ export {
   isSameName,
   nameKey,
   nationalDigits,
-  plainCode,
-  plainWords,
 } from './spelling';
 export * from './trade';
 

@@ -1,4 +1,5 @@
 import { distinct, sortedBy, type Rows } from '../core';
+import { plainCode, plainWords } from '../words';
 import { searchTerms, type CustomerDirectory } from './directory';
 import { Address, Appliance, type Customer } from './entities';
 import {
@@ -6,8 +7,6 @@ import {
   isSameAddress,
   isSameName,
   nationalDigits,
-  plainCode,
-  plainWords,
 } from './spelling';
 
 const shortestSerialPart = 4;

@@ -1,20 +1,24 @@
 import moment from 'moment-timezone';
+import { addMs, msPerDay, msPerMinute } from './durations';
 
 // A day is `YYYY-MM-DD` on the shop's own calendar. An instant is an ISO time in UTC.
 
-const dayMs = 86_400_000;
-
 export const addDays = (day: string, days: number) =>
-  new Date(Date.parse(day) + days * dayMs).toISOString().slice(0, 10);
+  addMs(day, days * msPerDay).slice(0, 10);
 
 export const addMonths = (day: string, months: number) =>
   moment.utc(day).add(months, 'months').format('YYYY-MM-DD');
 
 export const daysBetween = (from: string, to: string) =>
-  (Date.parse(to) - Date.parse(from)) / dayMs;
+  (Date.parse(to) - Date.parse(from)) / msPerDay;
 
 export const daysFrom = (first: string, count: number) =>
   Array.from({ length: count }, (_, offset) => addDays(first, offset));
+
+export const isSameYear = (day: string, other: string) =>
+  day.slice(0, 4) === other.slice(0, 4);
+
+export const someSunday = '2023-01-01';
 
 /** Sunday is 0. */
 export const weekdayOf = (day: string) => new Date(day).getUTCDay();
@@ -28,7 +32,7 @@ export const startOfMonth = (day: string) => `${day.slice(0, 8)}01`;
 function wallClock(instant: string, timezone: string): string {
   const ms = Date.parse(instant);
   const minutesBehind = moment.tz.zone(timezone)?.utcOffset(ms) ?? 0;
-  return new Date(ms - minutesBehind * 60_000).toISOString();
+  return new Date(ms - minutesBehind * msPerMinute).toISOString();
 }
 
 export const localDay = (instant: string, timezone: string) =>

@@ -1,2 +1,4 @@
 export * from './days';
+export * from './durations';
+export * from './periods';
 export * from './words';

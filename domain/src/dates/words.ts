@@ -1,9 +1,31 @@
 import moment from 'moment-timezone';
-import { daysBetween, localDay, localTime } from './days';
+import {
+  addDays,
+  daysBetween,
+  isSameYear,
+  localDay,
+  localTime,
+  someSunday,
+} from './days';
+import type { Period } from './periods';
 
 /** Takes a moment.js pattern. The default reads `Jan 7, 2027`. */
 export const formatDate = (day: string, pattern = 'MMM D, YYYY') =>
   moment.utc(Date.parse(day)).format(pattern);
+
+/** `Jan 7`, or with the year when it is not today's. */
+export const formatShortDate = (day: string, today: string) =>
+  formatDate(day, isSameYear(day, today) ? 'MMM D' : undefined);
+
+/** `Monday, January 11` */
+export const formatLongDate = (day: string) => formatDate(day, 'dddd, MMMM D');
+
+/** `Jan 3 – Jan 9`, with the year unless it is today's. */
+export const formatPeriod = ({ from, to }: Period, today = '') =>
+  `${formatDate(from, 'MMM D')} – ${formatShortDate(to, today)}`;
+
+export const weekdayName = (weekday: number) =>
+  formatDate(addDays(someSunday, weekday), 'dddd');
 
 const nearDays = new Map([
   [-1, 'Yesterday'],
@@ -13,16 +35,18 @@ const nearDays = new Map([
 
 /** `Tomorrow`, `Mon, Jan 11`, or with the year when it is another. */
 export function formatDay(day: string, today: string): string {
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   return (
     nearDays.get(daysBetween(today, day)) ??
-    formatDate(day, isThisYear ? 'ddd, MMM D' : undefined)
+    formatDate(day, isSameYear(day, today) ? 'ddd, MMM D' : undefined)
   );
 }
 
 /** `5:30 PM` */
 export const formatClock = (time: string) =>
   moment.utc(time, 'HH:mm').format('h:mm A');
+
+export const formatTimeOf = (instant: string, timezone: string) =>
+  formatClock(localTime(instant, timezone));
 
 /** `8–12`, `12:30–5` */
 export function formatSpan({ from, to }: { from: string; to: string }): string {
@@ -39,5 +63,5 @@ export function formatInstant(
   timezone: string,
   today: string,
 ): string {
-  return `${formatDay(localDay(instant, timezone), today)}, ${formatClock(localTime(instant, timezone))}`;
+  return `${formatDay(localDay(instant, timezone), today)}, ${formatTimeOf(instant, timezone)}`;
 }

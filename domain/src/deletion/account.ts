@@ -3,9 +3,9 @@ import { Failure } from '../addons';
 import { Alert, raiseAlert } from '../alerts';
 import { anyPassword } from '../auth';
 import { field, invalid, type Change, type Rows } from '../core';
-import { plainWords } from '../customers';
 import { editPerson, User } from '../people';
 import { shopOf } from '../shop';
+import { plainCode } from '../words';
 
 export const deleteAccountInput = z.object({ password: anyPassword });
 export const deleteShopInput = z.object({
@@ -46,7 +46,7 @@ export function deleteAccount(change: Change, id: string) {
 
 /** Case, accents and the kind of apostrophe that a phone types do not matter. */
 export function demandShopName(rows: Rows, typed: string) {
-  const spelling = (name: string) => plainWords(name).join('') || name;
+  const spelling = (name: string) => plainCode(name) || name;
   if (spelling(typed) !== spelling(shopOf(rows).name))
     throw invalid('That is not the shop’s name.', 'shopName');
 }

@@ -1,5 +1,4 @@
-import { workingSetDays, type Rows } from '../core';
-import { addDays } from '../dates';
+import { type Rows } from '../core';
 import { isFinished, type ArrivalWindow } from '../jobs';
 import {
   bookingsOn,
@@ -20,9 +19,6 @@ export type DayLoad = Record<ArrivalWindow, WindowLoad>;
 
 /** What the server says of a day that devices no longer hold. */
 export type DayCount = { date: string } & Record<ArrivalWindow, number>;
-
-/** A device has every job from this day on, and only some from before. */
-export const firstDayHeld = (today: string) => addDays(today, -workingSetDays);
 
 export function dayLoadOf(rows: Rows, date: string): DayLoad {
   const bookings = bookingsOn(rows, date);

@@ -1,5 +1,5 @@
 import { sortedBy, type Rows } from '../core';
-import { daysFrom, localDay } from '../dates';
+import { addMs, daysFrom, localDay, msPerHour } from '../dates';
 import {
   arrivalWindows,
   isFinished,
@@ -37,7 +37,7 @@ export interface SuggestedSlot extends DayWindow {
 const mostSlots = 3;
 const mostDaysAhead = 60;
 /** Nobody can be promised for a window that is about to end. */
-const leadTimeMs = 60 * 60_000;
+const leadTimeMs = msPerHour;
 /** The extra driving that is worth it to come one window sooner. */
 const waitMiles = 2;
 
@@ -74,7 +74,7 @@ export function suggestSlots(rows: Rows, search: SlotSearch): SuggestedSlot[] {
   const { now, job } = search;
   const shop = shopOf(rows);
   const today = localDay(now, shop.timezone);
-  const soonest = new Date(Date.parse(now) + leadTimeMs).toISOString();
+  const soonest = addMs(now, leadTimeMs);
   const expected =
     job && !isFinished(job) && job.date >= today ? job : undefined;
   const found: { lane: Lane; miles: number | null; cost: number }[] = [];

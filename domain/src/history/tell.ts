@@ -1,6 +1,7 @@
 import { productName } from '../brand';
 import { valueOf, type Entity, type Row, type Rows } from '../core';
 import { Customer } from '../customers';
+import { msPerMinute } from '../dates';
 import { personName, User } from '../people';
 import { rulebook } from '../rulebook';
 import type {
@@ -12,7 +13,7 @@ import type {
 import { anyOne, isToldInHistory, narratorOf, recordName } from './narrators';
 import { differences, facts } from './particulars';
 
-const noticeableDelayMs = 10 * 60_000;
+const noticeableDelayMs = 10 * msPerMinute;
 
 export const entitiesInHistory = (kind?: HistoryKind) =>
   rulebook.entities.filter(

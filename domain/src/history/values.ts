@@ -1,31 +1,20 @@
 import * as z from 'zod';
 import { formatMoney } from '../amounts';
 import { field, isPresent, type Entity, type Rows } from '../core';
-import {
-  addDays,
-  formatClock,
-  formatDate,
-  localDay,
-  localTime,
-} from '../dates';
+import { formatDate, formatTimeOf, localDay } from '../dates';
 import { formatPhone } from '../phones';
 import { shopOf } from '../shop';
+import { capitalized } from '../words';
 
 export const nothing = 'None';
 
 /** `serviceCall` and `ServiceCall` both read "Service call". */
 export function inWords(name: string): string {
-  const words = name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalized(name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase());
 }
 
 export const labelFor = (name: string) =>
   inWords(name.replace(/(Cents|Pct|Json|Id)$/, '').replace(/Ids$/, 's'));
-
-const aSunday = '2023-01-01';
-
-export const weekdayName = (weekday: number) =>
-  formatDate(addDays(aSunday, weekday), 'dddd');
 
 function coreOf(schema: unknown): unknown {
   const isWrapper =
@@ -64,7 +53,7 @@ export function spellValue(
   if (schema === field.day) return formatDate(value);
   if (schema === field.instant) {
     const { timezone } = shopOf(rows);
-    return `${formatDate(localDay(value, timezone))}, ${formatClock(localTime(value, timezone))}`;
+    return `${formatDate(localDay(value, timezone))}, ${formatTimeOf(value, timezone)}`;
   }
   return /phones?$/i.test(name)
     ? formatPhone(value)

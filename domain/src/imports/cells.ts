@@ -1,4 +1,5 @@
 import { field } from '../core';
+import { oneLine } from '../words';
 import type { Column } from './importer';
 
 const unprintable = /[^\P{Cc}\n]|[\p{Cs}\u200b\u202a-\u202e\ufeff]/gu;
@@ -39,8 +40,6 @@ export function cellsIn<Role extends string>(
   }
   return (role: Role): string[] => byRole.get(role) ?? [];
 }
-
-export const oneLine = (text = '') => text.replace(/\s+/g, ' ');
 
 export const quoted = (text: string) => `“${field.clipped(oneLine(text), 60)}”`;
 

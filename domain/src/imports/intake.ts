@@ -1,6 +1,7 @@
 import type { Actor } from '../access';
 import { field, sortedBy } from '../core';
-import { cleanCell, oneLine } from './cells';
+import { oneLine } from '../words';
+import { cleanCell } from './cells';
 import type { Importer, Reading, Register } from './importer';
 import type { Layout } from './layout';
 import type { ImportProblem, ImportReport, SheetRow } from './terms';
@@ -97,12 +98,10 @@ export class Intake<Role extends string, Identity, Draft extends Identity> {
       })),
       obstacle: layout.obstacle,
       passedOver: this.passedOver,
-      samples: created
-        .slice(0, mostSamples)
-        .map(({ draft, rows }) => ({
-          row: rows[0],
-          ...importer.describe(draft),
-        })),
+      samples: created.slice(0, mostSamples).map(({ draft, rows }) => ({
+        row: rows[0],
+        ...importer.describe(draft),
+      })),
     };
   }
 

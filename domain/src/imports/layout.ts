@@ -1,6 +1,6 @@
 import { distinct, invalid, isPresent, sortedBy } from '../core';
-import { plainCode } from '../customers';
-import { cleanCell, oneLine } from './cells';
+import { oneLine, plainCode } from '../words';
+import { cleanCell } from './cells';
 import type { Column, Vocabulary } from './importer';
 import { importLimits, type ImportChoices, type SheetRow } from './terms';
 

@@ -11,8 +11,8 @@ import {
   type RowOf,
   type Rows,
 } from '../core';
-import { plainWords } from '../customers';
 import { demandAtTheTime } from '../people';
+import { mentions } from '../words';
 import { lineCategories, lineCategoryLabels } from './categories';
 
 /** Anything that the shop sells at a set price. */
@@ -82,13 +82,9 @@ export function pricesMatching(
   items: readonly PriceItem[],
   typed: string,
 ): PriceItem[] {
-  const words = plainWords(typed);
-  return items.filter(({ name, category }) => {
-    const text = plainWords(`${name} ${lineCategoryLabels[category]}`).join(
-      ' ',
-    );
-    return words.every(word => text.includes(word));
-  });
+  return items.filter(({ name, category }) =>
+    mentions(`${name} ${lineCategoryLabels[category]}`, typed),
+  );
 }
 
 export const addPriceItem = defineRule({

@@ -1,4 +1,5 @@
 import { dialableNumber } from '../phones';
+import { firstName } from '../words';
 
 /** The first number that can be texted from anywhere. The others are local or have an extension. */
 export const textableNumber = ({ phones }: { phones: readonly string[] }) =>
@@ -11,6 +12,5 @@ export function onMyWayText({
   senderName: string;
   shopName: string;
 }): string {
-  const [firstName] = senderName.split(' ');
-  return `Hi, this is ${firstName} from ${shopName}, on my way to you now.`;
+  return `Hi, this is ${firstName(senderName)} from ${shopName}, on my way to you now.`;
 }

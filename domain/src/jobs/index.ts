@@ -7,6 +7,7 @@ import { finishedTripsBecomeVisits, reportNobodyHome, Visit } from './visits';
 
 export * from './arrival';
 export * from './crew';
+export * from './facts';
 export * from './job';
 export * from './notes';
 export * from './onSite';

@@ -1,5 +1,6 @@
 import type { Row, Rows } from '../core';
-import { Address, Appliance, Customer, plainWords } from '../customers';
+import { Address, Appliance, Customer } from '../customers';
+import { plainWords } from '../words';
 import type { Job } from './job';
 
 /** Rows are replaced and never changed, so what is worked out for one holds while it lives. */

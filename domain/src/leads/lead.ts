@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineEntity, field, onlyWith, type RowOf, type Rows } from '../core';
 import { Customer } from '../customers';
+import { msPerDay } from '../dates';
 import { Job } from '../jobs';
 import { formatPhone } from '../phones';
 
@@ -49,7 +50,7 @@ export const leadStatusLabels: Record<Lead['status'], string> = {
   Dismissed: 'Dismissed',
 };
 
-const overdueAfterMs = 24 * 60 * 60_000;
+const overdueAfterMs = msPerDay;
 
 export const isLeadOverdue = (lead: Lead, now: string) =>
   lead.status === 'Open' &&

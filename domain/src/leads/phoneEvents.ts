@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { isConnected, isSwitchedOn } from '../addons';
 import { raiseAlert } from '../alerts';
 import { derivedId, field, type Change } from '../core';
-import { formatClock, localTime } from '../dates';
+import { formatTimeOf, msPerHour } from '../dates';
 import { formatPhone } from '../phones';
 import { isOpenAt, shopOf } from '../shop';
 import {
@@ -40,7 +40,7 @@ export interface KnownOfCaller {
 }
 
 /** People redial at once, and should get one text and cause one alert. */
-const redialMs = 60 * 60_000;
+const redialMs = msPerHour;
 
 function reply(change: Change, conversation: Conversation, body: string) {
   if (conversation.optedOutBy || !isConnected(change, 'phoneLine')) return;
@@ -85,7 +85,7 @@ function takeMissedCall(
     title: customerId
       ? `After-hours call from ${callerOf(change, lead)}`
       : 'After-hours call',
-    body: `${formatPhone(phone)} called at ${formatClock(localTime(calledAt, shop.timezone))}. Call them back today.`,
+    body: `${formatPhone(phone)} called at ${formatTimeOf(calledAt, shop.timezone)}. Call them back today.`,
     topic: 'lead',
     recordId: lead.id,
     customerId,

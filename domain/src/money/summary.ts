@@ -1,6 +1,5 @@
 import { groupedBy, sortedBy, sumOf } from '../core';
-import { daysBetween, daysFrom } from '../dates';
-import type { TakingsPeriod } from './periods';
+import { daysOfPeriod, type Period } from '../dates';
 import { takingMethods, type Taking } from './takings';
 
 /** A figure, with the rows behind it. */
@@ -46,12 +45,9 @@ export function summarizeTakings(takings: readonly Taking[]) {
 }
 export type TakingsSummary = ReturnType<typeof summarizeTakings>;
 
-export function takingsByDay(
-  takings: readonly Taking[],
-  { from, to }: TakingsPeriod,
-) {
+export function takingsByDay(takings: readonly Taking[], period: Period) {
   const byDay = groupedBy(takings, taking => taking.day);
-  return daysFrom(from, daysBetween(from, to) + 1).map(day => ({
+  return daysOfPeriod(period).map(day => ({
     day,
     ...tallyOf(byDay.get(day) ?? []),
   }));

@@ -1,12 +1,7 @@
 import { Books, cash, refund } from '../../../test/support/books';
 import { addDays } from '../dates';
-import {
-  isOnDevice,
-  receivablesOf,
-  takingsByDay,
-  takingsIn,
-  takingsPeriodAround,
-} from '.';
+import { isOnDevice } from '../sync';
+import { receivablesOf, takingsByDay, takingsIn, takingsPeriodAround } from '.';
 
 test('cash on Monday at 17:30 in Los Angeles is Monday’s, whenever it syncs', () => {
   const books = new Books({ timezone: 'America/Los_Angeles' });

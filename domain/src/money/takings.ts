@@ -1,4 +1,5 @@
 import { sortedBy, valueOf, type Entity, type Row, type Rows } from '../core';
+import type { Period } from '../dates';
 import { Document, documentTitle, payerName } from '../invoices';
 import {
   Payment,
@@ -8,7 +9,6 @@ import {
   wasTaken,
 } from '../payments';
 import { WarrantyClaim } from '../warranty';
-import type { TakingsPeriod } from './periods';
 
 export const takingMethods = [...paymentMethods, 'warranty'] as const;
 export type TakingMethod = (typeof takingMethods)[number];
@@ -125,7 +125,7 @@ export const takingSources: readonly TakingSource[] = [
 /** Newest first. The server passes `rowsOf`, so as to read only the period's rows. */
 export function takingsIn(
   rows: Rows,
-  { from, to }: TakingsPeriod,
+  { from, to }: Period,
   rowsOf: (entity: Entity) => readonly Row[] = entity => rows.all(entity),
 ): Taking[] {
   const takings = takingSources.flatMap(source =>

@@ -1,19 +1,15 @@
 import { distinct, sortedBy } from '../core';
+import { formatPeriod, periodLength, type Period } from '../dates';
 import { personName } from '../people';
-import {
-  awaitsApproval,
-  countOfShifts,
-  shiftsBetween,
-  type TimeEntry,
-} from '../time';
+import { awaitsApproval, shiftsBetween, type TimeEntry } from '../time';
+import { countOf } from '../words';
 import type { PayCalendar } from './calendar';
-import { formatPayPeriod, periodLength, type PayPeriod } from './periods';
 import { runsWithLateHours } from './wages';
 
 const longestRunDays = 62;
 
 /** A reason why a period cannot be finalized, with the days on which to look for it. */
-export interface PayrollBlocker extends PayPeriod {
+export interface PayrollBlocker extends Period {
   reason:
     'openShifts' | 'unapprovedShifts' | 'overlap' | 'tooLong' | 'notBegun';
   message: string;
@@ -21,7 +17,7 @@ export interface PayrollBlocker extends PayPeriod {
 
 function timeBlockers(calendar: PayCalendar): PayrollBlocker[] {
   const { rows } = calendar;
-  const shifts = sortedBy<PayPeriod>(
+  const shifts = sortedBy<Period>(
     [...calendar.unpaid, ...runsWithLateHours(calendar)],
     days => days.from,
   ).flatMap(({ from, to }) => shiftsBetween(rows, from, to));
@@ -33,7 +29,7 @@ function timeBlockers(calendar: PayCalendar): PayrollBlocker[] {
     const [first, last] = [found[0], found.at(-1)];
     if (!first || !last) return [];
     const names = distinct(found.map(shift => personName(rows, shift.userId)));
-    const message = `${countOfShifts(found.length)} ${state}: ${names.join(', ')}.`;
+    const message = `${countOf(found.length, 'shift')} ${state}: ${names.join(', ')}.`;
     return [{ reason, message, from: first.day, to: last.day }];
   }
   return [
@@ -52,7 +48,7 @@ function timeBlockers(calendar: PayCalendar): PayrollBlocker[] {
 
 export function blockersOf(
   calendar: PayCalendar,
-  period: PayPeriod,
+  period: Period,
   today: string,
 ): PayrollBlocker[] {
   const blockers = timeBlockers(calendar);
@@ -60,7 +56,7 @@ export function blockersOf(
   if (run) {
     blockers.push({
       reason: 'overlap',
-      message: `These days overlap the final run of ${formatPayPeriod(run, today)}. Days already paid are left out of the figures.`,
+      message: `These days overlap the final run of ${formatPeriod(run, today)}. Days already paid are left out of the figures.`,
       from: run.from,
       to: run.to,
     });

@@ -1,11 +1,10 @@
 import { sortedBy, type Rows } from '../core';
-import { addDays } from '../dates';
+import { addDays, periodsOverlap, type Period } from '../dates';
 import type { Wage } from '../people';
-import { periodsOverlap, type PayPeriod } from './periods';
 import { PayrollRun, presentTerms, type PayTerms } from './run';
 
 /** Days that are paid together: by a final run, or with no `runId`, by the one being worked out. */
-export interface Stretch extends PayPeriod {
+export interface Stretch extends Period {
   runId?: string;
 }
 
@@ -28,7 +27,7 @@ export class PayCalendar {
 
   constructor(
     readonly rows: Rows,
-    period: PayPeriod,
+    period: Period,
     readonly past: PayrollPast,
   ) {
     this.terms = presentTerms(rows);

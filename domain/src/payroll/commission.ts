@@ -1,6 +1,6 @@
 import { formatMoney, percentOf } from '../amounts';
 import { distinct, groupedBy, sortedBy, type Rows } from '../core';
-import { formatDate, startOfWeek } from '../dates';
+import { daysOfPeriod, formatDate, startOfWeek } from '../dates';
 import { Document, documentNumber } from '../invoices';
 import { Job, Visit } from '../jobs';
 import type { Wage } from '../people';
@@ -8,7 +8,6 @@ import type { PayCalendar } from './calendar';
 import { isRuleFor } from './commissionRule';
 import { laborMoves, type LaborMove } from './laborMoves';
 import { billsOn, jobIdsPaidOn } from './paidLabor';
-import { daysOfPeriod } from './periods';
 import {
   centsOf,
   PayPosting,

@@ -1,11 +1,10 @@
 import { divideRounded, formatMoney } from '../amounts';
 import { distinct, sortedBy } from '../core';
-import { addDays, formatDate, weekdayOf } from '../dates';
+import { addDays, daysOfPeriod, formatDate, weekdayOf } from '../dates';
 import { longestShiftDays } from '../time';
 import type { PayCalendar } from './calendar';
 import { netByWeek } from './commission';
 import { decimalHours, hoursIn, multiplierPct } from './hours';
-import { daysOfPeriod } from './periods';
 import { centsOf, PayPosting, type Posting, type Reckoning } from './run';
 
 // Commission is part of the regular rate of the week in which it was earned, whenever it is paid

@@ -1,14 +1,15 @@
 import { groupedBy, sumOf, type Rows } from '../core';
-import { addDays, startOfWeek, weekdayOf } from '../dates';
-import type { Wage } from '../people';
 import {
-  countShifts,
-  longestShiftDays,
+  addDays,
+  daysOfPeriod,
   msPerHour,
-  shiftsBetween,
-} from '../time';
+  startOfWeek,
+  weekdayOf,
+  type Period,
+} from '../dates';
+import type { Wage } from '../people';
+import { countShifts, longestShiftDays, shiftsBetween } from '../time';
 import type { OvertimeTerms } from './overtimeRule';
-import { daysOfPeriod, type PayPeriod } from './periods';
 
 export interface Hours {
   regularMs: number;
@@ -28,7 +29,7 @@ export const multiplierPct = ({ multiplier }: OvertimeTerms) =>
  */
 export function hoursIn(
   rows: Rows,
-  period: PayPeriod,
+  period: Period,
   wage: Wage,
   terms: OvertimeTerms,
 ): Hours {

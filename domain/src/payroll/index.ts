@@ -17,13 +17,7 @@ export { isOnCommission } from './commission';
 export * from './commissionRule';
 export * from './overtimeRule';
 export * from './payroll';
-export {
-  formatPayPeriod,
-  payPeriodAround,
-  payPeriodInput,
-  workweekStarts,
-  type PayPeriod,
-} from './periods';
+export { payPeriodAround } from './periods';
 export { PayrollRun, type Earning, type PayLine } from './run';
 export * from './table';
 

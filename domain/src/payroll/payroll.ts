@@ -7,6 +7,7 @@ import {
   type Change,
   type Rows,
 } from '../core';
+import type { Period } from '../dates';
 import { User, type Wage } from '../people';
 import { shopDay } from '../shop';
 import { blockersOf, type PayrollBlocker } from './blockers';
@@ -14,7 +15,6 @@ import { PayCalendar, type PayrollPast } from './calendar';
 import { commissionsFor } from './commission';
 import { commissionOvertimeFor } from './commissionOvertime';
 import { decimalHours, type Hours } from './hours';
-import type { PayPeriod } from './periods';
 import {
   centsOf,
   PayPosting,
@@ -24,7 +24,7 @@ import {
 } from './run';
 import { backPayFor, runsWithLateHours, wagesFor } from './wages';
 
-export interface Payroll extends PayPeriod {
+export interface Payroll extends Period {
   status: PayrollRun['status'];
   finalizedAt: string | null;
   lines: PayLine[];
@@ -111,7 +111,7 @@ export const payrollOfRun = (run: PayrollRun): Payroll => ({
 /** The final run of exactly these days, or else what a run of them would pay now. */
 export function previewPayroll(
   rows: Rows,
-  period: PayPeriod,
+  period: Period,
   past: PayrollPast,
   now: string,
 ): Payroll {
@@ -133,7 +133,7 @@ export function previewPayroll(
 /** Given the `grossCents` that the person saw, it refuses to make any other total final. */
 export function finalizePayroll(
   change: Change,
-  { grossCents, ...period }: PayPeriod & { grossCents?: number },
+  { grossCents, ...period }: Period & { grossCents?: number },
   past: PayrollPast,
 ): PayrollRun {
   demand(change.actor, 'runPayroll');

@@ -2,53 +2,24 @@ import { shareOf } from '../amounts';
 import { distinct, sumOf } from '../core';
 import {
   addDays,
-  addMonths,
   daysBetween,
-  daysFrom,
-  formatDate,
-  startOfMonth,
+  daysOfPeriod,
+  monthAround,
+  periodLength,
+  someSunday,
   startOfWeek,
+  weekAround,
+  type Period,
 } from '../dates';
 import type { OvertimeTerms } from './overtimeRule';
 
-export { takingsPeriod as payPeriodInput } from '../money';
-
-/** Both days are included. */
-export interface PayPeriod {
-  from: string;
-  to: string;
-}
-
 export const weeksInYear = 52;
-
-const someSunday = '2023-01-01';
-
-/** The name of each value of `weekStartsOn`. */
-export const workweekStarts = daysFrom(someSunday, 7).map(day =>
-  formatDate(day, 'dddd'),
-);
-
-export const periodLength = ({ from, to }: PayPeriod) =>
-  daysBetween(from, to) + 1;
-
-export const daysOfPeriod = (period: PayPeriod) =>
-  daysFrom(period.from, periodLength(period));
-
-export const periodsOverlap = (first: PayPeriod, second: PayPeriod) =>
-  first.from <= second.to && second.from <= first.to;
-
-/** `Jan 3 – Jan 9`, with the year unless it is today's. */
-export const formatPayPeriod = ({ from, to }: PayPeriod, today = '') =>
-  `${formatDate(from, 'MMM D')} – ${formatDate(to, to.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : undefined)}`;
 
 export function payPeriodAround(
   day: string,
   { payFrequency, weekStartsOn, periodStartsOn }: OvertimeTerms,
-): PayPeriod {
-  if (payFrequency === 'weekly') {
-    const from = startOfWeek(day, weekStartsOn);
-    return { from, to: addDays(from, 6) };
-  }
+): Period {
+  if (payFrequency === 'weekly') return weekAround(day, weekStartsOn);
   if (payFrequency === 'biweekly') {
     const anchor = periodStartsOn ?? startOfWeek(someSunday, weekStartsOn);
     const from = addDays(
@@ -57,8 +28,7 @@ export function payPeriodAround(
     );
     return { from, to: addDays(from, 13) };
   }
-  const from = startOfMonth(day);
-  const to = addDays(addMonths(from, 1), -1);
+  const { from, to } = monthAround(day);
   if (payFrequency === 'monthly') return { from, to };
   const fifteenth = addDays(from, 14);
   return day <= fifteenth
@@ -69,7 +39,7 @@ export function payPeriodAround(
 /** A year's salary divided by the shop's pay periods. Part of a period is paid by its days. */
 export function salaryFor(
   yearlyCents: number,
-  span: PayPeriod,
+  span: Period,
   terms: OvertimeTerms,
 ): number {
   if (terms.payFrequency === 'weekly' || terms.payFrequency === 'biweekly') {

@@ -1,6 +1,6 @@
 import { plainAmount } from '../amounts';
+import type { Period } from '../dates';
 import type { Payroll } from './payroll';
-import type { PayPeriod } from './periods';
 
 const amounts = [
   ['Regular pay', 'regularCents'],
@@ -11,7 +11,7 @@ const amounts = [
   ['Gross pay', 'grossCents'],
 ] as const;
 
-export const payrollFileName = ({ from, to }: PayPeriod) =>
+export const payrollFileName = ({ from, to }: Period) =>
   `payroll-${from}-to-${to}.csv`;
 
 export const payrollTable = ({ from, to, status, lines }: Payroll) => [

@@ -1,18 +1,19 @@
 import { divideRounded, formatMoney, shareOf } from '../amounts';
-import { addDays } from '../dates';
+import {
+  addDays,
+  formatPeriod,
+  msPerHour,
+  periodLength,
+  periodsOverlap,
+  type Period,
+} from '../dates';
 import { User, type Wage } from '../people';
-import { longestShiftDays, msPerHour, shiftsBetween } from '../time';
+import { longestShiftDays, shiftsBetween } from '../time';
+import { countOf } from '../words';
 import type { PayCalendar } from './calendar';
 import { decimalHours, hoursIn, multiplierPct, type Hours } from './hours';
 import type { OvertimeTerms } from './overtimeRule';
-import {
-  formatPayPeriod,
-  periodLength,
-  periodsOverlap,
-  salaryFor,
-  weeksInYear,
-  type PayPeriod,
-} from './periods';
+import { salaryFor, weeksInYear } from './periods';
 import {
   centsOf,
   PayPosting,
@@ -43,7 +44,7 @@ function payForHours(
 
 const hoursPosting = (
   userId: string,
-  { from }: PayPeriod,
+  { from }: Period,
   cents: number,
 ): Posting => ({
   userId,
@@ -56,7 +57,7 @@ const hoursPosting = (
 /** Someone who has left is paid up to their last shift. */
 function salaryIn(
   { rows, terms }: PayCalendar,
-  { from, to }: PayPeriod,
+  { from, to }: Period,
   wage: Wage,
 ) {
   const lastDay = rows.find(User, wage.id)?.active
@@ -69,7 +70,7 @@ function salaryIn(
   const days = periodLength(span);
   return {
     label: 'Salary',
-    detail: `${days === 1 ? '1 day' : `${days} days`} at ${formatMoney(wage.salaryCents)} a year`,
+    detail: `${countOf(days, 'day')} at ${formatMoney(wage.salaryCents)} a year`,
     cents: salaryFor(wage.salaryCents, span, terms.overtime),
   };
 }
@@ -77,7 +78,7 @@ function salaryIn(
 /** A person's hourly pay or salary, and their overtime, for days that no run has paid. */
 export function wagesFor(
   calendar: PayCalendar,
-  period: PayPeriod,
+  period: Period,
   wage: Wage,
 ): Reckoning & Hours {
   const { overtime } = calendar.terms;
@@ -134,7 +135,7 @@ export const runsWithLateHours = ({ past }: PayCalendar) => {
 /** What a final run's hours come to now, on its own terms, less all that was paid for them. */
 export function backPayFor(
   calendar: PayCalendar,
-  run: PayPeriod,
+  run: Period,
   userId: string,
 ): Reckoning[] {
   const { rows } = calendar;
@@ -153,7 +154,7 @@ export function backPayFor(
   const earning: Earning = {
     userId,
     kind: 'backPay',
-    label: `Hours of ${formatPayPeriod(run)}`,
+    label: `Hours of ${formatPeriod(run)}`,
     detail: `Now ${decimalHours(hours.regularMs)} h regular and ${decimalHours(hours.overtimeMs)} h overtime: ${formatMoney(dueCents)}, less ${formatMoney(paidCents)} already paid`,
     cents,
     late: true,

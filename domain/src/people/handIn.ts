@@ -9,6 +9,7 @@ import {
   type Change,
   type RowOf,
 } from '../core';
+import { countOf } from '../words';
 import { User } from './user';
 
 export const mostItemsHandedIn = 10_000;
@@ -39,9 +40,6 @@ export const handInDecision = z.object({
 });
 export type HandInDecision = z.infer<typeof handInDecision>['status'];
 
-export const countOfChanges = (count: number) =>
-  count === 1 ? '1 change' : `${count} changes`;
-
 export function receiveHandIn(
   change: Change,
   id: string,
@@ -62,7 +60,7 @@ export function receiveHandIn(
     to: 'manageShop',
     topic: 'handIn',
     recordId: id,
-    title: `${person.name}’s device handed in ${countOfChanges(itemCount)}`,
+    title: `${person.name}’s device handed in ${countOf(itemCount, 'change')}`,
     body: 'They are deactivated, so nothing counts until you accept it.',
   });
 }

@@ -1,10 +1,11 @@
 import { can, permissionTable, type Permission } from '../access';
 import { raiseAlert } from '../alerts';
 import { demand, derivedId, type Change } from '../core';
+import { msPerDay } from '../dates';
 import { User } from './user';
 
 /** A phone can stay out of signal, and so not know that it has lost a job or a permission, for about this long. */
-export const lateWorkMs = 14 * 86_400_000;
+export const lateWorkMs = 14 * msPerDay;
 
 /**
  * Like `demand`, but honours a permission that the person still had when they acted.

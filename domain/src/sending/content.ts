@@ -17,6 +17,7 @@ import {
 import { Job } from '../jobs';
 import { formatPhone } from '../phones';
 import { shopDay, shopOf } from '../shop';
+import { factLine, oneLine } from '../words';
 import { headlineSum, sumsOf, type Sum } from './sums';
 
 export interface Particulars {
@@ -70,8 +71,6 @@ const stampTones: Partial<Record<DocumentStatus, StampTone>> = {
 const given = (...texts: (string | false | null | undefined)[]) =>
   texts.flatMap(text => text || []);
 
-const oneLine = (text: string) => text.replace(/\s+/g, ' ');
-
 function particularsOf(
   rows: Rows,
   { kind, jobId, customerId }: Document,
@@ -109,10 +108,10 @@ function contentLine(line: LineItem): ContentLine {
   const category = lineCategoryLabels[line.category];
   return {
     name,
-    detail: given(
+    detail: factLine(
       name !== category && category,
       line.covered && 'Under warranty',
-    ).join(' · '),
+    ),
     qty: String(line.qty),
     price: formatMoney(line.unitCents),
     amount: line.covered ? 'No charge' : formatMoney(lineCents(line)),

@@ -1,5 +1,6 @@
 import { palette } from '../brand';
 import { html, Markup } from '../markup';
+import { factLine } from '../words';
 import {
   contentColumns,
   type ContentLine,
@@ -36,9 +37,7 @@ export const headlineMarkup = ({ stamp, headline, dates }: DocumentContent) =>
     <p class="caption">${dates.join(' · ')}</p>`;
 
 function lineMarkup({ name, detail, qty, price, amount }: ContentLine) {
-  const caption = [detail, qty !== '1' && `${qty} × ${price}`]
-    .filter(Boolean)
-    .join(' · ');
+  const caption = factLine(detail, qty !== '1' && `${qty} × ${price}`);
   return html`<tr class="ruled">
     <td>
       ${name}

@@ -8,6 +8,7 @@ import {
   invalid,
   type Change,
 } from '../core';
+import { msPerHour, msPerMinute } from '../dates';
 import { shopDay } from '../shop';
 import {
   longestShiftDays,
@@ -15,7 +16,7 @@ import {
   shiftFields,
   TimeEntry,
 } from './timeEntry';
-import { msBetween, msPerHour, msPerMinute, workedMs } from './worked';
+import { msBetween, workedMs } from './worked';
 
 function demandChange(
   { actor }: Change,

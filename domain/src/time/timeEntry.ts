@@ -8,7 +8,7 @@ import {
   type RowOf,
   type Rows,
 } from '../core';
-import { daysBetween, daysFrom } from '../dates';
+import { daysOfPeriod } from '../dates';
 import { User } from '../people';
 
 /** Long enough for a clock that was left running over a holiday. */
@@ -52,7 +52,7 @@ export const mayChangeShift = (
 /** Everyone's shifts that began on these days, earliest first. */
 export const shiftsBetween = (rows: Rows, from: string, to: string) =>
   sortedBy(
-    daysFrom(from, daysBetween(from, to) + 1).flatMap(day =>
+    daysOfPeriod({ from, to }).flatMap(day =>
       rows.where(TimeEntry, 'day', day),
     ),
     shift => shift.clockIn,

@@ -1,8 +1,6 @@
 import { sortedBy } from '../core';
+import { msPerHour, msPerMinute } from '../dates';
 import type { TimeEntry } from './timeEntry';
-
-export const msPerMinute = 60_000;
-export const msPerHour = 60 * msPerMinute;
 
 const longestLikelyHours = 16;
 
@@ -61,6 +59,3 @@ export function formatWorked(ms: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
-
-export const countOfShifts = (count: number) =>
-  count === 1 ? '1 shift' : `${count} shifts`;

@@ -7,9 +7,9 @@ import {
   invoicesTable,
   isInTheBooks,
   paymentsTable,
-  takingsPeriod,
+  periodInput,
   type AccountingReport,
-  type TakingsPeriod,
+  type Period,
 } from '@pilotlight/domain';
 import * as z from 'zod';
 import { selectRows } from '../db/tables';
@@ -19,7 +19,7 @@ import { route } from '../http/route';
 import { readTakings } from '../money';
 import { Loader } from '../store';
 
-async function readInvoices(sql: Sql, { from, to }: TakingsPeriod) {
+async function readInvoices(sql: Sql, { from, to }: Period) {
   const issued = await selectRows(
     sql,
     Document,
@@ -33,7 +33,7 @@ async function readInvoices(sql: Sql, { from, to }: TakingsPeriod) {
 
 const tables: Record<
   AccountingReport,
-  (sql: Sql, period: TakingsPeriod) => Promise<Cell[][]>
+  (sql: Sql, period: Period) => Promise<Cell[][]>
 > = {
   invoices: async (sql, period) =>
     invoicesTable(await readInvoices(sql, period)),
@@ -53,7 +53,7 @@ export const downloadAccountingReport = route({
   summary: 'Download the invoices, payments or daily totals of a period as CSV',
   access: 'seeMoney',
   params: z.object({ report: z.enum(accountingReports) }),
-  query: takingsPeriod,
+  query: periodInput,
   async handle({
     caller,
     params: { report },

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import {
   codeTerms,
   formatCode,
+  msPerMinute,
   User,
   type CodePurpose,
 } from '@pilotlight/domain';
@@ -35,7 +36,7 @@ export async function issueCode(
   const code = Array.from({ length }, () =>
     alphabet.charAt(randomInt(alphabet.length)),
   ).join('');
-  const expiresAt = new Date(Date.now() + minutes * 60_000).toISOString();
+  const expiresAt = new Date(Date.now() + minutes * msPerMinute).toISOString();
   const codeHash = hashOf(secrets, { purpose, code, email: user.email });
   await sql.query(
     `insert into sign_in_codes (shop_id, user_id, purpose, code_hash, expires_at)

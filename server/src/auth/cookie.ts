@@ -1,4 +1,4 @@
-import type { SignedIn } from '@pilotlight/domain';
+import { msPerDay, type SignedIn } from '@pilotlight/domain';
 import type { CookieOptions, Request, Response } from 'express';
 import * as z from 'zod';
 import type { Services } from '../services';
@@ -34,7 +34,7 @@ export function presentedToken(
 export function withCookie(exchange: Exchange, session: SignedIn): SignedIn {
   exchange.response.cookie(name, session.refreshToken, {
     ...optionsFor(exchange),
-    maxAge: idleDays * 86_400_000,
+    maxAge: idleDays * msPerDay,
   });
   return session;
 }

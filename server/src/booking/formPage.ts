@@ -4,6 +4,7 @@ import {
   arrivalWindows,
   distinct,
   formatDate,
+  formatLongDate,
   formatSpan,
   html,
   limits,
@@ -109,7 +110,7 @@ function windowChoice({ shop, windows, typed }: Form, when: DayWindow) {
     windowWords[when.window],
     formatSpan(shop.windows[when.window]),
   ];
-  const spoken = `${formatDate(when.date, 'dddd, MMMM D')}, ${words} ${hours}`;
+  const spoken = `${formatLongDate(when.date)}, ${words} ${hours}`;
   const traits = html`value="${value}" aria-label="${spoken}"
   ${value === typed.when && 'checked'}`;
   const radio = html`<input type="radio" name="when" required ${traits} />`;

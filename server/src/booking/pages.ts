@@ -2,7 +2,7 @@ import {
   applianceName,
   bookingPagePath,
   formatClock,
-  formatDate,
+  formatLongDate,
   formatPhone,
   html,
   type Shop,
@@ -37,7 +37,7 @@ export function confirmationPage(shop: Shop, request: VisitRequest): Page {
   const facts = [
     [
       'Time you asked for',
-      `${formatDate(when.date, 'dddd, MMMM D')}\nArriving ${formatClock(from)} to ${formatClock(to)}`,
+      `${formatLongDate(when.date)}\nArriving ${formatClock(from)} to ${formatClock(to)}`,
     ],
     ['Address', address],
     ['Appliance', applianceName(request)],

@@ -1,4 +1,10 @@
-import { daysBetween, field, Job, type DayCount } from '@pilotlight/domain';
+import {
+  daysBetween,
+  field,
+  Job,
+  longestPeriodDays,
+  type DayCount,
+} from '@pilotlight/domain';
 import * as z from 'zod';
 import { asPerson } from '../db/transaction';
 import { route } from '../http/route';
@@ -19,8 +25,6 @@ export const findJobsOfDay = route({
     }),
 });
 
-const mostDaysCounted = 366;
-
 export const countJobsByDay = route({
   method: 'get',
   path: '/dispatch/counts',
@@ -30,9 +34,9 @@ export const countJobsByDay = route({
   query: z
     .object({ from: field.day, to: field.day })
     .refine(
-      ({ from, to }) => from <= to && daysBetween(from, to) < mostDaysCounted,
+      ({ from, to }) => from <= to && daysBetween(from, to) < longestPeriodDays,
       {
-        error: `Ask for 1 to ${mostDaysCounted} days.`,
+        error: `Ask for 1 to ${longestPeriodDays} days.`,
         path: ['to'],
       },
     ),

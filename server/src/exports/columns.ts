@@ -1,4 +1,5 @@
 import {
+  capitalized,
   formatPhone,
   plainAmount,
   withoutLinks,
@@ -45,10 +46,7 @@ function headingOf(name: string): string {
   const words = snakeCase(name)
     .split('_')
     .map(word => spellings[word] ?? word);
-  return words
-    .join(' ')
-    .trim()
-    .replace(/^./, letter => letter.toUpperCase());
+  return capitalized(words.join(' ').trim());
 }
 
 function plainCell(value: unknown): Cell {

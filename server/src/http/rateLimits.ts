@@ -1,4 +1,4 @@
-import { Refusal } from '@pilotlight/domain';
+import { countOf, Refusal } from '@pilotlight/domain';
 import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
 import {
@@ -20,7 +20,7 @@ export class TooManyRequests extends Refusal {
     super(
       429,
       'rate_limited',
-      `Too many tries. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`,
+      `Too many tries. Try again in ${countOf(minutes, 'minute')}.`,
     );
   }
 }

@@ -1,15 +1,18 @@
-import { importLimits, Refusal, type SheetRow } from '@pilotlight/domain';
+import {
+  formatCount,
+  importLimits,
+  Refusal,
+  type SheetRow,
+} from '@pilotlight/domain';
 
 export const unreadable = (message: string) =>
   new Refusal(400, 'unreadable_file', message);
 export const tooLarge = (message: string) =>
   new Refusal(413, 'too_large', message);
 
-const figure = (count: number) => count.toLocaleString('en-US');
-
 export const rowTooLong = (number: number) =>
   tooLarge(
-    `Row ${number} is longer than ${figure(importLimits.rowLength)} characters. Shorten it, or close its quotation mark.`,
+    `Row ${number} is longer than ${formatCount(importLimits.rowLength)} characters. Shorten it, or close its quotation mark.`,
   );
 
 /** The filled rows of a CSV file, or of one sheet of a workbook. */
@@ -33,7 +36,7 @@ export class Sheet {
       number > importLimits.lines + 1
     ) {
       throw tooLarge(
-        `This file has more than ${figure(importLimits.rows)} rows. Split it, and import each part.`,
+        `This file has more than ${formatCount(importLimits.rows)} rows. Split it, and import each part.`,
       );
     }
   }

@@ -1,21 +1,18 @@
 import {
+  periodInput,
   takingsIn,
   takingSources,
-  takingsPeriod,
   type Entity,
+  type Period,
   type Row,
   type Taking,
-  type TakingsPeriod,
 } from '@pilotlight/domain';
 import { columnOf, selectRows } from '../db/tables';
 import { asPerson, type Sql } from '../db/transaction';
 import { route } from '../http/route';
 import { Loader } from '../store';
 
-export async function readTakings(
-  sql: Sql,
-  period: TakingsPeriod,
-): Promise<Taking[]> {
+export async function readTakings(sql: Sql, period: Period): Promise<Taking[]> {
   const inPeriod = new Map<Entity, Row[]>();
   for (const { entity, dayField } of takingSources) {
     const clauses = `where ${columnOf(dayField)} between $1 and $2`;
@@ -34,7 +31,7 @@ export const listTakings = route({
   path: '/money/takings',
   summary: 'List all the money that came in or went back between two days',
   access: 'seeMoney',
-  query: takingsPeriod,
+  query: periodInput,
   handle: async ({ caller, query, services }) => ({
     takings: await asPerson(services.database, caller, sql =>
       readTakings(sql, query),

@@ -1,4 +1,5 @@
 import {
+  capitalized,
   field,
   limits,
   outboxItemInput,
@@ -8,9 +9,6 @@ import {
   type Rule,
 } from '@pilotlight/domain';
 import * as z from 'zod';
-
-const capitalized = (word: string) =>
-  word.replace(/^./, letter => letter.toUpperCase());
 
 export const rowName = (entity: Entity) => capitalized(entity.name);
 export const payloadName = ({ entity, op }: Rule) =>

@@ -1,11 +1,11 @@
 import {
   finalizePayroll,
-  payPeriodInput,
   payrollFileName,
   payrollOfRun,
   payrollTable,
+  periodInput,
   previewPayroll,
-  type PayPeriod,
+  type Period,
 } from '@pilotlight/domain';
 import * as z from 'zod';
 import { asShop } from '../db/transaction';
@@ -16,11 +16,7 @@ import { Loader } from '../store';
 import { readPast, settlePast } from './past';
 
 /** Reads as the shop, because commission comes from invoices that the caller may not see. */
-const readPayroll = (
-  { database }: Services,
-  shopId: string,
-  period: PayPeriod,
-) =>
+const readPayroll = ({ database }: Services, shopId: string, period: Period) =>
   asShop(database, shopId, async sql => {
     const past = await readPast(sql, shopId);
     const now = new Date().toISOString();
@@ -35,7 +31,7 @@ export const showPayroll = route({
   summary:
     'Work out each person’s gross pay between two days, or give the final run of those days',
   access: 'runPayroll',
-  query: payPeriodInput,
+  query: periodInput,
   handle: ({ caller, query, services }) =>
     readPayroll(services, caller.shopId, query),
 });
@@ -45,7 +41,7 @@ export const downloadPayroll = route({
   path: '/payroll/csv',
   summary: 'Download the payroll of a period as CSV',
   access: 'runPayroll',
-  query: payPeriodInput,
+  query: periodInput,
   async handle({ caller, query, services, response }) {
     const payroll = await readPayroll(services, caller.shopId, query);
     sendCsv(response, payrollFileName(query), payrollTable(payroll));
@@ -57,7 +53,7 @@ export const addPayrollRun = route({
   path: '/payroll/runs',
   summary: 'Finalize the payroll of a period',
   access: 'runPayroll',
-  body: payPeriodInput.safeExtend({ grossCents: z.int().optional() }),
+  body: periodInput.safeExtend({ grossCents: z.int().optional() }),
   async handle({ caller, body, services }) {
     const { shopId } = caller;
     const past = await asShop(services.database, shopId, sql =>

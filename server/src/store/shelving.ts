@@ -1,4 +1,10 @@
-import { Job, rulebook, workingSetDays, type Entity } from '@pilotlight/domain';
+import {
+  Job,
+  msPerDay,
+  rulebook,
+  workingSetDays,
+  type Entity,
+} from '@pilotlight/domain';
 import { columnOf, tableOf } from '../db/tables';
 import { reassign } from './assignments';
 import type { Commit } from './commit';
@@ -9,7 +15,7 @@ const catchUpDays = 90;
 
 /** The spare day covers every time zone. */
 export const shelfCutoff = () =>
-  new Date(Date.now() - (workingSetDays + 2) * 86_400_000);
+  new Date(Date.now() - (workingSetDays + 2) * msPerDay);
 
 async function settledGroups(
   { sql }: Commit,

@@ -1,4 +1,4 @@
-import { payPeriodInput, TimeEntry } from '@pilotlight/domain';
+import { periodInput, TimeEntry } from '@pilotlight/domain';
 import type { ServerFeature } from '../feature';
 import { route } from '../http/route';
 import { recordLimit, sendOlderRecords } from '../sync';
@@ -8,7 +8,7 @@ const findShifts = route({
   path: '/time/entries',
   summary: 'Fetch everyone’s shifts between two days, however long ago',
   access: 'runPayroll',
-  query: payPeriodInput.safeExtend({ limit: recordLimit }),
+  query: periodInput.safeExtend({ limit: recordLimit }),
   handle: call =>
     sendOlderRecords(call, {
       entity: TimeEntry,

@@ -1,6 +1,8 @@
 import {
   changesAnything,
+  countOf,
   formatAppointment,
+  jobCustomerName,
   moveIntent,
   overbookings,
   shopDay,
@@ -14,7 +16,7 @@ import {
 } from '@pilotlight/domain';
 import { currentRows, now, save } from '../../services/sync';
 import { confirm, notify } from '../../shared/components';
-import { customerName, jobCount, placeOnBoard } from './words';
+import { placeOnBoard } from './words';
 
 const today = () => shopDay(currentRows(), now());
 
@@ -23,7 +25,7 @@ function warningOf({ lane, load }: Overbooking): string {
   const limit = lane.absence
     ? `is ${lane.absence === 'dayOff' ? 'off' : 'not working'}`
     : `has room for ${lane.capacity}`;
-  return `${when}: ${lane.techName} ${limit}, and would have ${jobCount(load)}.`;
+  return `${when}: ${lane.techName} ${limit}, and would have ${countOf(load, 'job')}.`;
 }
 
 async function mayOverbook(moves: Parameters<typeof overbookings>[1]) {
@@ -79,6 +81,6 @@ export async function moveJob(job: Job, to: Appointment): Promise<boolean> {
   const rows = currentRows();
   return moveJobs(
     [{ job, to }],
-    `${customerName(rows, job)} moved to ${placeOnBoard(rows, to, today())}`,
+    `${jobCustomerName(rows, job)} moved to ${placeOnBoard(rows, to, today())}`,
   );
 }

@@ -1,26 +1,12 @@
 import {
   absenceLabels,
-  Customer,
   formatAppointment,
-  formatDate,
   shopOf,
   User,
   type Appointment,
-  type Job,
   type Lane,
   type Rows,
 } from '@pilotlight/domain';
-
-export const jobCount = (count: number) =>
-  count === 1 ? '1 job' : `${count} jobs`;
-
-export const firstName = (name: string) => name.split(' ')[0] ?? name;
-
-export const customerName = (rows: Rows, job: Job) =>
-  rows.find(Customer, job.customerId)?.name ?? 'Customer';
-
-/** `Monday, January 11` */
-export const spokenDay = (date: string) => formatDate(date, 'dddd, MMMM D');
 
 /** `Terry Vance · Tomorrow, 8–12` */
 export function placeOnBoard(

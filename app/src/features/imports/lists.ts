@@ -1,6 +1,8 @@
 import {
   Customer,
   customerVocabulary,
+  formatCount,
+  nounFor,
   Part,
   partVocabulary,
   type Entity,
@@ -33,8 +35,6 @@ export const lists: Record<ImportKind, List> = {
   },
 };
 
-export const figure = new Intl.NumberFormat('en-US').format;
-
 /** `1,200 customers` */
 export const counted = (count: number, noun: string) =>
-  `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
+  `${formatCount(count)} ${nounFor(count, noun)}`;

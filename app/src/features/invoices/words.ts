@@ -1,7 +1,8 @@
 import {
+  countOf,
   daysOverdue,
-  formatDate,
   formatMoney,
+  formatShortDate,
   isOwed,
   localDay,
   type Document,
@@ -9,11 +10,7 @@ import {
 
 /** `today`, `Jan 7`, or with the year when it is another. */
 function shortDay(day: string, today: string): string {
-  if (day === today) return 'today';
-  return formatDate(
-    day,
-    day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : undefined,
-  );
+  return day === today ? 'today' : formatShortDate(day, today);
 }
 
 /** The date that matters most about a document: `3 days overdue`, `Due Jan 21`, `Issued today`. */
@@ -24,7 +21,7 @@ export function timingOf(
 ): string {
   const { dueOn, issuedOn, createdAt } = document;
   const late = daysOverdue(document, today);
-  if (late > 0) return late === 1 ? '1 day overdue' : `${late} days overdue`;
+  if (late > 0) return countOf(late, 'day overdue', 'days overdue');
   if (dueOn && isOwed(document)) return `Due ${shortDay(dueOn, today)}`;
   return issuedOn
     ? `Issued ${shortDay(issuedOn, today)}`

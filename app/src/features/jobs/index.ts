@@ -2,5 +2,4 @@ export { ActionStrip } from './components/ActionStrip';
 export { PinSheet } from './components/sheets/PinSheet';
 export { UnsentText } from './components/UnsentText';
 export { useContactActions } from './hooks/useContactActions';
-export { jobFacts } from './jobFacts';
 export { setOff } from './onMyWay';

@@ -1,6 +1,6 @@
 import {
   approvalOf,
-  countOfShifts,
+  countOf,
   isOverlong,
   type CountedShift,
 } from '@pilotlight/domain';
@@ -12,7 +12,7 @@ export async function approveShifts(shifts: readonly CountedShift[]) {
   const isSure =
     overlong.length === 0 ||
     (await confirm({
-      title: `${countOfShifts(overlong.length)} ran very long`,
+      title: `${countOf(overlong.length, 'shift')} ran very long`,
       message:
         'Someone may have forgotten to clock out. Approved time is paid as it stands.',
       confirmLabel: 'Approve anyway',
@@ -20,5 +20,5 @@ export async function approveShifts(shifts: readonly CountedShift[]) {
     }));
   if (!isSure) return;
   await save(...shifts.map(approvalOf));
-  notify(`${countOfShifts(shifts.length)} approved`);
+  notify(`${countOf(shifts.length, 'shift')} approved`);
 }

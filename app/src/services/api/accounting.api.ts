@@ -1,13 +1,13 @@
 import {
   accountingFileName,
   type AccountingReport,
-  type TakingsPeriod,
+  type Period,
 } from '@pilotlight/domain';
 import { api } from '.';
 import { saveDownload } from '../device/files';
 
 export const accountingApi = {
-  download: (report: AccountingReport, period: TakingsPeriod) =>
+  download: (report: AccountingReport, period: Period) =>
     api.authorized(
       `/accounting/${report}?from=${period.from}&to=${period.to}`,
       request =>

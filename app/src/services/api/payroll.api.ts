@@ -1,19 +1,15 @@
-import {
-  payrollFileName,
-  type PayPeriod,
-  type Payroll,
-} from '@pilotlight/domain';
+import { payrollFileName, type Payroll, type Period } from '@pilotlight/domain';
 import { api } from '.';
 import { saveDownload } from '../device/files';
 
 export const payrollApi = {
-  preview: ({ from, to }: PayPeriod, signal?: AbortSignal) =>
+  preview: ({ from, to }: Period, signal?: AbortSignal) =>
     api.get<Payroll>('/payroll/preview', { params: { from, to }, signal }),
 
-  finalize: ({ from, to }: PayPeriod, grossCents: number) =>
+  finalize: ({ from, to }: Period, grossCents: number) =>
     api.post<Payroll>('/payroll/runs', { from, to, grossCents }),
 
-  download: (period: PayPeriod) =>
+  download: (period: Period) =>
     api.authorized(
       `/payroll/csv?from=${period.from}&to=${period.to}`,
       request => saveDownload({ ...request, name: payrollFileName(period) }),

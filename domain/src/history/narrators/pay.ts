@@ -1,15 +1,13 @@
 import {
   CommissionRule,
-  formatPayPeriod,
   OvertimeRule,
   payFrequencyLabels,
   PayrollRun,
 } from '../../payroll';
 import { personName } from '../../people';
-import { formatDate } from '../../dates';
+import { formatDate, formatPeriod, weekdayName } from '../../dates';
 import { TimeEntry } from '../../time';
 import { narrate, type Happening, type Narrator } from '../narrator';
-import { weekdayName } from '../values';
 
 function shiftDeed({
   action,
@@ -57,7 +55,7 @@ export const payNarrators: Narrator[] = [
   narrate(PayrollRun, {
     kind: 'pay',
     name: ({ periodStart: from, periodEnd: to }) =>
-      `the payroll for ${formatPayPeriod({ from, to })}`,
+      `the payroll for ${formatPeriod({ from, to })}`,
     deed: ({ action, name }) => action === 'added' && `finalized ${name}`,
     untold: ['linesJson', 'terms'],
     essentials: [],

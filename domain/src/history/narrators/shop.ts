@@ -5,19 +5,12 @@ import {
   unusualPermissions,
 } from '../../access';
 import { Connection, serviceNouns } from '../../addons';
-import { formatSpan } from '../../dates';
-import {
-  countOfChanges,
-  HandIn,
-  payTypeLabels,
-  personName,
-  User,
-  Wage,
-} from '../../people';
+import { formatSpan, weekdayName } from '../../dates';
+import { HandIn, payTypeLabels, personName, User, Wage } from '../../people';
 import { hoursOf, Shop } from '../../shop';
+import { countOf } from '../../words';
 import type { Particular } from '../entry';
 import { narrate, type Happening, type Narrator } from '../narrator';
-import { weekdayName } from '../values';
 
 function flippedSwitches({
   action,
@@ -81,7 +74,7 @@ export const shopNarrators: Narrator[] = [
   narrate(HandIn, {
     kind: 'people',
     name: ({ itemCount, userId }, rows) =>
-      `${countOfChanges(itemCount)} handed in by ${personName(rows, userId)}`,
+      `${countOf(itemCount, 'change')} handed in by ${personName(rows, userId)}`,
     deed: ({ row, name }) => `${row.status} ${name}`,
     untold: ['status', 'decidedAt'],
   }),

@@ -1,8 +1,8 @@
 import { distinct, limits } from '../../core';
 import type { Address } from '../../customers';
 import { parseCoordinates } from '../../route';
+import { oneLine } from '../../words';
 import {
-  oneLine,
   plainFigures,
   restoredDigits,
   saysNothing,

@@ -1,7 +1,8 @@
 import { can, type Actor } from '../../access';
 import { distinct, field, limits, sortedBy } from '../../core';
 import { isSameName, mostPhones } from '../../customers';
-import { cellsIn, oneLine, saysNothing } from '../cells';
+import { oneLine } from '../../words';
+import { cellsIn, saysNothing } from '../cells';
 import type { Column, Reading } from '../importer';
 import { addressColumnsOf } from './addressColumns';
 import { placesIn } from './addresses';

@@ -1,14 +1,8 @@
 import { parseAmount, type ParsedAmount } from '../../amounts';
-import { field, limits } from '../../core';
 import type { Part } from '../../catalog';
-import {
-  cellsIn,
-  oneLine,
-  plainFigures,
-  quoted,
-  saysNothing,
-  withoutExponent,
-} from '../cells';
+import { field, limits } from '../../core';
+import { oneLine } from '../../words';
+import { cellsIn, plainFigures, quoted, saysNothing, withoutExponent } from '../cells';
 import type { Column, Reading } from '../importer';
 import { partVocabulary, type PartRole } from './columns';
 

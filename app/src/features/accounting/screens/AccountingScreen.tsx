@@ -1,10 +1,10 @@
 import {
   accountingReports,
   addMonths,
-  takingsPeriod,
-  takingsPeriodAround,
+  monthAround,
+  periodInput,
   type AccountingReport,
-  type TakingsPeriod,
+  type Period,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { accountingApi } from '../../../services/api/accounting.api';
@@ -43,14 +43,14 @@ const listings: Record<
   },
 };
 
-function usualPeriods(today: string): Record<string, TakingsPeriod> {
+function usualPeriods(today: string): Record<string, Period> {
   const yearOf = (day: string) => ({
     from: `${day.slice(0, 4)}-01-01`,
     to: `${day.slice(0, 4)}-12-31`,
   });
   return {
-    'This month': takingsPeriodAround(today, 'month'),
-    'Last month': takingsPeriodAround(addMonths(today, -1), 'month'),
+    'This month': monthAround(today),
+    'Last month': monthAround(addMonths(today, -1)),
     'This year': yearOf(today),
     'Last year': yearOf(addMonths(today, -12)),
   };
@@ -60,8 +60,8 @@ export default function AccountingScreen() {
   const today = useToday();
   const online = useOnline();
   const usual = usualPeriods(today);
-  const [period, setPeriod] = useState(takingsPeriodAround(today, 'month'));
-  const problem = takingsPeriod.safeParse(period).error?.issues[0]?.message;
+  const [period, setPeriod] = useState(monthAround(today));
+  const problem = periodInput.safeParse(period).error?.issues[0]?.message;
 
   async function download(report: AccountingReport) {
     await flushOutbox();

@@ -1,3 +1,4 @@
+import { factLine } from '@pilotlight/domain';
 import { FormProvider } from 'react-hook-form';
 import {
   Card,
@@ -110,9 +111,7 @@ function Booking({ params }: { params: Routes['BookJob'] }) {
       // Each step starts at its top.
       key={step}
       title={title}
-      subtitle={
-        current > 0 ? [name, line].filter(Boolean).join(' · ') : undefined
-      }
+      subtitle={current > 0 ? factLine(name, line) : undefined}
       onBack={current > 0 ? () => goTo(current - 1) : undefined}
       pinned={<Steps steps={steps} current={current} onSelect={goTo} />}
       footer={

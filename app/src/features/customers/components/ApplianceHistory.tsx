@@ -1,4 +1,6 @@
 import {
+  countOf,
+  factLine,
   formatDay,
   Job,
   JobNote,
@@ -65,7 +67,7 @@ export function ApplianceHistory({ applianceId }: { applianceId: string }) {
 function storyOf(rows: Rows, job: Job, today: string) {
   const story: { icon: IconName; text: string }[] = [];
   const tell = (icon: IconName, ...parts: (string | undefined)[]) =>
-    story.push({ icon, text: parts.filter(Boolean).join(' · ') });
+    story.push({ icon, text: factLine(...parts) });
   for (const { outcome, date, techId } of sortedBy(
     rows.where(Visit, 'jobId', job.id),
     ({ at }) => at,
@@ -83,10 +85,7 @@ function storyOf(rows: Rows, job: Job, today: string) {
   ))
     tell('document-text-outline', text, rows.find(User, authorId)?.name);
   if (job.photos.length > 0)
-    tell(
-      'camera-outline',
-      job.photos.length === 1 ? '1 photo' : `${job.photos.length} photos`,
-    );
+    tell('camera-outline', countOf(job.photos.length, 'photo'));
   return story;
 }
 

@@ -1,4 +1,4 @@
-import type { Appliance } from '@pilotlight/domain';
+import { factLine, type Appliance } from '@pilotlight/domain';
 import type { IconName } from '../../../shared/components';
 
 const icons: [RegExp, IconName][] = [
@@ -15,4 +15,4 @@ export const applianceIcon = ({ type }: Pick<Appliance, 'type'>): IconName =>
 
 /** What its rating plate says, as far as that is known. */
 export const plateOf = ({ model, serial }: Appliance) =>
-  [model, serial && `Serial ${serial}`].filter(Boolean).join(' · ');
+  factLine(model, serial && `Serial ${serial}`);

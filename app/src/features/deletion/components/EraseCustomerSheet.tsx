@@ -1,4 +1,5 @@
 import {
+  countOf,
   Document,
   erasedName,
   formatMoney,
@@ -30,7 +31,7 @@ function unfinishedBusiness(rows: Rows, customerId: string): string {
     invoice => invoice.balanceCents,
   );
   return [
-    open > 0 && `have ${open === 1 ? '1 open job' : `${open} open jobs`}`,
+    open > 0 && `have ${countOf(open, 'open job')}`,
     owed > 0 && `owe ${formatMoney(owed)}`,
   ]
     .filter(Boolean)

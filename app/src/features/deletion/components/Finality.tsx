@@ -1,3 +1,4 @@
+import { countOf } from '@pilotlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { deletionApi } from '../../../services/api/deletion.api';
 import { useOnline } from '../../../services/sync';
@@ -26,7 +27,7 @@ export function Finality() {
       title="This cannot be undone"
       message={
         days
-          ? `The server’s backups keep a copy for about ${days === 1 ? '1 more day' : `${days} more days`}, and then it is gone from them too.`
+          ? `The server’s backups keep a copy for about ${countOf(days, 'more day')}, and then it is gone from them too.`
           : 'The server’s backups keep a copy until they expire. Whoever runs the server can tell you how long that is.'
       }
     />

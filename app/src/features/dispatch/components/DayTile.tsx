@@ -1,7 +1,9 @@
 import {
+  countOf,
   dayLoadOf,
   firstDayHeld,
   formatDate,
+  formatLongDate,
   hoursOn,
 } from '@pilotlight/domain';
 import { memo, type Ref } from 'react';
@@ -9,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import { useRows, useShop } from '../../../services/sync';
 import { Icon, Text, Touchable } from '../../../shared/components';
 import { colors, radius, space } from '../../../theme';
-import { jobCount, spokenDay } from '../words';
 import { LoadBar } from './LoadBar';
 
 export const dayTileWidth = 48;
@@ -48,9 +49,9 @@ const Face = memo((props: FaceProps) => {
   const isOpen = hoursOn(useShop(), date) !== null;
   const showsLoad = date >= firstDayHeld(today) && (isOpen || booked > 0);
   const spoken = [
-    spokenDay(date),
+    formatLongDate(date),
     !isOpen && 'closed',
-    showsLoad && jobCount(booked),
+    showsLoad && countOf(booked, 'job'),
     over && 'over capacity',
   ];
   const nameTone = date === today ? 'brand' : 'muted';

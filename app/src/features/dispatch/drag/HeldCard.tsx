@@ -1,6 +1,7 @@
 import {
   formatRoom,
   isWindowOpen,
+  jobCustomerName,
   laneAt,
   overbookings,
   shopOf,
@@ -12,7 +13,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useRows, useToday } from '../../../services/sync';
 import { Badge, Row, Text } from '../../../shared/components';
 import { colors, radius, shadow, space } from '../../../theme';
-import { customerName, placeOnBoard } from '../words';
+import { placeOnBoard } from '../words';
 import { useDrag, useDragState } from './context';
 import { destinationOf, type Held, type Zone } from './DragSession';
 
@@ -40,7 +41,7 @@ export function HeldCard() {
 function Floating({ held, aim }: { held: Held; aim: Zone | null }) {
   const { pointer } = useDrag();
   const today = useToday();
-  const name = useRows(rows => customerName(rows, held.job), [held]);
+  const name = useRows(rows => jobCustomerName(rows, held.job), [held]);
   const prospect = useRows(
     rows => aim && prospectOf(rows, held, aim, today),
     [held, aim, today],

@@ -4,6 +4,7 @@ import {
   DayOff,
   daysFrom,
   firstDayHeld,
+  firstName,
   hoursOn,
   shopOf,
   User,
@@ -14,7 +15,6 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { dispatchApi } from '../../../services/api/dispatch.api';
 import { useOnline, useRows } from '../../../services/sync';
-import { firstName } from '../words';
 
 export interface CalendarDay {
   date: string;

@@ -1,4 +1,11 @@
-import { formatDate, Job, User, type Appointment } from '@pilotlight/domain';
+import {
+  formatDate,
+  formatLongDate,
+  isSameYear,
+  Job,
+  User,
+  type Appointment,
+} from '@pilotlight/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useCan } from '../../../services/session';
 import { useRow } from '../../../services/sync';
@@ -18,7 +25,6 @@ import { PersonPanel } from '../components/sheets/PersonPanel';
 import { DragLayer } from '../drag/DragLayer';
 import { useRouteDay } from '../hooks/useRouteDay';
 import { moveJob } from '../moving';
-import { spokenDay } from '../words';
 
 const drop = (job: Job, to: Appointment) => moveJob(job, to).catch(notifyError);
 
@@ -58,10 +64,9 @@ export default function DispatchScreen({ route }: ScreenProps<'Dispatch'>) {
     [navigation, canDispatch],
   );
 
-  const day =
-    date.slice(0, 4) === today.slice(0, 4)
-      ? spokenDay(date)
-      : formatDate(date, 'ddd, MMM D, YYYY');
+  const day = isSameYear(date, today)
+    ? formatLongDate(date)
+    : formatDate(date, 'ddd, MMM D, YYYY');
   return (
     <BoardActions value={actions}>
       <DragLayer onDrop={drop}>

@@ -1,7 +1,6 @@
 import {
-  formatClock,
   formatInstant,
-  localTime,
+  formatTimeOf,
   rulebook,
   type HistoryAction,
   type HistoryEntry,
@@ -65,8 +64,8 @@ export function EntryCard({ entry, timezone, today }: Props) {
           <Particulars of={particulars} />
           <Text variant="caption" tone="muted">
             {syncedAt
-              ? `${formatInstant(at, timezone, today)} on the device, synced at ${formatClock(localTime(syncedAt, timezone))}`
-              : formatClock(localTime(at, timezone))}
+              ? `${formatInstant(at, timezone, today)} on the device, synced at ${formatTimeOf(syncedAt, timezone)}`
+              : formatTimeOf(at, timezone)}
           </Text>
         </Stack>
       </Row>

@@ -1,10 +1,10 @@
-import type { Entity } from '@pilotlight/domain';
+import { formatCount, type Entity } from '@pilotlight/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRows } from '../../../services/sync';
 import { Card, Text } from '../../../shared/components';
 import { colors, radius } from '../../../theme';
-import { counted, figure } from '../lists';
+import { counted } from '../lists';
 
 /** The server saves a few hundred at a time and each lot syncs at once, so this counts what has arrived. */
 export function ImportProgress({
@@ -22,7 +22,7 @@ export function ImportProgress({
       <Text variant="heading">
         {done === 0
           ? 'Reading the file…'
-          : `Added ${figure(done)} of ${counted(expected, entity.noun)}`}
+          : `Added ${formatCount(done)} of ${counted(expected, entity.noun)}`}
       </Text>
       <View
         role="progressbar"

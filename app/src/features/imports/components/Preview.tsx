@@ -1,12 +1,6 @@
-import type { ImportKind } from '@pilotlight/domain';
-import {
-  Card,
-  ListRow,
-  Notice,
-  Section,
-  Text,
-} from '../../../shared/components';
-import { counted, figure, lists } from '../lists';
+import { formatCount, type ImportKind } from '@pilotlight/domain';
+import { Card, ListRow, Notice, Section, Text } from '../../../shared/components';
+import { counted, lists } from '../lists';
 import { ColumnChoices, columnName, type ChoiceProps } from './ColumnChoices';
 import { Problems } from './Problems';
 
@@ -32,7 +26,7 @@ export function Preview({
               ? `${counted(created, entity.noun)} to add`
               : `This file has no new ${kind}`
           }
-          message={`${skipped > 0 ? `${figure(skipped)} will be skipped. ` : ''}Nothing has been saved yet.`}
+          message={`${skipped > 0 ? `${formatCount(skipped)} will be skipped. ` : ''}Nothing has been saved yet.`}
         />
       )}
       {created > 0 && unused.length > 0 && (

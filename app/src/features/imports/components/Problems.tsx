@@ -1,7 +1,10 @@
-import type { ImportProblem, ImportReport } from '@pilotlight/domain';
+import {
+  formatCount,
+  type ImportProblem,
+  type ImportReport,
+} from '@pilotlight/domain';
 import { useMemo } from 'react';
 import { ListRow, LongCard, Section, Text } from '../../../shared/components';
-import { figure } from '../lists';
 
 const sections: {
   outcome: ImportProblem['outcome'];
@@ -52,7 +55,7 @@ export function Problems({
       {groups.map(({ title, hint, items }) => (
         <Section
           key={title}
-          title={`${title} (${figure(items.length)})`}
+          title={`${title} (${formatCount(items.length)})`}
           hint={hint}
         >
           <LongCard
@@ -72,7 +75,7 @@ export function Problems({
         <Text variant="caption" tone="muted">
           Rows passed over as titles or totals:{' '}
           {passedOver.slice(0, mostPassedOver).join(', ')}
-          {unlisted > 0 && ` and ${figure(unlisted)} more`}.
+          {unlisted > 0 && ` and ${formatCount(unlisted)} more`}.
         </Text>
       )}
     </>

@@ -1,4 +1,9 @@
-import { can, importKinds, importPermissions } from '@pilotlight/domain';
+import {
+  can,
+  formatCount,
+  importKinds,
+  importPermissions,
+} from '@pilotlight/domain';
 import { isTemporary } from '../../../services/api';
 import { usePerson } from '../../../services/session';
 import { useOnline } from '../../../services/sync';
@@ -18,7 +23,7 @@ import { ImportProgress } from '../components/ImportProgress';
 import { Preview } from '../components/Preview';
 import { Problems } from '../components/Problems';
 import { useImport } from '../hooks/useImport';
-import { counted, figure, lists } from '../lists';
+import { counted, lists } from '../lists';
 
 export default function ImportScreen({
   navigation,
@@ -98,7 +103,7 @@ export default function ImportScreen({
           title={`Added ${counted(created, entity.noun)}`}
           message={
             skipped > 0
-              ? `Skipped ${figure(skipped)}, for the reasons below.`
+              ? `Skipped ${formatCount(skipped)}, for the reasons below.`
               : undefined
           }
           action={{ label: 'Import another file', onPress: startOver }}

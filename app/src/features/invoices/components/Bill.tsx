@@ -1,4 +1,5 @@
 import {
+  factLine,
   formatMoney,
   lineCategoryLabels,
   lineCents,
@@ -58,16 +59,14 @@ function detailsOf(
   { category, description, qty, unitCents, taxable, covered }: LineItem,
   { taxRates, taxExempt }: Document,
 ) {
-  return [
+  return factLine(
     lineName({ description, category }) !== lineCategoryLabels[category] &&
       lineCategoryLabels[category],
     qty !== 1 && `${qty} × ${formatMoney(unitCents)}`,
     covered
       ? 'Not charged'
       : !taxable && !taxExempt && taxRates[category] > 0 && 'Not taxed',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 function Sums({

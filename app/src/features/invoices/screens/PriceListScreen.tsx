@@ -1,4 +1,5 @@
 import {
+  factLine,
   formatMoney,
   lineCategoryLabels,
   priceList,
@@ -64,12 +65,10 @@ export default function PriceListScreen() {
             <ListRow
               icon={categoryIcons[item.category]}
               title={item.name}
-              subtitle={[
+              subtitle={factLine(
                 item.pinned && 'One tap away',
                 !item.taxable && 'Not taxed',
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              )}
               value={formatMoney(item.priceCents)}
               onPress={() => setEdited(item)}
             />

@@ -1,8 +1,7 @@
-import { formatSpan, Job, User } from '@pilotlight/domain';
+import { factLine, formatSpan, Job, jobFacts, User } from '@pilotlight/domain';
 import { useRow, useRows, useShop } from '../../../services/sync';
 import { Card, JobStatusBadge, Row, Text } from '../../../shared/components';
 import { SyncBadge } from '../../sync';
-import { jobFacts } from '../jobFacts';
 
 interface Props {
   job: Job;
@@ -30,7 +29,7 @@ export function JobCard({ job, namesTech, ...card }: Props) {
       </Row>
       <Text numberOfLines={2}>{work}</Text>
       <Text variant="caption" tone="muted" numberOfLines={1}>
-        {details.filter(Boolean).join(' · ')}
+        {factLine(...details)}
       </Text>
       <SyncBadge entity={Job} id={job.id} />
     </Card>

@@ -1,4 +1,9 @@
-import { formatAppointment, mayWorkOn, type Job } from '@pilotlight/domain';
+import {
+  formatAppointment,
+  jobFacts,
+  mayWorkOn,
+  type Job,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { useRows, useShop, useToday } from '../../../services/sync';
@@ -16,7 +21,6 @@ import { JobParts } from '../../parts';
 import { JobPhotos } from '../../photos';
 import { JobClaims } from '../../warranty';
 import { useJobSteps, type JobSheet } from '../hooks/useJobSteps';
-import { jobFacts } from '../jobFacts';
 import { JobAppliance } from './JobAppliance';
 import { JobNotes } from './JobNotes';
 import { JobSite } from './JobSite';

@@ -1,4 +1,10 @@
-import { formatPhone, mayWorkOn, pointOf, type Job } from '@pilotlight/domain';
+import {
+  formatPhone,
+  mayWorkOn,
+  pointOf,
+  type Job,
+  type JobFacts,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import {
@@ -11,7 +17,6 @@ import {
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { callAction, useContactActions } from '../hooks/useContactActions';
-import type { JobFacts } from '../jobFacts';
 import { ActionStrip, type StripAction } from './ActionStrip';
 import { PinSheet } from './sheets/PinSheet';
 

@@ -1,4 +1,10 @@
-import { formatDate, jobsBefore, User, type Job } from '@pilotlight/domain';
+import {
+  factLine,
+  formatDate,
+  jobsBefore,
+  User,
+  type Job,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRow, useRows } from '../../../services/sync';
@@ -72,9 +78,7 @@ function PastJob({ job, isRecalled }: { job: Job; isRecalled: boolean }) {
           <Stack grow gap="xxs">
             <Text variant="strong">{job.problem || job.jobType}</Text>
             <Text variant="caption" tone="muted">
-              {[formatDate(job.date), job.jobType, tech?.name]
-                .filter(Boolean)
-                .join(' · ')}
+              {factLine(formatDate(job.date), job.jobType, tech?.name)}
             </Text>
             {isRecalled && (
               <Badge

@@ -1,4 +1,5 @@
 import {
+  factLine,
   formatDay,
   formatInstant,
   JobNote,
@@ -23,7 +24,7 @@ const looks = {
 function entriesOf(rows: Rows, jobId: string, today: string) {
   const { timezone } = shopOf(rows);
   const byline = (userId: string | null, when: string) =>
-    [rows.find(User, userId)?.name, when].filter(Boolean).join(' · ');
+    factLine(rows.find(User, userId)?.name, when);
   const notes = rows
     .where(JobNote, 'jobId', jobId)
     .map(({ id, at, text, authorId }) => ({

@@ -1,4 +1,4 @@
-import { textableNumber } from '@pilotlight/domain';
+import { textableNumber, type JobFacts } from '@pilotlight/domain';
 import {
   callPhone,
   composeText,
@@ -7,7 +7,6 @@ import {
 import { useDenial } from '../../../services/device/useDenial';
 import type { IconName } from '../../../shared/components';
 import type { StripAction } from '../components/ActionStrip';
-import type { JobFacts } from '../jobFacts';
 
 function handOff(
   label: string,

@@ -1,4 +1,4 @@
-import { formatInstant } from '@pilotlight/domain';
+import { factLine, formatInstant } from '@pilotlight/domain';
 import { useShop, useToday } from '../../../services/sync';
 import { Text } from '../../../shared/components';
 
@@ -15,7 +15,7 @@ export function When({
   const moment = formatInstant(at, useShop().timezone, useToday());
   return (
     <Text variant="caption" tone="muted">
-      {[before, moment, after].filter(Boolean).join(' · ')}
+      {factLine(before, moment, after)}
     </Text>
   );
 }

@@ -1,4 +1,9 @@
-import { formatMoney, User, type TakingsSummary } from '@pilotlight/domain';
+import {
+  countOf,
+  formatMoney,
+  User,
+  type TakingsSummary,
+} from '@pilotlight/domain';
 import { useRow } from '../../../services/sync';
 import { Avatar, Card, ListRow, Section } from '../../../shared/components';
 import type { Drilldown } from './TakingsSheet';
@@ -34,7 +39,7 @@ function HolderRow({
   const parts = [
     cash.takings.length > 0 && `${formatMoney(cash.cents)} cash`,
     checkCount > 0 &&
-      `${formatMoney(checks.cents)} in ${checkCount} ${checkCount === 1 ? 'check' : 'checks'}`,
+      `${formatMoney(checks.cents)} in ${countOf(checkCount, 'check')}`,
   ];
   return (
     <ListRow

@@ -2,7 +2,7 @@ import {
   awaitsInvoice,
   formatDay,
   Job,
-  payerName,
+  jobCustomerName,
   sortedBy,
 } from '@pilotlight/domain';
 import { useState } from 'react';
@@ -28,7 +28,7 @@ export function LooseEnds() {
   const unbilled = useRows(
     rows =>
       sortedBy(rows.all(Job).filter(awaitsInvoice), job => job.date).map(
-        job => ({ ...job, name: payerName(rows, job) }),
+        job => ({ ...job, name: jobCustomerName(rows, job) }),
       ),
     [],
   );

@@ -1,4 +1,4 @@
-import { formatMoney, receivablesOf } from '@pilotlight/domain';
+import { countOf, formatMoney, receivablesOf } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRows, useToday } from '../../../services/sync';
 import {
@@ -11,8 +11,7 @@ import {
 import { useAppNavigation } from '../../../shared/navigation';
 import { DocumentRow } from '../../invoices';
 
-const counted = ({ length }: readonly unknown[]) =>
-  length === 1 ? '1 invoice' : `${length} invoices`;
+const counted = ({ length }: readonly unknown[]) => countOf(length, 'invoice');
 
 /** What customers owe as of now, whichever day's takings are shown. */
 export function Outstanding() {

@@ -2,7 +2,9 @@ import {
   addDays,
   addMonths,
   formatDate,
+  formatPeriod,
   takingsPeriodAround,
+  weekAround,
   type TakingsSpan,
 } from '@pilotlight/domain';
 import { DayStepper } from '../../../shared/components';
@@ -21,9 +23,7 @@ export function periodName(
 ): string {
   if (span !== 'week')
     return formatDate(day, span === 'day' ? 'dddd, MMM D, YYYY' : 'MMMM YYYY');
-  const { from, to } = takingsPeriodAround(day, span);
-  const isThisYear = to.slice(0, 4) === today.slice(0, 4);
-  return `${formatDate(from, 'MMM D')} – ${formatDate(to, isThisYear ? 'MMM D' : undefined)}`;
+  return formatPeriod(weekAround(day), today);
 }
 
 const steps = {

@@ -1,11 +1,11 @@
-import { isOnDevice, takingsIn, type TakingsPeriod } from '@pilotlight/domain';
+import { isOnDevice, takingsIn, type Period } from '@pilotlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../services/api';
 import { moneyApi } from '../../../services/api/money.api';
 import { useRows, useToday } from '../../../services/sync';
 
 /** A period's takings, from the device if it has them all and else from the server. Undefined until they are whole. */
-export function useTakings({ from, to }: TakingsPeriod) {
+export function useTakings({ from, to }: Period) {
   const isLocal = isOnDevice({ from, to }, useToday());
   const local = useRows(
     rows => (isLocal ? takingsIn(rows, { from, to }) : undefined),

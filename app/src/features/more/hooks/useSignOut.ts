@@ -1,3 +1,4 @@
+import { countOf } from '@pilotlight/domain';
 import { session } from '../../../services/session';
 import { useOnline, useOutbox } from '../../../services/sync';
 import { confirm } from '../../../shared/components';
@@ -10,7 +11,7 @@ export function useSignOut() {
 
   const warnings = [
     unsent > 0 &&
-      `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the shop. Unsent work stays on this device, and is sent when you next sign in here.`,
+      `${countOf(unsent, 'change has', 'changes have')} not reached the shop. Unsent work stays on this device, and is sent when you next sign in here.`,
     !online && 'You will need signal to sign in again.',
   ].filter(Boolean);
 

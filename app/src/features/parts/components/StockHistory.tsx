@@ -1,4 +1,5 @@
 import {
+  factLine,
   movementLabels,
   PartMovement,
   sortedBy,
@@ -44,9 +45,7 @@ export function StockHistory({ partId }: { partId: string }) {
         renderItem={movement => (
           <ListRow
             title={movementLabels[movement.kind]}
-            subtitle={[dayOf(movement), movement.destination]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={factLine(dayOf(movement), movement.destination)}
             value={effectWords(movement)}
             chevron={false}
             onPress={openerOf(movement)}

@@ -1,9 +1,10 @@
 import {
+  factLine,
   goodsOf,
+  jobCustomerName,
   jobsReadyToBook,
   openBackorders,
   Part,
-  payerName,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRow, useRows } from '../../../services/sync';
@@ -33,7 +34,7 @@ export default function BackordersScreen({
     rows =>
       jobsReadyToBook(rows).map(job => ({
         ...job,
-        name: payerName(rows, job),
+        name: jobCustomerName(rows, job),
       })),
     [],
   );
@@ -86,9 +87,7 @@ export default function BackordersScreen({
                 }
               >
                 <Text variant="caption" tone="muted">
-                  {[dayOf(backorder), backorder.destination]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  {factLine(dayOf(backorder), backorder.destination)}
                 </Text>
               </ListRow>
             )}

@@ -1,4 +1,4 @@
-import { payPeriodInput, type PayPeriod } from '@pilotlight/domain';
+import { periodInput, type Period } from '@pilotlight/domain';
 import {
   DateField,
   Sheet,
@@ -7,13 +7,13 @@ import {
 } from '../../../shared/components';
 
 interface Props {
-  period: PayPeriod;
-  onChoose: (period: PayPeriod) => void;
+  period: Period;
+  onChoose: (period: Period) => void;
   onClose: () => void;
 }
 
 export function DaysSheet({ period, onChoose, onClose }: Props) {
-  const form = useDraftForm({ schema: payPeriodInput, defaultValues: period });
+  const form = useDraftForm({ schema: periodInput, defaultValues: period });
   const submit = form.submit(days => {
     onClose();
     onChoose(days);

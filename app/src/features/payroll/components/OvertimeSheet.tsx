@@ -6,7 +6,7 @@ import {
   payFrequencies,
   payFrequencyLabels,
   setOvertimeRule,
-  workweekStarts,
+  weekdayName,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,7 +22,10 @@ import {
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
 
-const weekdays = workweekStarts.map((label, value) => ({ value, label }));
+const weekdays = Array.from({ length: 7 }, (_, value) => ({
+  value,
+  label: weekdayName(value),
+}));
 const frequencies = payFrequencies.map(value => ({
   value,
   label: payFrequencyLabels[value],

@@ -1,15 +1,11 @@
-import {
-  formatInstant,
-  type PayPeriod,
-  type Payroll,
-} from '@pilotlight/domain';
+import { formatInstant, type Payroll, type Period } from '@pilotlight/domain';
 import { useShop, useToday } from '../../../services/sync';
 import { Notice } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 
 interface Props {
   payroll: Payroll;
-  onPeriod: (period: PayPeriod) => void;
+  onPeriod: (period: Period) => void;
 }
 
 /** Says that a run is final, or what keeps it from being so. */

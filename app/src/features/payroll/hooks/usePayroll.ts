@@ -1,9 +1,9 @@
 import {
   formatMoney,
-  formatPayPeriod,
+  formatPeriod,
   grossPayOf,
-  type PayPeriod,
   type Payroll,
+  type Period,
 } from '@pilotlight/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -12,7 +12,7 @@ import { flushOutbox, useToday } from '../../../services/sync';
 import { confirm, notify } from '../../../shared/components';
 import { lacksRate } from '../words';
 
-export function usePayroll(period: PayPeriod) {
+export function usePayroll(period: Period) {
   const today = useToday();
   const { data, error, refetch } = useQuery({
     queryKey: ['payroll', period],
@@ -36,7 +36,7 @@ export function usePayroll(period: PayPeriod) {
       'A final run never changes. Anything that arrives later goes on the next one.',
     ];
     const isSure = await confirm({
-      title: `Finalize ${formatPayPeriod(period, today)}?`,
+      title: `Finalize ${formatPeriod(period, today)}?`,
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Finalize payroll',
       icon: 'lock-closed-outline',

@@ -1,13 +1,13 @@
 import {
   CommissionRule,
-  formatPayPeriod,
+  formatPeriod,
   isRuleFor,
   overtimeTermsOf,
   payFrequencyLabels,
   payPeriodAround,
   shopOf,
+  weekdayName,
   type Rows,
-  workweekStarts,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRows, useToday } from '../../../services/sync';
@@ -70,7 +70,7 @@ export default function PayRulesScreen() {
           />
           <KeyValue
             label="Workweek starts on"
-            value={workweekStarts[terms.weekStartsOn]}
+            value={weekdayName(terms.weekStartsOn)}
           />
           <KeyValue
             label="People are paid"
@@ -78,7 +78,7 @@ export default function PayRulesScreen() {
           />
           <KeyValue
             label="This pay period"
-            value={formatPayPeriod(payPeriodAround(today, terms), today)}
+            value={formatPeriod(payPeriodAround(today, terms), today)}
           />
         </Card>
       </Section>

@@ -1,13 +1,14 @@
 import {
   addDays,
   formatMoney,
-  formatPayPeriod,
+  formatPeriod,
+  isInPeriod,
   overtimeTermsOf,
   payPeriodAround,
-  payPeriodInput,
+  periodInput,
   sumOf,
   type PayLine,
-  type PayPeriod,
+  type Period,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { payrollApi } from '../../../services/api/payroll.api';
@@ -37,9 +38,8 @@ export default function PayrollScreen({
   const today = useToday();
   const terms = useRows(rows => overtimeTermsOf(rows), []);
   const period =
-    payPeriodInput.safeParse(route.params).data ??
-    payPeriodAround(today, terms);
-  const show = (days: PayPeriod) => navigation.setParams(days);
+    periodInput.safeParse(route.params).data ?? payPeriodAround(today, terms);
+  const show = (days: Period) => navigation.setParams(days);
   const [isChoosing, setChoosing] = useState(false);
   const { payroll, error, refresh, finalize } = usePayroll(period);
 
@@ -80,14 +80,12 @@ export default function PayrollScreen({
           ]}
         >
           <DayStepper
-            day={
-              period.from <= today && today <= period.to ? today : period.from
-            }
+            day={isInPeriod(today, period) ? today : period.from}
             today={today}
             onChange={day => show(payPeriodAround(day, terms))}
             period={{
               name: 'pay period',
-              label: formatPayPeriod(period, today),
+              label: formatPeriod(period, today),
               step: (_, by) => addDays(by < 0 ? period.from : period.to, by),
             }}
           />

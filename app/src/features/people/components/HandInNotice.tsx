@@ -1,4 +1,4 @@
-import { countOfChanges, personName, type HandIn } from '@pilotlight/domain';
+import { countOf, personName, type HandIn } from '@pilotlight/domain';
 import { useRows } from '../../../services/sync';
 import { Notice } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -15,7 +15,7 @@ export function HandInNotice({
     <Notice
       tone={waiting ? 'warning' : 'neutral'}
       icon="file-tray-full-outline"
-      title={`${name} handed in ${countOfChanges(itemCount)}`}
+      title={`${name} handed in ${countOf(itemCount, 'change')}`}
       message={
         waiting
           ? 'Nothing counts until you accept it.'

@@ -1,4 +1,5 @@
 import {
+  firstName,
   invitationDays,
   invitationMessage,
   type Invitation,
@@ -17,7 +18,6 @@ import {
   Stack,
   Text,
 } from '../../../shared/components';
-import { firstName } from '../words';
 
 export function InvitationPanel({
   user,
@@ -70,8 +70,8 @@ export function InvitationPanel({
       )}
       <Stack align="center" gap="xs">
         <Text tone="muted" align="center">
-          {firstName(user)} can scan this, or tap “I have an invitation” in the
-          app and type the code.
+          {firstName(user.name)} can scan this, or tap “I have an invitation” in
+          the app and type the code.
         </Text>
         <QrCode value={link} label="Scan to accept the invitation" size={200} />
         <Text variant="title" selectable numeric>

@@ -1,4 +1,11 @@
-import { editPerson, isFinished, Job, type User } from '@pilotlight/domain';
+import {
+  countOf,
+  editPerson,
+  firstName,
+  isFinished,
+  Job,
+  type User,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { currentRows, save } from '../../../services/sync';
@@ -10,7 +17,6 @@ import {
   notify,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
-import { firstName } from '../words';
 import { SetPasswordSheet } from './SetPasswordSheet';
 
 async function deactivate(user: User) {
@@ -21,8 +27,7 @@ async function deactivate(user: User) {
     title: `Deactivate ${user.name}?`,
     message: [
       'They are signed out everywhere, and any work still on their phone comes to you for review.',
-      open > 0 &&
-        `${open === 1 ? '1 open job' : `${open} open jobs`} of theirs will need cover.`,
+      open > 0 && `${countOf(open, 'open job')} of theirs will need cover.`,
     ]
       .filter(Boolean)
       .join(' '),
@@ -32,14 +37,14 @@ async function deactivate(user: User) {
   });
   if (!sure) return;
   await save(editPerson.with({ id: user.id, active: false }));
-  notify(`${firstName(user)} is deactivated.`);
+  notify(`${firstName(user.name)} is deactivated.`);
 }
 
 export function PersonActions({ user }: { user: User }) {
   const navigation = useAppNavigation();
   const isActiveColleague = usePerson().id !== user.id && user.active;
   const [settingPassword, setSettingPassword] = useState(false);
-  const name = firstName(user);
+  const name = firstName(user.name);
 
   return (
     <>

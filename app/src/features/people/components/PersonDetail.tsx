@@ -1,4 +1,4 @@
-import { editPerson, roleHints, User } from '@pilotlight/domain';
+import { editPerson, firstName, roleHints, User } from '@pilotlight/domain';
 import { useState } from 'react';
 import { save, useOnline, useRow, useRowSync } from '../../../services/sync';
 import {
@@ -11,7 +11,6 @@ import {
   Stack,
 } from '../../../shared/components';
 import { useHandInsOf } from '../hooks/useHandIns';
-import { firstName } from '../words';
 import { Devices } from './Devices';
 import { EditPersonSheet } from './EditPersonSheet';
 import { HandInNotice } from './HandInNotice';
@@ -60,7 +59,7 @@ export function PersonDetail({ userId }: { userId: string }) {
           <Notice
             tone="warning"
             icon="cloud-offline-outline"
-            message={`${firstName(user)} keeps their old access until this device has signal.`}
+            message={`${firstName(user.name)} keeps their old access until this device has signal.`}
           />
         )
       }
@@ -106,7 +105,7 @@ function Summary({ user }: { user: User }) {
   }
   return (
     <Section
-      title={`What ${firstName(user)} sees`}
+      title={`What ${firstName(user.name)} sees`}
       hint="The rest is never sent to their devices."
     >
       <Sight person={user} />

@@ -1,4 +1,6 @@
 import {
+  countOf,
+  factLine,
   roleLabels,
   unusualPermissions,
   type PendingInvitation,
@@ -22,9 +24,10 @@ export function PersonRow({
       chevron
       leading={<Avatar name={user.name} />}
       title={isYou ? `${user.name} (you)` : user.name}
-      subtitle={[roleLabels[user.role], user.active && capacityOf(user)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={factLine(
+        roleLabels[user.role],
+        user.active && capacityOf(user),
+      )}
       trailing={
         invitation &&
         (invitation.expiresAt ? (
@@ -36,7 +39,7 @@ export function PersonRow({
     >
       {unusual > 0 && (
         <Text variant="label" tone="accent">
-          {unusual === 1 ? '1 permission' : `${unusual} permissions`} changed
+          {countOf(unusual, 'permission')} changed
         </Text>
       )}
     </ListRow>

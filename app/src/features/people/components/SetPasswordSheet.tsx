@@ -1,4 +1,4 @@
-import { setPasswordInput, type User } from '@pilotlight/domain';
+import { firstName, setPasswordInput, type User } from '@pilotlight/domain';
 import { peopleApi } from '../../../services/api/people.api';
 import {
   notify,
@@ -8,7 +8,6 @@ import {
   useDraftForm,
 } from '../../../shared/components';
 import { useRefreshSignIns } from '../hooks/useInvitations';
-import { firstName } from '../words';
 
 export function SetPasswordSheet({
   user,
@@ -26,7 +25,7 @@ export function SetPasswordSheet({
     await peopleApi.changeSignIn(user.id, values);
     refreshSignIns();
     onClose();
-    notify(`${firstName(user)} can sign in with the new password.`);
+    notify(`${firstName(user.name)} can sign in with the new password.`);
   });
 
   return (

@@ -1,4 +1,5 @@
 import {
+  firstName,
   invitationDays,
   newcomerForm,
   roleHints,
@@ -25,7 +26,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { InvitationPanel } from '../components/InvitationPanel';
 import { useRefreshSignIns } from '../hooks/useInvitations';
 import { confirmNewOwner } from '../questions';
-import { firstName, roleOptions } from '../words';
+import { roleOptions } from '../words';
 
 const entryOptions = [
   { value: 'password', label: 'Set a password' },
@@ -61,14 +62,14 @@ export default function AddPersonScreen({
     const { user, invitation } = await peopleApi.add(values);
     refreshSignIns();
     if (invitation) return setInvited({ user, invitation });
-    notify(`${firstName(user)} can sign in now.`);
+    notify(`${firstName(user.name)} can sign in now.`);
     navigation.goBack();
   });
 
   if (invited) {
     return (
       <Screen
-        title={`${firstName(invited.user)} is invited`}
+        title={`${firstName(invited.user.name)} is invited`}
         width="narrow"
         footer={<Button label="Done" onPress={() => navigation.goBack()} />}
       >

@@ -1,5 +1,5 @@
 import {
-  countOfChanges,
+  countOf,
   formatInstant,
   formatMoney,
   HandIn,
@@ -85,7 +85,7 @@ function HandedInWork({
 
   async function reject() {
     const sure = await confirm({
-      title: `Reject ${countOfChanges(itemCount)}?`,
+      title: `Reject ${countOf(itemCount, 'change')}?`,
       message:
         takenCents > 0
           ? `${money} It will not be on the books.`
@@ -101,7 +101,7 @@ function HandedInWork({
   return (
     <ListScreen
       title={title}
-      subtitle={`${countOfChanges(itemCount)} from ${name}`}
+      subtitle={`${countOf(itemCount, 'change')} from ${name}`}
       items={data?.items}
       error={error}
       onRetry={refetch}
@@ -111,7 +111,7 @@ function HandedInWork({
           {...(status === 'accepted' &&
             refused > 0 && {
               tone: 'warning',
-              message: `${countOfChanges(refused)} could not be applied.`,
+              message: `${countOf(refused, 'change')} could not be applied.`,
             })}
         >
           {takenCents > 0 && <Text variant="strong">{money}</Text>}

@@ -2,17 +2,18 @@ import {
   isOnCrew,
   isUnderWay,
   Job,
+  jobFacts,
   pointOf,
   routeMiles,
   stopsOf,
+  type JobFacts,
   type Stop,
 } from '@pilotlight/domain';
 import { usePerson } from '../../../services/session';
 import { useRows, useShop } from '../../../services/sync';
-import { jobFacts } from '../../jobs';
 
 export interface DayStop extends Stop {
-  facts: ReturnType<typeof jobFacts>;
+  facts: JobFacts;
 }
 
 export function useDay(day: string) {

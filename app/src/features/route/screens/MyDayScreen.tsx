@@ -1,4 +1,4 @@
-import { isUnderWay } from '@pilotlight/domain';
+import { countOf, isUnderWay } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useToday } from '../../../services/sync';
 import {
@@ -86,7 +86,7 @@ export default function MyDayScreen() {
       {!otherDay && leftOver > 0 && (
         <Notice
           tone="warning"
-          message={`${leftOver === 1 ? '1 job from an earlier day is' : `${leftOver} jobs from earlier days are`} unfinished.`}
+          message={`${countOf(leftOver, 'job from an earlier day is', 'jobs from earlier days are')} unfinished.`}
           action={allJobs}
         />
       )}

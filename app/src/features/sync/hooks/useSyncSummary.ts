@@ -1,3 +1,4 @@
+import { countOf } from '@pilotlight/domain';
 import { useSyncStatus } from '../../../services/sync';
 import type { IconName } from '../../../shared/components';
 import type { Tone } from '../../../theme';
@@ -13,9 +14,6 @@ interface Summary {
   /** Normally over within a blink. */
   passing?: true;
 }
-
-const changes = (count: number) =>
-  count === 1 ? '1 change' : `${count} changes`;
 
 /** The most pressing thing to say about sync. */
 export function useSyncSummary(): Summary {
@@ -38,7 +36,7 @@ export function useSyncSummary(): Summary {
       tone: 'danger',
       icon: 'alert-circle',
       brief: `${failed} refused`,
-      title: `${changes(failed)} refused`,
+      title: `${countOf(failed, 'change')} refused`,
       message: 'Each one says why. Your other work is not held up.',
     };
   }
@@ -66,7 +64,7 @@ export function useSyncSummary(): Summary {
       tone: 'brand',
       icon: 'cloud-upload-outline',
       brief: `Sending ${pending}`,
-      title: `Sending ${changes(pending)}`,
+      title: `Sending ${countOf(pending, 'change')}`,
       message: 'You can keep working meanwhile.',
       passing: true,
     };
@@ -76,7 +74,7 @@ export function useSyncSummary(): Summary {
       tone: 'brand',
       icon: 'cloud-upload-outline',
       brief: 'Sending photos',
-      title: `Sending ${photos.length === 1 ? '1 photo' : `${photos.length} photos`}`,
+      title: `Sending ${countOf(photos.length, 'photo')}`,
       message:
         'They are sent while the app is open. You can keep working meanwhile.',
       passing: true,

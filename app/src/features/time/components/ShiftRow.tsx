@@ -1,10 +1,9 @@
 import {
-  formatClock,
   formatDate,
+  formatTimeOf,
   formatWorked,
   isOverlong,
   localDay,
-  localTime,
   mayChangeShift,
   TimeEntry,
   type CountedShift,
@@ -45,7 +44,7 @@ export function ShiftRow({ shift, now, onEdit }: Props) {
 
   function clock(instant: string) {
     const date = localDay(instant, timezone);
-    const time = formatClock(localTime(instant, timezone));
+    const time = formatTimeOf(instant, timezone);
     return date === day ? time : `${formatDate(date, 'ddd')} ${time}`;
   }
   const times = clockOut

@@ -1,8 +1,7 @@
 import {
-  formatClock,
+  formatTimeOf,
   formatWorked,
   isOverlong,
-  localTime,
   workingSetDays,
   type TimeEntry,
 } from '@pilotlight/domain';
@@ -31,7 +30,7 @@ export default function TimeClockScreen() {
 
   const headline = running
     ? {
-        label: `Since ${formatClock(localTime(running.breakStartedAt ?? running.clockIn, timezone))}`,
+        label: `Since ${formatTimeOf(running.breakStartedAt ?? running.clockIn, timezone)}`,
         value: running.breakStartedAt ? 'On a break' : 'On the clock',
       }
     : { label: 'Right now', value: 'Off the clock' };

@@ -1,10 +1,11 @@
 import {
   addDays,
   awaitsApproval,
-  countOfShifts,
+  countOf,
   field,
-  formatPayPeriod,
+  formatPeriod,
   formatWorked,
+  isInPeriod,
   sumOf,
   workingSetDays,
   type TimeEntry,
@@ -54,12 +55,12 @@ export default function TimesheetsScreen({
       actions={isOwner && <IconButton filled {...add} />}
       pinned={
         <DayStepper
-          day={week.from <= today && today <= week.to ? today : day}
+          day={isInPeriod(today, week) ? today : day}
           today={today}
           onChange={goTo}
           period={{
             name: 'week',
-            label: formatPayPeriod(week, today),
+            label: formatPeriod(week, today),
             step: (from, by) => addDays(from, 7 * by),
           }}
         />
@@ -70,7 +71,7 @@ export default function TimesheetsScreen({
         waiting.length > 0 && (
           <Button
             icon="checkmark-done-outline"
-            label={`Approve ${countOfShifts(waiting.length)}`}
+            label={`Approve ${countOf(waiting.length, 'shift')}`}
             onPress={() => approveShifts(waiting)}
           />
         )
@@ -79,7 +80,7 @@ export default function TimesheetsScreen({
       {waitingEarlier.length > 0 && (
         <Notice
           tone="warning"
-          message={`Earlier weeks have ${countOfShifts(waitingEarlier.length)} not yet approved.`}
+          message={`Earlier weeks have ${countOf(waitingEarlier.length, 'shift')} not yet approved.`}
           action={{
             label: 'Go to the earliest',
             onPress: () => goTo(waitingEarlier[0]?.day),
@@ -108,7 +109,7 @@ export default function TimesheetsScreen({
           <Section
             key={userId}
             title={name}
-            hint={`${formatWorked(sumOf(shifts, shift => shift.countedMs))} in ${countOfShifts(shifts.length)}`}
+            hint={`${formatWorked(sumOf(shifts, shift => shift.countedMs))} in ${countOf(shifts.length, 'shift')}`}
             action={
               isOwner && shifts.some(awaitsApproval)
                 ? {

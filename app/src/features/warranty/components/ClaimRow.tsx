@@ -1,5 +1,6 @@
 import {
   describeDocument,
+  factLine,
   formatMoney,
   providerName,
   type ClaimStatus,
@@ -49,7 +50,7 @@ export function ClaimRow({
   return (
     <ListRow
       title={providerName(claim)}
-      subtitle={[claim.claimNo, invoice].filter(Boolean).join(' · ')}
+      subtitle={factLine(claim.claimNo, invoice)}
       value={formatMoney(claim.claimedCents)}
       trailing={<ClaimBadge claim={claim} />}
       chevron={false}

@@ -2,6 +2,7 @@ import {
   describeDocument,
   documentTitle,
   formatMoney,
+  mentions,
   payerName,
   type Document,
 } from '@pilotlight/domain';
@@ -14,7 +15,6 @@ import {
   Sheet,
   Text,
 } from '../../../shared/components';
-import { mentions } from '../mentions';
 
 interface Props {
   invoices: readonly Document[];

@@ -1,4 +1,9 @@
-import { formatMoney, owedByProviders, sumOf } from '@pilotlight/domain';
+import {
+  countOf,
+  formatMoney,
+  owedByProviders,
+  sumOf,
+} from '@pilotlight/domain';
 import { useRows } from '../../../services/sync';
 import { ListRow, LongCard, Section } from '../../../shared/components';
 
@@ -22,7 +27,7 @@ export function OwedByProviders({
             icon="shield-checkmark-outline"
             tone="info"
             title={provider}
-            subtitle={count === 1 ? '1 claim' : `${count} claims`}
+            subtitle={countOf(count, 'claim')}
             value={formatMoney(cents)}
             onPress={() => onPress(provider)}
           />

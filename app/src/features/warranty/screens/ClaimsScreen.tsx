@@ -3,6 +3,7 @@ import {
   describeDocument,
   Document,
   isClaimable,
+  mentions,
   newestFirst,
   sortedBy,
   WarrantyClaim,
@@ -22,7 +23,6 @@ import { ClaimDetail } from '../components/ClaimDetail';
 import { ClaimRow } from '../components/ClaimRow';
 import { NewClaimSheet } from '../components/NewClaimSheet';
 import { OwedByProviders } from '../components/OwedByProviders';
-import { mentions } from '../mentions';
 
 const filters = ['Open', ...claimStatuses] as const;
 type Filter = (typeof filters)[number];

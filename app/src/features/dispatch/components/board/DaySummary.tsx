@@ -1,9 +1,15 @@
-import { hoursOn, Job, takesRoom, type JobStatus } from '@pilotlight/domain';
+import {
+  countOf,
+  factLine,
+  hoursOn,
+  Job,
+  takesRoom,
+  type JobStatus,
+} from '@pilotlight/domain';
 import { StyleSheet, View } from 'react-native';
 import { useRows, useShop } from '../../../../services/sync';
 import { Row, Stack, Text, useIsWide } from '../../../../shared/components';
 import { colors, radius, space, type Tone } from '../../../../theme';
-import { jobCount } from '../../words';
 
 const stages: { label: string; tone: Tone; statuses: JobStatus[] }[] = [
   { label: 'done', tone: 'success', statuses: ['Completed'] },
@@ -27,12 +33,10 @@ export function DaySummary({ date }: { date: string }) {
       backgroundColor: colors[tone].solid,
     }))
     .filter(({ count }) => count > 0);
-  const lead = [
+  const lead = factLine(
     isClosed && 'Shop closed',
-    jobs.length === 0 ? 'Nothing booked' : wide && jobCount(jobs.length),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    jobs.length === 0 ? 'Nothing booked' : wide && countOf(jobs.length, 'job'),
+  );
 
   return (
     <Stack role="group" aria-label="The day so far" gap="xs">

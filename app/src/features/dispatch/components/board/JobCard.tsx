@@ -2,6 +2,7 @@ import {
   Address,
   Appliance,
   Customer,
+  factLine,
   formatAppointment,
   isFinished,
   Job,
@@ -77,9 +78,7 @@ function Card({ job, from, today }: Props) {
 
   const tone = jobStatusTones[job.status];
   const showsStatus = from === 'lane' && job.status !== 'Scheduled';
-  const work = [appliance?.type ?? job.jobType, job.problem]
-    .filter(Boolean)
-    .join(' · ');
+  const work = factLine(appliance?.type ?? job.jobType, job.problem);
   const shownMarks = [
     sync !== 'synced' && marks[sync],
     job.isRecall && marks.recall,

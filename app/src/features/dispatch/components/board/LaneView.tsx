@@ -1,4 +1,10 @@
-import { absenceLabels, formatSpan, User, type Job } from '@pilotlight/domain';
+import {
+  absenceLabels,
+  firstName,
+  formatSpan,
+  User,
+  type Job,
+} from '@pilotlight/domain';
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +19,7 @@ import {
 import { colors, radius, space, touchTarget } from '../../../../theme';
 import { useDropZone } from '../../drag/context';
 import type { BoardLane } from '../../hooks/useBoard';
-import { firstName, spokenLane } from '../../words';
+import { spokenLane } from '../../words';
 import { useBoardActions } from './BoardActions';
 import { JobCard } from './JobCard';
 

@@ -1,4 +1,10 @@
-import { arrivalWindows, type Lane, type TechDay } from '@pilotlight/domain';
+import {
+  arrivalWindows,
+  countOf,
+  firstName,
+  type Lane,
+  type TechDay,
+} from '@pilotlight/domain';
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +17,6 @@ import {
 import { colors, radius, space, touchTarget } from '../../../../theme';
 import { useDropZone } from '../../drag/context';
 import { DragScrollView } from '../../drag/DragScrollView';
-import { firstName, jobCount } from '../../words';
 import { LaneCount, laneCountHeight } from '../LaneCount';
 
 interface Props {
@@ -62,7 +67,7 @@ function TrayCell({
   const tone = waiting > 0 ? 'warning' : 'neutral';
   return (
     <Touchable
-      aria-label={`Show the tray: ${jobCount(waiting)}`}
+      aria-label={`Show the tray: ${countOf(waiting, 'job')}`}
       onPress={() => onJump(null)}
       style={styles.column}
     >

@@ -1,6 +1,8 @@
 import {
   absenceLabels,
+  countOf,
   isUnderWay,
+  jobCustomerName,
   type Rows,
   type TechDay,
 } from '@pilotlight/domain';
@@ -17,7 +19,6 @@ import {
   Touchable,
 } from '../../../../shared/components';
 import { colors, radius, space } from '../../../../theme';
-import { customerName, jobCount } from '../../words';
 import { useBoardActions } from './BoardActions';
 
 const jobInHand = ({ AM, PM }: TechDay) =>
@@ -27,13 +28,13 @@ function whereabouts(rows: Rows, day: TechDay): string {
   const { AM, PM } = day;
   const current = jobInHand(day);
   if (current)
-    return `${current.status === 'EnRoute' ? 'Driving to' : 'With'} ${customerName(rows, current)}`;
+    return `${current.status === 'EnRoute' ? 'Driving to' : 'With'} ${jobCustomerName(rows, current)}`;
   if (AM.absence && AM.absence === PM.absence)
     return AM.absence === 'dayOff' ? 'Day off' : absenceLabels[AM.absence];
   const jobs = [...AM.jobs, ...PM.jobs];
   const done = jobs.filter(job => job.status === 'Completed').length;
   if (done > 0) return `${done} of ${jobs.length} done`;
-  return jobs.length > 0 ? jobCount(jobs.length) : 'Nothing booked';
+  return jobs.length > 0 ? countOf(jobs.length, 'job') : 'Nothing booked';
 }
 
 function Header({ day }: { day: TechDay }) {

@@ -1,9 +1,8 @@
-import { firstDayHeld } from '@pilotlight/domain';
+import { firstDayHeld, firstName } from '@pilotlight/domain';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '../../../../shared/components';
 import { space } from '../../../../theme';
 import { useColumns } from '../../hooks/useBoard';
-import { firstName } from '../../words';
 import { LaneCount } from '../LaneCount';
 
 /** Each person's AM and PM on one day. */

@@ -1,8 +1,7 @@
-import { arrivalWindows } from '@pilotlight/domain';
+import { arrivalWindows, countOf } from '@pilotlight/domain';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '../../../../shared/components';
 import type { CalendarDay } from '../../hooks/useCalendar';
-import { jobCount } from '../../words';
 import { LoadBar } from '../LoadBar';
 import { isOverbooked, loadToShow } from './dayFacts';
 
@@ -26,7 +25,7 @@ export function WindowCounts({ day }: { day: CalendarDay }) {
         </Text>
         {day.isPast ? (
           <Text variant="caption" tone="muted">
-            {jobCount(booked)}
+            {countOf(booked, 'job')}
           </Text>
         ) : (
           <>

@@ -1,7 +1,12 @@
-import { arrivalWindows, sumOf, type WindowLoad } from '@pilotlight/domain';
+import {
+  arrivalWindows,
+  countOf,
+  formatLongDate,
+  sumOf,
+  type WindowLoad,
+} from '@pilotlight/domain';
 import type { BadgeProps } from '../../../../shared/components';
 import type { CalendarDay } from '../../hooks/useCalendar';
-import { spokenDay } from '../../words';
 
 export interface CalendarViewProps {
   days: CalendarDay[];
@@ -27,9 +32,7 @@ export function remarksOn(day: CalendarDay): BadgeProps[] {
       tone: 'danger',
       icon: 'alert-circle',
       label:
-        lanesOver > 0
-          ? `${lanesOver} ${lanesOver === 1 ? 'lane' : 'lanes'} over`
-          : 'Over capacity',
+        lanesOver > 0 ? `${countOf(lanesOver, 'lane')} over` : 'Over capacity',
     },
     unassigned > 0 && {
       tone: 'warning',
@@ -51,5 +54,5 @@ export function spokenFacts(day: CalendarDay): string {
   const counts = load
     ? arrivalWindows.map(window => `${load[window].booked} ${window}`)
     : [day.isOpen ? 'not loaded' : 'closed'];
-  return `${spokenDay(day.date)}: ${[...counts, ...remarksOn(day).map(remark => remark.label)].join(', ')}`;
+  return `${formatLongDate(day.date)}: ${[...counts, ...remarksOn(day).map(remark => remark.label)].join(', ')}`;
 }

@@ -1,5 +1,6 @@
 import {
   formatDate,
+  formatLongDate,
   hoursOn,
   type Appointment,
   type Job,
@@ -36,7 +37,7 @@ export function AppointmentPicker(props: PickerProps) {
       <Suggestions {...props} />
       <Stack gap="sm">
         <Text variant="label" tone="muted">
-          {formatDate(date, 'dddd, MMMM D')}
+          {formatLongDate(date)}
         </Text>
         <DayStrip
           date={date}

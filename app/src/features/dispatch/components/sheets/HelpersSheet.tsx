@@ -1,6 +1,7 @@
 import {
   absenceLabels,
   bookingsOn,
+  countOf,
   editJob,
   laneOf,
   sortedBy,
@@ -17,7 +18,7 @@ import {
   EmptyState,
   Sheet,
 } from '../../../../shared/components';
-import { jobCount, placeOnBoard } from '../../words';
+import { placeOnBoard } from '../../words';
 
 function possibleHelpers(rows: Rows, job: Job): Lane[] {
   const bookings = bookingsOn(rows, job.date);
@@ -37,7 +38,7 @@ function availability({ absence, jobs, window }: Lane): string {
   if (absence && absence !== 'noCapacity') return absenceLabels[absence];
   const part = window === 'AM' ? 'morning' : 'afternoon';
   return jobs.length > 0
-    ? `Has ${jobCount(jobs.length)} that ${part}`
+    ? `Has ${countOf(jobs.length, 'job')} that ${part}`
     : `Free that ${part}`;
 }
 

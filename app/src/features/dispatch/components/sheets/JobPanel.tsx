@@ -4,9 +4,11 @@ import {
   applianceName,
   awaitsRebooking,
   Customer,
+  factLine,
   formatPhone,
   isFinished,
   Job,
+  jobCustomerName,
   User,
   type Rows,
 } from '@pilotlight/domain';
@@ -31,7 +33,7 @@ import {
 import { colors, radius, space } from '../../../../theme';
 import { SyncBadge } from '../../../sync';
 import { moveJob } from '../../moving';
-import { customerName, placeOnBoard } from '../../words';
+import { placeOnBoard } from '../../words';
 import { useBoardActions } from '../board/BoardActions';
 import { HelpersSheet } from './HelpersSheet';
 import { MoveJobSheet } from './MoveJobSheet';
@@ -43,9 +45,7 @@ function glanceAt(rows: Rows, job: Job, today: string) {
   const facts: [IconName, string | undefined][] = [
     [
       'construct-outline',
-      [appliance ? applianceName(appliance) : job.jobType, job.problem]
-        .filter(Boolean)
-        .join(' · '),
+      factLine(appliance ? applianceName(appliance) : job.jobType, job.problem),
     ],
     ['location-outline', rows.find(Address, job.addressId)?.line],
     ['call-outline', phone && formatPhone(phone)],
@@ -53,7 +53,7 @@ function glanceAt(rows: Rows, job: Job, today: string) {
     ['document-text-outline', job.notes],
   ];
   return {
-    name: customerName(rows, job),
+    name: jobCustomerName(rows, job),
     place: placeOnBoard(rows, job, today),
     phone,
     facts: facts.filter(([, words]) => words),

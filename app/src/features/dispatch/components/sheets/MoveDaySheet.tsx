@@ -1,6 +1,9 @@
 import {
   bookingsOn,
+  countOf,
+  firstName,
   formatDay,
+  formatLongDate,
   formatRoom,
   groupedBy,
   handOver,
@@ -27,7 +30,6 @@ import {
 } from '../../../../shared/components';
 import { moveJobs } from '../../moving';
 import { timeOff } from '../../timeOff';
-import { firstName, jobCount, spokenDay } from '../../words';
 import { DayStrip } from '../DayStrip';
 
 /** `Ana 3, Luis 4, Unassigned 1` */
@@ -77,7 +79,7 @@ export function MoveDaySheet({ day, markOff, onClose }: Props) {
     rows => plansFor(rows, day, date),
     [day, date],
   );
-  const jobs = jobCount(jobsLeftIn(day).length);
+  const jobs = countOf(jobsLeftIn(day).length, 'job');
 
   const carryOut = (moves: Move[], outcome: string) => async () => {
     const report = [
@@ -98,7 +100,7 @@ export function MoveDaySheet({ day, markOff, onClose }: Props) {
     >
       <Stack gap="sm">
         <Text variant="label" tone="muted">
-          {spokenDay(date)}
+          {formatLongDate(date)}
         </Text>
         <DayStrip date={date} today={today} min={today} onChange={setDate} />
       </Stack>

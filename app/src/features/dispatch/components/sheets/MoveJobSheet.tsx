@@ -1,13 +1,14 @@
 import {
   Address,
   awaitsRebooking,
+  jobCustomerName,
   pointOf,
   type Job,
 } from '@pilotlight/domain';
 import { useRow, useRows, useToday } from '../../../../services/sync';
 import { Sheet } from '../../../../shared/components';
 import { moveJob } from '../../moving';
-import { customerName, placeOnBoard } from '../../words';
+import { placeOnBoard } from '../../words';
 import { AppointmentPicker } from '../picker/AppointmentPicker';
 
 interface Props {
@@ -22,7 +23,7 @@ export function MoveJobSheet({ job, title = 'Move to…', onClose }: Props) {
   const address = useRow(Address, job.addressId);
   const subtitle = useRows(
     rows =>
-      `${customerName(rows, job)}\n${awaitsRebooking(job) ? 'Was' : 'Now'}: ${placeOnBoard(rows, job, today)}`,
+      `${jobCustomerName(rows, job)}\n${awaitsRebooking(job) ? 'Was' : 'Now'}: ${placeOnBoard(rows, job, today)}`,
     [job, today],
   );
   return (

@@ -1,7 +1,9 @@
 import {
   bookingsOn,
+  countOf,
   DayOff,
   formatDay,
+  formatLongDate,
   jobsLeftIn,
   spellsOff,
   techDayOf,
@@ -20,7 +22,6 @@ import {
 import { loadable } from '../../../../shared/utils/loadable';
 import { saveWithUndo } from '../../moving';
 import { endTimeOff, timeOff } from '../../timeOff';
-import { jobCount, spokenDay } from '../../words';
 import { MoveDaySheet } from './MoveDaySheet';
 
 // It brings the form libraries, which the board itself never needs.
@@ -56,14 +57,14 @@ export function PersonPanel({ user, date, onClose }: Props) {
   async function markOff() {
     if (left > 0) return setTask('cover');
     await saveWithUndo(
-      `${user.name} is off on ${spokenDay(date)}`,
+      `${user.name} is off on ${formatLongDate(date)}`,
       timeOff(user.id, [date], null),
     );
     onClose();
   }
 
   return (
-    <Sheet title={user.name} subtitle={spokenDay(date)} onClose={onClose}>
+    <Sheet title={user.name} subtitle={formatLongDate(date)} onClose={onClose}>
       <Card rows>
         {user.active && dayOff?.window !== null && (
           <ListRow
@@ -72,7 +73,7 @@ export function PersonPanel({ user, date, onClose }: Props) {
             title="Off sick or away"
             subtitle={
               left > 0
-                ? `Mark this day off, and find cover for ${jobCount(left)}.`
+                ? `Mark this day off, and find cover for ${countOf(left, 'job')}.`
                 : 'Mark this day off.'
             }
             onPress={markOff}
@@ -91,7 +92,7 @@ export function PersonPanel({ user, date, onClose }: Props) {
           <ListRow
             icon="swap-horizontal"
             title="Move the whole day"
-            subtitle={`Give ${jobCount(left)} to others, or to another date.`}
+            subtitle={`Give ${countOf(left, 'job')} to others, or to another date.`}
             onPress={() => setTask('move')}
           />
         )}

@@ -1,6 +1,6 @@
 import {
-  daysBetween,
-  daysFrom,
+  countOf,
+  daysOfPeriod,
   isStillToDo,
   Job,
   timeOffInput,
@@ -20,7 +20,6 @@ import {
 } from '../../../../shared/components';
 import { saveWithUndo } from '../../moving';
 import { timeOff } from '../../timeOff';
-import { jobCount } from '../../words';
 
 const parts = [
   { value: 'day', label: 'All day' },
@@ -62,7 +61,7 @@ export default function TimeOffSheet({
   }, [from, getValues, setValue]);
 
   const submit = form.submit(async () => {
-    const dates = daysFrom(from, daysBetween(from, to) + 1);
+    const dates = daysOfPeriod({ from, to });
     await saveWithUndo(
       `Time off saved for ${user.name}`,
       timeOff(user.id, dates, part === 'day' ? null : part),
@@ -92,7 +91,7 @@ export default function TimeOffSheet({
       {clashes > 0 && (
         <Notice
           tone="warning"
-          message={`${user.name} has ${jobCount(clashes)} in that time. The tray will list ${clashes === 1 ? 'it' : 'them'} under Needs cover.`}
+          message={`${user.name} has ${countOf(clashes, 'job')} in that time. The tray will list ${clashes === 1 ? 'it' : 'them'} under Needs cover.`}
         />
       )}
     </Sheet>

@@ -4,14 +4,15 @@ import {
   Customer,
   distinct,
   editDocument,
+  factLine,
   formatDay,
   formatMoney,
   isPresent,
   Job,
   payerName,
+  workHeadings,
   type Document,
   type Rows,
-  workHeadings,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../../services/session';
@@ -45,8 +46,6 @@ function factsOf(rows: Rows, document: Document) {
     })),
   };
 }
-
-const joined = (...parts: unknown[]) => parts.filter(Boolean).join(' · ');
 
 export function Details({ document }: { document: Document }) {
   const { id, kind, customerId, dueOn, depositCents, taxExempt, note } =
@@ -93,7 +92,7 @@ export function Details({ document }: { document: Document }) {
         <ListRow
           icon="calendar-outline"
           title="Terms"
-          subtitle={joined(
+          subtitle={factLine(
             due,
             depositCents
               ? `${formatMoney(depositCents)} deposit`
@@ -106,7 +105,7 @@ export function Details({ document }: { document: Document }) {
           <ListRow
             icon="construct-outline"
             title="Job"
-            subtitle={joined(
+            subtitle={factLine(
               job.jobType,
               appliance,
               formatDay(job.date, today),

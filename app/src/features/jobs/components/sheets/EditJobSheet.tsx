@@ -5,6 +5,7 @@ import {
   Customer,
   distinct,
   editJob,
+  factLine,
   formatDate,
   jobFields,
   jobsBefore,
@@ -49,9 +50,10 @@ function choicesFor(rows: Rows, job: Job) {
     .map(appliance => ({
       value: appliance.id,
       label: applianceName(appliance),
-      hint: [appliance.model, rows.find(Address, appliance.addressId)?.line]
-        .filter(Boolean)
-        .join(' · '),
+      hint: factLine(
+        appliance.model,
+        rows.find(Address, appliance.addressId)?.line,
+      ),
     }));
   return {
     types: distinct([...shopOf(rows).jobTypes, job.jobType]).map(type => ({

@@ -11,7 +11,7 @@ export interface Message {
 
 export type Answer = [status: number, body: object];
 
-export const accepted: Answer = [200, { status: 'accepted' }];
+const accepted: Answer = [200, { status: 'accepted' }];
 
 // Written from docs/gateways.md and not shared with the server, so that each checks the other.
 export function sign(

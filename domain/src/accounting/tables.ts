@@ -13,6 +13,7 @@ import {
   takingsByDay,
   type Taking,
 } from '../money';
+import { refundKindLabels } from '../payments';
 import type { InvoiceEntry } from './entries';
 
 export const accountingReports = [
@@ -67,8 +68,7 @@ export const invoicesTable = (invoices: readonly InvoiceEntry[]) => [
 
 const kindLabels: Record<Taking['kind'], string> = {
   payment: 'Payment',
-  refund: 'Refund',
-  bouncedCheck: 'Bounced check',
+  ...refundKindLabels,
 };
 
 export const paymentsTable = (takings: readonly Taking[]) => [

@@ -1,3 +1,5 @@
+import { sumOf } from '../core';
+
 const places = 10_000n;
 
 /** Exact for the four decimals that quantities and percentages may have. */
@@ -21,3 +23,6 @@ export const percentOf = (cents: number, percent: number) =>
 /** `cents × part ÷ whole`, for whole numbers. */
 export const shareOf = (cents: number, part: number, whole: number) =>
   divideRounded(BigInt(cents) * BigInt(part), BigInt(whole));
+
+export const centsIn = (amounts: readonly { cents: number }[]) =>
+  sumOf(amounts, amount => amount.cents);

@@ -16,7 +16,7 @@ import {
   applianceName,
   customerFields,
 } from '../customers';
-import { addMs, daysFrom, formatDate, msPerHour } from '../dates';
+import { addMs, formatDate, msPerHour } from '../dates';
 import {
   bookingsOn,
   isSameWindow,
@@ -24,6 +24,7 @@ import {
   isWindowPast,
   takesJobs,
   windowRoom,
+  windowsFrom,
   type DayWindow,
 } from '../dispatch';
 import { addAppliance, arrivalWindows, bookJob, Job } from '../jobs';
@@ -43,9 +44,7 @@ export const requestDaysAhead = 21;
 const noticeMs = 2 * msPerHour;
 
 const windowsAhead = (rows: Rows, now: string): DayWindow[] =>
-  daysFrom(shopDay(rows, now), requestDaysAhead).flatMap(date =>
-    arrivalWindows.map(window => ({ date, window })),
-  );
+  windowsFrom(shopDay(rows, now), requestDaysAhead);
 
 function takesRequests(rows: Rows, when: DayWindow, now: string): boolean {
   const shop = shopOf(rows);

@@ -9,7 +9,7 @@ import {
 } from '../invoices';
 import {
   completeRefund,
-  credit,
+  creditPayment,
   failRefund,
   Payment,
   Refund,
@@ -62,7 +62,7 @@ function completeCharge(change: Change, id: string, processorRef: string) {
     processorRef,
   });
   if (!payment.documentId) return;
-  credit(change, payment.documentId, payment);
+  creditPayment(change, payment.documentId, payment);
   if (payment.takenById) return;
   const invoice = change.get(Document, payment.documentId);
   const standing =

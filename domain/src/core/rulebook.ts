@@ -162,5 +162,14 @@ export function perform<Input extends Row, Payload extends Row>(
   payload: NoInfer<Payload>,
 ) {
   if (rule.needs !== 'signedIn') demand(change.actor, rule.needs);
+  performAsPermitted(change, rule, payload);
+}
+
+/** For a step that the larger change's own permission covers. Its input is still checked. */
+export function performAsPermitted<Input extends Row, Payload extends Row>(
+  change: Change,
+  rule: Rule<Input, Payload>,
+  payload: NoInfer<Payload>,
+) {
   rule.apply(change, checked(rule.input, payload));
 }

@@ -1,18 +1,18 @@
 import * as z from 'zod';
 import {
-  checked,
   demand,
   derivedId,
   field,
   invalid,
   limits,
+  performAsPermitted,
   whenChanged,
   type Change,
   type Rows,
 } from '../core';
 import { Address } from '../customers';
 import { addDays } from '../dates';
-import { Document, lineName, linesOf } from '../invoices';
+import { becomesVoid, Document, isGoods, lineName, linesOf } from '../invoices';
 import { bookJob, isFinished, Job, jobFields } from '../jobs';
 import { PartMovement } from '../parts';
 import { shopDay } from '../shop';
@@ -38,10 +38,7 @@ function onlyAddressId(rows: Rows, customerId: string): string {
 
 function loadingList(rows: Rows, documentId: string): string {
   const goods = linesOf(rows, documentId)
-    .filter(
-      ({ kind, category }) =>
-        kind === 'charge' && (category === 'part' || category === 'appliance'),
-    )
+    .filter(line => line.kind === 'charge' && isGoods(line))
     .map(line => `${line.qty} × ${lineName(line)}`);
   return field.clipped(
     `Deliver ${goods.join(', ') || 'a counter sale'}`,
@@ -71,7 +68,7 @@ export function bookDelivery(
     }
     return change.patch(Job, id, { noCharge: true }).id;
   }
-  const job = checked(bookJob.input, {
+  performAsPermitted(change, bookJob, {
     id,
     customerId,
     addressId: addressId ?? onlyAddressId(change, customerId),
@@ -82,7 +79,6 @@ export function bookDelivery(
     problem: loadingList(change, documentId),
     noCharge: true,
   });
-  bookJob.apply(change, job);
   return id;
 }
 
@@ -118,7 +114,7 @@ export const deliveriesWaitForGoods = whenChanged(
 export const voidsCancelDeliveries = whenChanged(
   Document,
   (change, before, after) => {
-    if (after?.status !== 'Void' || before?.status === 'Void') return;
+    if (!after || !becomesVoid(before, after)) return;
     const job = pendingDelivery(change, after.id);
     if (job) {
       change.patch(Job, job.id, {

@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { defineEntity, distinct, field, ownUnless, type RowOf } from '../core';
+import {
+  defineEntity,
+  distinct,
+  field,
+  ownUnless,
+  type RowOf,
+  type Rows,
+} from '../core';
 import { phoneNumber } from '../phones';
 
 export const mostPhones = 20;
@@ -29,6 +36,9 @@ export const Customer = defineEntity({
   directory: true,
 });
 export type Customer = RowOf<typeof Customer>;
+
+export const customerName = (rows: Rows, id: string) =>
+  rows.find(Customer, id)?.name ?? 'a customer';
 
 export const addressFields = {
   line: field.line.min(1, 'Required.'),

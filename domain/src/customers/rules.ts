@@ -6,6 +6,7 @@ import {
   Appliance,
   Customer,
   customerFields,
+  customerName,
 } from './entities';
 
 export const addCustomer = defineRule({
@@ -33,8 +34,7 @@ export const editCustomer = defineRule({
   op: 'update',
   needs: 'dispatch',
   input: field.changesTo(customerFields),
-  describe: ({ id }, rows) =>
-    `Changed ${rows.find(Customer, id)?.name ?? 'a customer'}`,
+  describe: ({ id }, rows) => `Changed ${customerName(rows, id)}`,
   apply(change, { id, ...values }) {
     if (values.taxExempt && !change.get(Customer, id).taxExempt)
       demand(change.actor, 'changePrices');
@@ -47,8 +47,7 @@ export const deleteCustomer = defineRule({
   op: 'delete',
   needs: 'dispatch',
   input: field.onlyId,
-  describe: ({ id }, rows) =>
-    `Deleted ${rows.find(Customer, id)?.name ?? 'a customer'}`,
+  describe: ({ id }, rows) => `Deleted ${customerName(rows, id)}`,
   apply(change, { id }) {
     change.remove(Customer, id);
     for (const appliance of change.where(Appliance, 'customerId', id))

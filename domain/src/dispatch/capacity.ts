@@ -1,5 +1,5 @@
 import { sortedBy, sumOf, type Rows } from '../core';
-import { Job, type Appointment } from '../jobs';
+import { Job, placeInLane, type Appointment } from '../jobs';
 import { User } from '../people';
 import { DayOff } from './dayOff';
 import { isSameLane, isSameWindow, type DayWindow } from './windows';
@@ -71,9 +71,6 @@ export function windowRoom(bookings: Bookings, when: DayWindow): number {
 const jobsInLane = <J extends Booked>(jobs: readonly J[], lane: Appointment) =>
   jobs.filter(job => takesRoom(job) && isSameLane(job, lane));
 
-export const laneLoad = (jobs: readonly Booked[], lane: Appointment) =>
-  jobsInLane(jobs, lane).length;
-
 /** One person's half of one day. */
 export interface Lane extends DayWindow {
   techId: string;
@@ -99,11 +96,7 @@ export function laneOf(
     techName: user.name,
     capacity,
     absence: absenceOf(user, lane, daysOff),
-    jobs: sortedBy(
-      booked,
-      job => job.routeOrder ?? Infinity,
-      job => job.id,
-    ),
+    jobs: sortedBy(booked, placeInLane, job => job.id),
     room: capacity - booked.length,
   };
 }

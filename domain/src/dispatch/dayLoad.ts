@@ -15,6 +15,9 @@ export interface WindowLoad {
   lanesOver: number;
 }
 
+export const isOverCapacity = ({ booked, capacity, lanesOver }: WindowLoad) =>
+  lanesOver > 0 || (capacity > 0 && booked > capacity);
+
 export type DayLoad = Record<ArrivalWindow, WindowLoad>;
 
 /** What the server says of a day that devices no longer hold. */

@@ -6,10 +6,11 @@ import {
   ownUnless,
   sortedBy,
   type RowOf,
+  type Rows,
 } from '../core';
-import { addDays, daysBetween, formatDate } from '../dates';
-import { jobFields } from '../jobs';
-import { User } from '../people';
+import { addDays, daysBetween, formatDate, isInPeriod } from '../dates';
+import { isStillToDo, Job, jobFields } from '../jobs';
+import { personName, User } from '../people';
 
 /** It holds no reason: all who see the board see it, and illness is private. */
 export const DayOff = defineEntity({
@@ -41,7 +42,7 @@ export const addDayOff = defineRule({
     window: jobFields.window.nullable().default(null),
   }),
   describe: ({ userId, date }, rows) =>
-    `${rows.find(User, userId)?.name ?? 'Someone'} is off on ${formatDate(date, 'MMM D')}`,
+    `${personName(rows, userId)} is off on ${formatDate(date, 'MMM D')}`,
   apply(change, input) {
     for (const other of change.where(DayOff, 'userId', input.userId)) {
       if (other.date === input.date) change.remove(DayOff, other.id);
@@ -75,6 +76,21 @@ export const timeOffInput = z
     error: `Plan at most ${mostDaysAtOnce} days at a time.`,
     path: ['to'],
   });
+
+/** The jobs that would need cover. */
+export const jobsInTimeOff = (
+  rows: Rows,
+  userId: string,
+  { part, ...days }: z.output<typeof timeOffInput>,
+) =>
+  rows
+    .where(Job, 'techId', userId)
+    .filter(
+      job =>
+        isStillToDo(job) &&
+        isInPeriod(job.date, days) &&
+        (part === 'day' || part === job.window),
+    );
 
 export interface SpellOff extends Pick<DayOff, 'window'> {
   from: string;

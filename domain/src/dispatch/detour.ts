@@ -5,7 +5,7 @@ import { milesBetween, pointOf, type Point } from '../route';
 import { shopOf } from '../shop';
 import type { Lane, TechDay } from './capacity';
 
-const stopsOf = (rows: Rows, lane: Lane) =>
+const pointsOf = (rows: Rows, lane: Lane) =>
   lane.jobs
     .map(job => pointOf(rows.find(Address, job.addressId)))
     .filter(isPresent);
@@ -35,8 +35,8 @@ export function addedMiles(
 ): number | null {
   if (!stop) return null;
   const base = pointOf(shopOf(rows));
-  const morning = stopsOf(rows, day.AM);
-  const afternoon = stopsOf(rows, day.PM);
+  const morning = pointsOf(rows, day.AM);
+  const afternoon = pointsOf(rows, day.PM);
   const path =
     window === 'AM'
       ? [base, ...morning, afternoon[0] ?? base]

@@ -4,6 +4,7 @@ import { addDayOff, DayOff, removeDayOff } from './dayOff';
 export * from './capacity';
 export * from './dayLoad';
 export * from './dayOff';
+export * from './helpers';
 export * from './moves';
 export * from './slots';
 export * from './tray';

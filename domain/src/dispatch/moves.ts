@@ -7,12 +7,14 @@ import {
 } from '../core';
 import { Address } from '../customers';
 import {
+  bookedStatus,
   editJob,
   isFinished,
   isOnCrew,
+  isStillToDo,
+  isUnderWay,
   Job,
   type Appointment,
-  type JobStatus,
 } from '../jobs';
 import { User } from '../people';
 import { pointOf } from '../route';
@@ -40,12 +42,6 @@ export const appointmentOf = ({
   window,
 }: Appointment): Appointment => ({ techId, date, window });
 
-export const isUnderWay = ({ status }: Pick<Job, 'status'>) =>
-  status === 'EnRoute' || status === 'InProgress';
-
-export const isStillToDo = (job: Job) =>
-  job.status === 'Scheduled' || isUnderWay(job);
-
 /** Its last appointment is spent, so even the lane that it is in would be a new booking. */
 export const awaitsRebooking = ({ status, techId }: Job) =>
   status === 'NeedsParts' ||
@@ -54,9 +50,6 @@ export const awaitsRebooking = ({ status, techId }: Job) =>
 
 export const changesAnything = ({ job, to }: Move) =>
   !isSameLane(job, to) || awaitsRebooking(job);
-
-const bookedStatus = ({ techId }: Appointment): JobStatus =>
-  techId ? 'Scheduled' : 'Requested';
 
 /**
  * A status is sent only when the move starts the job afresh. Sent always, it would beat

@@ -1,9 +1,14 @@
-import { localDay, localTime } from '../dates';
-import type { Appointment } from '../jobs';
+import { daysFrom, localDay, localTime } from '../dates';
+import { arrivalWindows, type Appointment } from '../jobs';
 import { hoursOn, type Shop } from '../shop';
 
 /** One half of one day. */
 export type DayWindow = Pick<Appointment, 'date' | 'window'>;
+
+export const windowsFrom = (first: string, days: number): DayWindow[] =>
+  daysFrom(first, days).flatMap(date =>
+    arrivalWindows.map(window => ({ date, window })),
+  );
 
 export const isSameWindow = (a: DayWindow, b: DayWindow) =>
   a.date === b.date && a.window === b.window;

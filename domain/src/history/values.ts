@@ -9,7 +9,7 @@ import { capitalized } from '../words';
 export const nothing = 'None';
 
 /** `serviceCall` and `ServiceCall` both read "Service call". */
-export function inWords(name: string): string {
+function inWords(name: string): string {
   return capitalized(name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase());
 }
 

@@ -24,7 +24,7 @@ export const anyOf = (...patterns: string[]) =>
 const rolesOf = <Role extends string>({ roles }: Vocabulary<Role>) =>
   Object.keys(roles) as Role[];
 
-export function recogniseColumns<Role extends string>(
+function recogniseColumns<Role extends string>(
   vocabulary: Vocabulary<Role>,
   headings: readonly string[],
 ): (Role | null)[] {

@@ -17,6 +17,9 @@ export const lineCategoryLabels: Record<LineCategory, string> = {
   appliance: 'Appliance',
 };
 
+export const isGoods = ({ category }: { category: LineCategory }) =>
+  category === 'part' || category === 'appliance';
+
 export function byCategory<T>(valueFor: (category: LineCategory) => T) {
   const entries = lineCategories.map(category => [
     category,

@@ -1,7 +1,13 @@
+import { centsIn } from '../amounts';
 import { conflict, sumOf, whenChanged, type Change, type Rows } from '../core';
-import { Document, documentTitle, isIssuedInvoice } from './document';
+import {
+  becomesVoid,
+  Document,
+  documentTitle,
+  isIssuedInvoice,
+} from './document';
 import { appendLine, LineItem, linesOf } from './lineItem';
-import { centsIn, deduction, portionsOf } from './portions';
+import { deduction, portionsOf } from './portions';
 import { retotal } from './standing';
 import { lineCents, totalsOf } from './totals';
 
@@ -106,7 +112,7 @@ export const creditedServiceCallsStayBilled = [
     if (document) checkCreditsStand(change, document);
   }),
   whenChanged(Document, (change, before, after) => {
-    const isVoided = after?.status === 'Void' && before?.status !== 'Void';
+    const isVoided = after && becomesVoid(before, after);
     if (isVoided && linesOf(change, after.id).some(isServiceCall))
       checkCreditsStand(change, after);
   }),

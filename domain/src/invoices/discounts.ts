@@ -1,8 +1,8 @@
-import { percentOf } from '../amounts';
+import { centsIn, percentOf } from '../amounts';
 import { derivedId, type Change } from '../core';
 import type { Discount, Document } from './document';
 import { appendLine, LineItem, linesOf } from './lineItem';
-import { centsIn, deduction, portionsOf, spread } from './portions';
+import { deduction, portionsOf, spread } from './portions';
 import { totalsOf, type PricedLine } from './totals';
 
 type Line = PricedLine & Pick<LineItem, 'kind'>;

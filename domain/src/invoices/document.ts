@@ -8,6 +8,8 @@ import { lineCategories } from './categories';
 
 export const documentKinds = ['estimate', 'invoice'] as const;
 
+export const documentKindLabels = { estimate: 'Estimate', invoice: 'Invoice' };
+
 export const documentStatuses = [
   'Draft',
   'Sent',
@@ -34,7 +36,7 @@ const discountScope = {
   reason: field.label.default(''),
 };
 
-export const discountPct = field.percent.positive('Must be more than zero.');
+const discountPct = field.percent.positive('Must be more than zero.');
 
 export const discountTerms = z.union(
   [
@@ -102,6 +104,9 @@ export function isOwed({ status }: { status: DocumentStatus }): boolean {
 export const isIssuedInvoice = ({ kind, status }: Document) =>
   kind === 'invoice' && status !== 'Draft' && status !== 'Void';
 
+export const becomesVoid = (before: Document | undefined, after: Document) =>
+  after.status === 'Void' && before?.status !== 'Void';
+
 export const daysOverdue = (document: Document, today: string) =>
   isOwed(document) && document.dueOn
     ? Math.max(0, daysBetween(document.dueOn, today))
@@ -131,7 +136,7 @@ export const documentNumber = ({ number }: Pick<Document, 'number'>) =>
 export function documentTitle(
   document: Pick<Document, 'kind' | 'number'>,
 ): string {
-  const kind = document.kind === 'invoice' ? 'Invoice' : 'Estimate';
+  const kind = documentKindLabels[document.kind];
   return document.number === null
     ? kind
     : `${kind} ${documentNumber(document)}`;

@@ -21,7 +21,7 @@ export * from './estimates';
 export * from './lineItem';
 export * from './lineRules';
 export * from './lookups';
-export { centsIn, portionsOf, spread } from './portions';
+export { portionsOf, spread } from './portions';
 export * from './priceList';
 export * from './reductions';
 export * from './review';

@@ -23,7 +23,7 @@ export const lineFields = {
 };
 
 /** People write charges, and rules work out the rest. A document shows them in this order. */
-export const lineKinds = [
+const lineKinds = [
   'charge',
   'return',
   'discount',

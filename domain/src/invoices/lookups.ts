@@ -1,6 +1,7 @@
 import { percentOf } from '../amounts';
 import { sortedBy, sumOf, type Rows } from '../core';
 import { Customer } from '../customers';
+import { isGoods } from './categories';
 import { Document, isOwed } from './document';
 import { linesOf, type LineItem } from './lineItem';
 import { totalsOf } from './totals';
@@ -60,9 +61,7 @@ export function documentToCarryOn(
 
 /** The deposits that shops usually ask for: the goods that must be ordered, or half the bill. */
 export function likelyDeposits(document: Document, lines: readonly LineItem[]) {
-  const goods = lines.filter(
-    ({ category }) => category === 'part' || category === 'appliance',
-  );
+  const goods = lines.filter(isGoods);
   const parts = {
     name: 'Parts',
     cents: totalsOf(goods, document).subtotalCents,

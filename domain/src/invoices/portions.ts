@@ -1,4 +1,4 @@
-import { shareOf } from '../amounts';
+import { centsIn, shareOf } from '../amounts';
 import { sumOf } from '../core';
 import { lineCategories, type LineCategory } from './categories';
 import { lineCents, type PricedLine } from './totals';
@@ -28,9 +28,6 @@ export function portionsOf(lines: readonly PricedLine[]): Portion[] {
     }))
     .filter(portion => portion.cents > 0);
 }
-
-export const centsIn = (portions: readonly Portion[]) =>
-  sumOf(portions, portion => portion.cents);
 
 /** Divides an amount in proportion. Rounding the running sum makes the shares add up exactly. */
 export function spread(cents: number, portions: readonly Portion[]): Portion[] {

@@ -1,9 +1,8 @@
-import { shareOf } from '../amounts';
+import { centsIn, shareOf } from '../amounts';
 import { invalid, sumOf } from '../core';
 import type { Document } from './document';
 import { lineName, type LineItem } from './lineItem';
 import {
-  centsIn,
   deduction,
   linesIn,
   portionsOf,

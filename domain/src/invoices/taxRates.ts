@@ -33,10 +33,7 @@ export const TaxRate = defineEntity({
 });
 export type TaxRate = RowOf<typeof TaxRate>;
 
-export const categoriesTaxedByDefault: readonly LineCategory[] = [
-  'part',
-  'appliance',
-];
+const categoriesTaxedByDefault: readonly LineCategory[] = ['part', 'appliance'];
 
 export function startTaxRates(change: Change, defaultPct: number) {
   for (const category of lineCategories) {

@@ -1,6 +1,10 @@
 import { percentOf, timesQuantity } from '../amounts';
 import { sumOf } from '../core';
-import { lineCategories, type LineCategory } from './categories';
+import {
+  lineCategories,
+  lineCategoryLabels,
+  type LineCategory,
+} from './categories';
 import type { Document } from './document';
 import type { LineItem } from './lineItem';
 
@@ -15,6 +19,9 @@ export interface CategoryTax {
   taxableCents: number;
   taxCents: number;
 }
+
+export const taxLabel = ({ category, ratePct }: CategoryTax) =>
+  `Tax on ${lineCategoryLabels[category].toLowerCase()}, ${ratePct}%`;
 
 export interface Totals {
   subtotalCents: number;

@@ -8,6 +8,11 @@ import type { Shop } from '../shop';
 export const arrivalWindows = ['AM', 'PM'] as const;
 export type ArrivalWindow = (typeof arrivalWindows)[number];
 
+export const arrivalWindowLabels: Record<ArrivalWindow, string> = {
+  AM: 'Morning',
+  PM: 'Afternoon',
+};
+
 export const jobStatuses = [
   'Requested',
   'Scheduled',
@@ -90,6 +95,18 @@ export type Appointment = Pick<Job, 'techId' | 'date' | 'window'>;
 export function isFinished(job: { status: JobStatus }): boolean {
   return job.status === 'Completed' || job.status === 'Canceled';
 }
+
+export const isUnderWay = ({ status }: Pick<Job, 'status'>) =>
+  status === 'EnRoute' || status === 'InProgress';
+
+export const isStillToDo = (job: Job) =>
+  job.status === 'Scheduled' || isUnderWay(job);
+
+export const bookedStatus = ({ techId }: Appointment): JobStatus =>
+  techId ? 'Scheduled' : 'Requested';
+
+/** A job that has just joined a lane has no place yet, and comes last in it. */
+export const placeInLane = (job: Job) => job.routeOrder ?? Infinity;
 
 export function awaitsInvoice(job: {
   status: JobStatus;

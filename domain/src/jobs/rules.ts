@@ -7,11 +7,17 @@ import {
   type Change,
   type Rows,
 } from '../core';
-import { Customer } from '../customers';
+import { Customer, customerName } from '../customers';
 import { shopOf } from '../shop';
 import { checkJob } from './checks';
 import { crewOf, demandWorkOn, isOnCrew } from './crew';
-import { Job, jobFields, jobStatusLabels, type JobStatus } from './job';
+import {
+  bookedStatus,
+  Job,
+  jobFields,
+  jobStatusLabels,
+  type JobStatus,
+} from './job';
 
 export function jobTitle(rows: Rows, jobId: string): string {
   const customer = rows.find(Customer, rows.find(Job, jobId)?.customerId);
@@ -44,7 +50,7 @@ export const bookJob = defineRule({
     deviceSeq: field.count.default(0),
   }),
   describe: ({ customerId }, rows) =>
-    `New job for ${rows.find(Customer, customerId)?.name ?? 'a customer'}`,
+    `New job for ${customerName(rows, customerId)}`,
   apply(change, input) {
     const job = change.insert(Job, {
       ...input,
@@ -85,7 +91,7 @@ function statusAfterMove(before: Job, moved: Job): JobStatus {
       : (isRebooked || isReassigned) &&
         (before.status === 'Requested' || before.status === 'Scheduled');
   if (!isBookedAnew) return before.status;
-  return moved.techId ? 'Scheduled' : 'Requested';
+  return bookedStatus(moved);
 }
 
 function formerCrewAfter(

@@ -1,31 +1,27 @@
-import { checked, derivedId, type Change, type Row, type Rule } from '../core';
+import { derivedId, performAsPermitted, type Change } from '../core';
 import { addAddress, addCustomer, Address, isSameAddress } from '../customers';
-import { daysFrom } from '../dates';
-import { isWindowOpen, isWindowPast, type DayWindow } from '../dispatch';
-import { arrivalWindows, bookJob, type Appointment } from '../jobs';
+import {
+  isWindowOpen,
+  isWindowPast,
+  windowsFrom,
+  type DayWindow,
+} from '../dispatch';
+import { bookJob, type Appointment } from '../jobs';
 import { formatPhone } from '../phones';
 import { shopDay, shopOf } from '../shop';
 import { Conversation, conversationWith } from '../texts';
 import { Lead } from './lead';
 
-const addressToConfirm = 'Address to be confirmed';
+// Answering leads includes putting one in the tray, without the right to book in general.
 
-/** Answering leads includes putting one in the tray, without the right to book in general. */
-const asPartOfLead = <Input extends Row, Payload extends Row>(
-  change: Change,
-  rule: Rule<Input, Payload>,
-  payload: NoInfer<Payload>,
-) => rule.apply(change, checked(rule.input, payload));
+const addressToConfirm = 'Address to be confirmed';
 
 function nextOpenWindow(change: Change): DayWindow {
   const [shop, today] = [shopOf(change), shopDay(change, change.at)];
   return (
-    daysFrom(today, 8)
-      .flatMap(date => arrivalWindows.map(window => ({ date, window })))
-      .find(
-        when =>
-          isWindowOpen(shop, when) && !isWindowPast(shop, when, change.at),
-      ) ?? { date: today, window: 'PM' }
+    windowsFrom(today, 8).find(
+      when => isWindowOpen(shop, when) && !isWindowPast(shop, when, change.at),
+    ) ?? { date: today, window: 'PM' }
   );
 }
 
@@ -35,7 +31,7 @@ function customerFor(
 ): string {
   if (customerId) return customerId;
   const id = derivedId(leadId, 'customer');
-  asPartOfLead(change, addCustomer, {
+  performAsPermitted(change, addCustomer, {
     id,
     name: callerName ?? `Caller ${formatPhone(fromPhone)}`,
     phones: [fromPhone],
@@ -53,7 +49,7 @@ function addressFor(change: Change, lead: Lead, customerId: string): string {
   );
   if (same) return same.id;
   const id = derivedId(lead.id, 'address');
-  asPartOfLead(change, addAddress, { id, customerId, line });
+  performAsPermitted(change, addAddress, { id, customerId, line });
   return id;
 }
 
@@ -66,7 +62,7 @@ export function convertLead(
   const jobId = derivedId(lead.id, 'job');
   const customerId = customerFor(change, lead);
   const next = nextOpenWindow(change);
-  asPartOfLead(change, bookJob, {
+  performAsPermitted(change, bookJob, {
     id: jobId,
     customerId,
     addressId: addressFor(change, lead, customerId),

@@ -1,4 +1,5 @@
-import { groupedBy, sortedBy, sumOf } from '../core';
+import { centsIn } from '../amounts';
+import { groupedBy, sortedBy } from '../core';
 import { daysOfPeriod, type Period } from '../dates';
 import { takingMethods, type Taking } from './takings';
 
@@ -10,7 +11,7 @@ export interface Tally {
 
 export const tallyOf = (takings: readonly Taking[]): Tally => ({
   takings,
-  cents: sumOf(takings, taking => taking.cents),
+  cents: centsIn(takings),
 });
 
 /** Cash goes back out of someone's own pocket. A check is refunded from the bank, or bounces there. */

@@ -23,7 +23,6 @@ export {
   openBackorders,
 } from './backorders';
 export {
-  addPartCost,
   averageCostCents,
   correctPartCost,
   PartCost,

@@ -7,7 +7,7 @@ import {
   type Change,
   type Rows,
 } from '../core';
-import { Document, LineItem, linesOf, retotal } from '../invoices';
+import { becomesVoid, Document, LineItem, linesOf, retotal } from '../invoices';
 import { isFinished, Job } from '../jobs';
 import {
   askForRecount,
@@ -156,7 +156,7 @@ export const stockFollowsLines = whenChanged(
 export const voidsPutStockBack = whenChanged(
   Document,
   (change, before, after) => {
-    if (after?.status === 'Void' && before?.status !== 'Void') {
+    if (after && becomesVoid(before, after)) {
       followInvoice(change, after);
     }
   },

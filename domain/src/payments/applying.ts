@@ -4,21 +4,26 @@ import {
   defineRule,
   field,
   invalid,
+  sortedBy,
   type Intent,
   type Rows,
 } from '../core';
 import {
+  awaitsPayment,
   clearReview,
   describeDocument,
   Document,
+  documentMatcher,
   movePaid,
+  newestFirst,
+  payerName,
   resolveReview,
   Review,
   startDocument,
 } from '../invoices';
 import { keptCents, Payment } from './payment';
 import { refundableCents } from './refundRules';
-import { credit } from './rules';
+import { creditPayment } from './rules';
 
 /** Only money with no bill to pay can go to another: it has no invoice, or its invoice is in credit. */
 export function canApplyElsewhere(rows: Rows, payment: Payment): boolean {
@@ -28,6 +33,25 @@ export function canApplyElsewhere(rows: Rows, payment: Payment): boolean {
     cents > 0 &&
     cents === refundableCents(rows, payment) &&
     (!invoice || invoice.balanceCents < 0)
+  );
+}
+
+/** The same payer's invoices come first, and then those that the payment would settle exactly. */
+export function invoicesToApplyTo(rows: Rows, payment: Payment, query: string) {
+  const matches = documentMatcher(query);
+  const payerId = rows.find(Document, payment.documentId)?.customerId;
+  return sortedBy(
+    newestFirst(
+      rows
+        .all(Document)
+        .filter(
+          invoice =>
+            awaitsPayment(invoice) &&
+            matches(invoice, payerName(rows, invoice)),
+        ),
+    ),
+    invoice => (invoice.customerId === payerId ? 0 : 1),
+    invoice => (invoice.balanceCents === keptCents(payment) ? 0 : 1),
   );
 }
 
@@ -51,7 +75,11 @@ export const applyPayment = defineRule({
     if (payment.documentId)
       movePaid(change, payment.documentId, -keptCents(payment));
     else clearReview(change, 'noInvoice', null, id);
-    credit(change, documentId, change.patch(Payment, id, { documentId }));
+    creditPayment(
+      change,
+      documentId,
+      change.patch(Payment, id, { documentId }),
+    );
   },
 });
 

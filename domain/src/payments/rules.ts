@@ -15,7 +15,11 @@ import { shopDay } from '../shop';
 import { Payment, paymentMethodLabels, paymentMethods } from './payment';
 
 /** Counts money that has come in toward an invoice, whatever state that is in. */
-export function credit(change: Change, documentId: string, payment: Payment) {
+export function creditPayment(
+  change: Change,
+  documentId: string,
+  payment: Payment,
+) {
   const { status, balanceCents } = movePaid(
     change,
     documentId,
@@ -99,6 +103,6 @@ export const recordPayment = defineRule({
         'Accept the estimate first, then pay its invoice.',
         'documentId',
       );
-    credit(change, document.id, payment);
+    creditPayment(change, document.id, payment);
   },
 });

@@ -1,5 +1,13 @@
-import { formatMoney, percentOf } from '../amounts';
-import { distinct, groupedBy, sortedBy, type Rows } from '../core';
+import isEqual from 'fast-deep-equal';
+import { centsIn, formatMoney, percentOf } from '../amounts';
+import {
+  distinct,
+  groupedBy,
+  sortedBy,
+  valueOf,
+  type RowChange,
+  type Rows,
+} from '../core';
 import { daysOfPeriod, formatDate, startOfWeek } from '../dates';
 import { Document, documentNumber } from '../invoices';
 import { Job, Visit } from '../jobs';
@@ -8,13 +16,7 @@ import type { PayCalendar } from './calendar';
 import { isRuleFor } from './commissionRule';
 import { laborMoves, type LaborMove } from './laborMoves';
 import { billsOn, jobIdsPaidOn } from './paidLabor';
-import {
-  centsOf,
-  PayPosting,
-  type Earning,
-  type Posting,
-  type Reckoning,
-} from './run';
+import { PayPosting, type Earning, type Posting, type Reckoning } from './run';
 import { commissionShares } from './shares';
 
 export const isOnCommission = (wage: Wage | undefined) =>
@@ -93,10 +95,10 @@ function commissionOn(calendar: PayCalendar, jobId: string): Reckoning[] {
   const corrections = distinct(
     [...due, ...paid].map(share => share.userId),
   ).map(userId => {
-    const dueCents = centsOf(
+    const dueCents = centsIn(
       due.filter(share => share.isFinal && share.userId === userId),
     );
-    const paidCents = centsOf(paid.filter(share => share.userId === userId));
+    const paidCents = centsIn(paid.filter(share => share.userId === userId));
     const detail = `The commission is now ${formatMoney(dueCents)}, less ${formatMoney(paidCents)} already paid`;
     return { userId, cents: dueCents - paidCents, detail, late: true };
   });
@@ -129,7 +131,7 @@ function commissionOn(calendar: PayCalendar, jobId: string): Reckoning[] {
 export function netByWeek(postings: readonly Posting[]): Posting[] {
   const weeks = groupedBy(postings, ({ userId, day }) => `${day} ${userId}`);
   return Array.from(weeks.values()).flatMap(week =>
-    week[0] ? { ...week[0], cents: centsOf(week) } : [],
+    week[0] ? { ...week[0], cents: centsIn(week) } : [],
   );
 }
 
@@ -142,3 +144,20 @@ export function commissionsFor(calendar: PayCalendar): Reckoning[] {
     commissionOn(calendar, jobId),
   );
 }
+
+const decidingFields: (keyof Job)[] = [
+  'techId',
+  'helperIds',
+  'jobType',
+  'isRecall',
+  'date',
+  'status',
+];
+
+/** Whether a change to a job may alter who earns what on it. */
+export const bearsOnCommission = ({ before, after }: RowChange) =>
+  before &&
+  after &&
+  decidingFields.some(
+    name => !isEqual(valueOf(before, name), valueOf(after, name)),
+  );

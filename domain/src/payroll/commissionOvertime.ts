@@ -1,11 +1,11 @@
-import { divideRounded, formatMoney } from '../amounts';
+import { centsIn, divideRounded, formatMoney } from '../amounts';
 import { distinct, sortedBy } from '../core';
 import { addDays, daysOfPeriod, formatDate, weekdayOf } from '../dates';
 import { longestShiftDays } from '../time';
 import type { PayCalendar } from './calendar';
 import { netByWeek } from './commission';
 import { decimalHours, hoursIn, multiplierPct } from './hours';
-import { centsOf, PayPosting, type Posting, type Reckoning } from './run';
+import { PayPosting, type Posting, type Reckoning } from './run';
 
 // Commission is part of the regular rate of the week in which it was earned, whenever it is paid
 // (29 CFR 778.118 and 778.119). It has paid for every hour once, so overtime hours get only the premium.
@@ -28,7 +28,7 @@ function premiumFor(
     terms,
   );
   const posted = (kind: Posting['kind']) =>
-    centsOf(
+    centsIn(
       rows
         .where(PayPosting, 'day', day)
         .filter(paid => paid.userId === userId && paid.kind === kind),

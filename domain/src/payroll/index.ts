@@ -13,7 +13,7 @@ import {
 import { PayPosting, PayrollRun } from './run';
 
 export type { PayrollPast } from './calendar';
-export { isOnCommission } from './commission';
+export { bearsOnCommission, isOnCommission } from './commission';
 export * from './commissionRule';
 export * from './overtimeRule';
 export * from './payroll';

@@ -1,9 +1,8 @@
-import { shareOf } from '../amounts';
+import { centsIn, shareOf } from '../amounts';
 import { isPresent, sumOf, type Rows } from '../core';
 import { Document, isIssuedInvoice, lineCents, LineItem } from '../invoices';
 import { Payment, Refund, wasTaken } from '../payments';
 import { claimPaidLaborCents, WarrantyClaim } from '../warranty';
-import { centsOf } from './run';
 
 /** What one payer owes for a job, and the money that they have paid or had back. */
 export interface Bill {
@@ -65,7 +64,7 @@ export const laborPaidBy = (bills: readonly Bill[], day: string) =>
   sumOf(bills, ({ laborCents, totalCents, receipts }) => {
     const paidCents = Math.min(
       totalCents,
-      centsOf(receipts.filter(receipt => receipt.day <= day)),
+      centsIn(receipts.filter(receipt => receipt.day <= day)),
     );
     return paidCents > 0 ? shareOf(laborCents, paidCents, totalCents) : 0;
   });

@@ -1,3 +1,4 @@
+import { centsIn } from '../amounts';
 import {
   conflict,
   demand,
@@ -15,13 +16,7 @@ import { PayCalendar, type PayrollPast } from './calendar';
 import { commissionsFor } from './commission';
 import { commissionOvertimeFor } from './commissionOvertime';
 import { decimalHours, type Hours } from './hours';
-import {
-  centsOf,
-  PayPosting,
-  PayrollRun,
-  type Earning,
-  type PayLine,
-} from './run';
+import { PayPosting, PayrollRun, type Earning, type PayLine } from './run';
 import { backPayFor, runsWithLateHours, wagesFor } from './wages';
 
 export interface Payroll extends Period {
@@ -41,7 +36,7 @@ function payLine(
   earnings: Earning[],
 ): PayLine {
   const centsFor = (kind: Earning['kind']) =>
-    centsOf(earnings.filter(earning => earning.kind === kind));
+    centsIn(earnings.filter(earning => earning.kind === kind));
   return {
     userId: user.id,
     name: user.name,
@@ -53,7 +48,7 @@ function payLine(
     commissionCents: centsFor('commission'),
     commissionOvertimeCents: centsFor('commissionOvertime'),
     backPayCents: centsFor('backPay'),
-    grossCents: centsOf(earnings),
+    grossCents: centsIn(earnings),
     earnings,
   };
 }

@@ -4,7 +4,6 @@ import {
   field,
   onlyWith,
   serverOnly,
-  sumOf,
   type RowOf,
   type Rows,
 } from '../core';
@@ -99,6 +98,3 @@ export interface PayLine {
   grossCents: number;
   earnings: Earning[];
 }
-
-export const centsOf = (amounts: readonly { cents: number }[]) =>
-  sumOf(amounts, amount => amount.cents);

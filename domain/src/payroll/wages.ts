@@ -1,4 +1,4 @@
-import { divideRounded, formatMoney, shareOf } from '../amounts';
+import { centsIn, divideRounded, formatMoney, shareOf } from '../amounts';
 import {
   addDays,
   formatPeriod,
@@ -14,13 +14,7 @@ import type { PayCalendar } from './calendar';
 import { decimalHours, hoursIn, multiplierPct, type Hours } from './hours';
 import type { OvertimeTerms } from './overtimeRule';
 import { salaryFor, weeksInYear } from './periods';
-import {
-  centsOf,
-  PayPosting,
-  type Earning,
-  type Posting,
-  type Reckoning,
-} from './run';
+import { PayPosting, type Earning, type Posting, type Reckoning } from './run';
 
 const salariedWeekHours = 40;
 
@@ -144,7 +138,7 @@ export function backPayFor(
   const { overtime } = calendar.termsOn(run.from);
   const hours = hoursIn(rows, run, wage, overtime);
   const dueCents = payForHours(hours, wage, overtime).cents;
-  const paidCents = centsOf(
+  const paidCents = centsIn(
     rows
       .where(PayPosting, 'day', run.from)
       .filter(paid => paid.kind === 'hours' && paid.userId === userId),

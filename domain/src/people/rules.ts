@@ -4,6 +4,7 @@ import {
   defaultPermissions,
   permissionProblem,
   permissions,
+  type Actor,
   type Permission,
   type Role,
 } from '../access';
@@ -17,9 +18,10 @@ import {
   type Change,
 } from '../core';
 import { shopOf } from '../shop';
-import { User, userFields, Wage, wageFields } from './user';
+import { User, userFields } from './user';
+import { Wage, wageFields } from './wage';
 
-const usualCapacity = 4;
+export const usualCapacity = 4;
 
 function grantedPermissions(
   role: Role,
@@ -106,13 +108,16 @@ export const editPerson = defineRule({
   },
 });
 
+export const mayChangeWageOf = (actor: Actor, userId: string) =>
+  actor.role === 'owner' || userId !== actor.id;
+
 export const editWage = defineRule({
   entity: Wage,
   op: 'update',
   needs: 'runPayroll',
   input: field.changesTo(wageFields),
   apply(change, { id, ...values }) {
-    if (id === change.actor.id && change.actor.role !== 'owner') {
+    if (!mayChangeWageOf(change.actor, id)) {
       throw forbidden('Only an owner can change your own pay.');
     }
     change.patch(Wage, id, values);

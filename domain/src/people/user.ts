@@ -1,13 +1,6 @@
 import * as z from 'zod';
 import { permissions, roles } from '../access';
-import {
-  defineEntity,
-  everyone,
-  field,
-  onlyWith,
-  type RowOf,
-  type Rows,
-} from '../core';
+import { defineEntity, everyone, field, type RowOf, type Rows } from '../core';
 
 const capacity = field.count.max(100, 'That is too many.');
 
@@ -46,33 +39,3 @@ export const personName = (rows: Rows, id: string) =>
 export const personForm = z
   .object(userFields)
   .omit({ permissions: true, active: true });
-
-export const payTypes = ['hourly', 'salary', 'salaryPlusCommission'] as const;
-export type PayType = (typeof payTypes)[number];
-
-export const payTypeLabels: Record<PayType, string> = {
-  hourly: 'Hourly',
-  salary: 'Salary',
-  salaryPlusCommission: 'Salary plus commission',
-};
-
-export const wageFields = {
-  payType: z.enum(payTypes),
-  hourlyRateCents: field.cents,
-  /** For a year. */
-  salaryCents: field.cents,
-  overtimeExempt: z.boolean(),
-  /** For hourly people. Salary plus commission always earns it. */
-  earnsCommission: z.boolean(),
-};
-
-export const wageForm = z.object(wageFields);
-
-/** A person's pay, under the person's own id. It stands apart so that a row policy can guard it. */
-export const Wage = defineEntity({
-  name: 'wage',
-  noun: 'pay',
-  schema: z.object({ id: field.id, ...wageFields }),
-  reach: onlyWith('runPayroll'),
-});
-export type Wage = RowOf<typeof Wage>;

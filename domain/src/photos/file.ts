@@ -15,6 +15,11 @@ const signatures = [
 
 export type PhotoType = (typeof signatures)[number][0];
 
+export const photoExtensions: Record<PhotoType, string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+};
+
 export const notAPhoto = () =>
   new Refusal(415, 'not_a_photo', 'That is not a JPEG or PNG picture.');
 

@@ -1,6 +1,14 @@
 import { sortedBy, type Intent, type Rows } from '../core';
 import { Address } from '../customers';
-import { editJob, isOnCrew, Job, outcomesByStatus, Visit } from '../jobs';
+import {
+  editJob,
+  isOnCrew,
+  isUnderWay,
+  Job,
+  outcomesByStatus,
+  placeInLane,
+  Visit,
+} from '../jobs';
 import { pointOf } from './distance';
 import type { Waypoint } from './optimize';
 
@@ -11,9 +19,6 @@ export interface Stop extends Waypoint {
   /** Its place in the order is this person's to set: they lead it, and it is still booked for the day. */
   isOwn: boolean;
 }
-
-/** A job that has just joined a lane has no place yet, and comes last in it. */
-const placeInLane = (job: Job) => job.routeOrder ?? Infinity;
 
 /**
  * One person's day, in driving order. In each window come the trips whose job has since
@@ -43,14 +48,13 @@ export function stopsOf(rows: Rows, userId: string, day: string): Stop[] {
       ? 'nobodyHome'
       : (outcomesByStatus[job.status] ?? null);
     const isOwn = job.techId === userId;
-    const isStarted = job.status === 'EnRoute' || job.status === 'InProgress';
     return {
       job,
       window: job.window,
       point: pointFor(job),
       outcome,
       isOwn,
-      isMovable: isOwn && !isStarted && !outcome,
+      isMovable: isOwn && !isUnderWay(job) && !outcome,
     };
   });
 

@@ -12,7 +12,7 @@ export interface Puzzle {
 const shop = 0;
 
 /** The exact search doubles in work with each further place that can trade slots. */
-export const mostForExactSearch = 12;
+const mostForExactSearch = 12;
 
 /** Far more than a real day uses up. It keeps an absurd one from freezing the phone. */
 const mostTrials = 100_000;

@@ -1,7 +1,12 @@
 import { isConnected } from '../addons';
 import { formatMoney } from '../amounts';
 import type { Rows } from '../core';
-import { amountAskedFor, documentTitle, type Document } from '../invoices';
+import {
+  amountAskedFor,
+  documentKindLabels,
+  documentTitle,
+  type Document,
+} from '../invoices';
 import { html } from '../markup';
 import { shopOf } from '../shop';
 import type { DocumentContent } from './content';
@@ -79,7 +84,7 @@ export function coverNote(
     ? estimateWording(document)
     : invoiceWording(document, asReceipt, isConnected(rows, 'cardProcessor'));
   const title = documentTitle(document);
-  const noun = isEstimate ? 'Estimate' : 'Invoice';
+  const noun = documentKindLabels[document.kind];
   return {
     subject: `${asReceipt ? `Receipt for ${title.toLowerCase()}` : title} from ${name}`,
     lead,

@@ -1,10 +1,10 @@
-import { formatMoney } from '../amounts';
-import { sortedBy, sumOf, type Rows } from '../core';
+import { centsIn, formatMoney } from '../amounts';
+import { sortedBy, type Rows } from '../core';
 import { formatDate } from '../dates';
 import {
   amountAskedFor,
-  lineCategoryLabels,
   linesOf,
+  taxLabel,
   totalsOf,
   type Document,
 } from '../invoices';
@@ -59,8 +59,7 @@ function paidSums(
 ): Sum[] {
   const movements = withPayments ? movementsOn(rows, id) : [];
   const isWholeList =
-    movements.length > 0 &&
-    paidCents + sumOf(movements, ({ cents }) => cents) === 0;
+    movements.length > 0 && paidCents + centsIn(movements) === 0;
   if (isWholeList)
     return movements.map(({ name, day, cents }) =>
       sum(`${name}, ${formatDate(day)}`, cents),
@@ -102,12 +101,7 @@ export function sumsOf(
   const paid = paidSums(rows, document, withPayments);
   const sums = [
     sum('Subtotal', subtotalCents),
-    ...taxes.map(({ category, ratePct, taxCents }) =>
-      sum(
-        `Tax on ${lineCategoryLabels[category].toLowerCase()}, ${ratePct}%`,
-        taxCents,
-      ),
-    ),
+    ...taxes.map(tax => sum(taxLabel(tax), tax.taxCents)),
   ];
   if (taxes.length === 0) sums.push(sum(taxExempt ? 'Tax (exempt)' : 'Tax', 0));
   sums.push(sum('Total', totalCents, true), ...paid);

@@ -7,6 +7,7 @@ import {
   type Rows,
 } from '../core';
 import {
+  becomesVoid,
   Document,
   LineItem,
   linesOf,
@@ -157,7 +158,7 @@ export const claimsFollowInvoices = whenChanged(
   Document,
   (change, before, after) => {
     if (!before || !after) return;
-    const isVoided = after.status === 'Void' && before.status !== 'Void';
+    const isVoided = becomesVoid(before, after);
     const hasNewTerms =
       before.taxExempt !== after.taxExempt ||
       before.discount !== after.discount;

@@ -1,9 +1,8 @@
-import { formatMoney, shareOf } from '../amounts';
+import { centsIn, formatMoney, shareOf } from '../amounts';
 import { derivedId, invalid, type Change } from '../core';
 import { addDays } from '../dates';
 import {
   appendLine,
-  centsIn,
   Document,
   issue,
   LineItem,

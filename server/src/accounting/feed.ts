@@ -10,8 +10,8 @@ import {
 import { asShop, valuesOf } from '../db/transaction';
 import type { Written } from '../feature';
 import {
-  connectedServices,
   defineDelivery,
+  queueIfConnected,
   type AccountingGateway,
   type BookKind,
 } from '../gateways';
@@ -68,25 +68,14 @@ const postTaking = defineDelivery({
 
 export const accountingDeliveries = [postInvoice, postTaking];
 
-export async function queueAccountingFeed({
-  sql,
-  shopId,
-  changes,
-  services,
-}: Written) {
-  const due = [
+export async function queueAccountingFeed(written: Written) {
+  const { changes } = written;
+  await queueIfConnected(written, 'accounting', [
     ...changedDocumentIds(changes).map(id => ({ delivery: postInvoice, id })),
     ...changes
       .filter(({ entity }) =>
         takingSources.some(source => source.entity === entity),
       )
       .map(({ id }) => ({ delivery: postTaking, id })),
-  ];
-  if (
-    due.length === 0 ||
-    !(await connectedServices(sql, shopId)).includes('accounting')
-  )
-    return;
-  for (const { delivery, id } of due)
-    await services.tasks.queue(sql, delivery, { shopId, id });
+  ]);
 }

@@ -8,13 +8,14 @@ import {
   linesOf,
   localTime,
   Photo,
+  photoExtensions,
   shopDay,
   shopOf,
   type Rows,
 } from '@pilotlight/domain';
 import { asShop } from '../db/transaction';
 import type { Written } from '../feature';
-import { connectedServices, defineDelivery } from '../gateways';
+import { defineDelivery, queueIfConnected } from '../gateways';
 import { readPhotoFile } from '../photos';
 import { documentPdf } from '../sending';
 import { Loader } from '../store';
@@ -53,7 +54,7 @@ const copyPhoto = defineDelivery({
     }));
     if (!file || !place) return;
     const { bytes, contentType } = file;
-    const ending = contentType === 'image/png' ? 'png' : 'jpg';
+    const ending = photoExtensions[contentType];
     await files.put({
       path: [...place.folders, `${place.name}.${ending}`],
       content: bytes,
@@ -92,18 +93,12 @@ const copyDocument = defineDelivery({
 
 export const copyDeliveries = [copyPhoto, copyDocument];
 
-export async function queueCopies({ sql, shopId, changes, services }: Written) {
-  const due = [
+export async function queueCopies(written: Written) {
+  const { changes } = written;
+  await queueIfConnected(written, 'fileStore', [
     ...changedDocumentIds(changes).map(id => ({ delivery: copyDocument, id })),
     ...changesOf(Photo, changes)
       .filter(({ before, after }) => after?.uploaded && !before?.uploaded)
       .map(({ id }) => ({ delivery: copyPhoto, id })),
-  ];
-  if (
-    due.length === 0 ||
-    !(await connectedServices(sql, shopId)).includes('fileStore')
-  )
-    return;
-  for (const { delivery, id } of due)
-    await services.tasks.queue(sql, delivery, { shopId, id });
+  ]);
 }

@@ -13,6 +13,11 @@ import type { Sql } from '../db/transaction';
 // A code is read out and typed on a phone, so no two of these look alike.
 const alphabet = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
+export const randomCode = (length: number) =>
+  Array.from({ length }, () =>
+    alphabet.charAt(randomInt(alphabet.length)),
+  ).join('');
+
 export interface Code {
   purpose: CodePurpose;
   code: string;
@@ -33,9 +38,7 @@ export async function issueCode(
   purpose: CodePurpose,
 ) {
   const { length, minutes } = codeTerms[purpose];
-  const code = Array.from({ length }, () =>
-    alphabet.charAt(randomInt(alphabet.length)),
-  ).join('');
+  const code = randomCode(length);
   const expiresAt = new Date(Date.now() + minutes * msPerMinute).toISOString();
   const codeHash = hashOf(secrets, { purpose, code, email: user.email });
   await sql.query(

@@ -14,14 +14,9 @@ import { forgetExpiredSignIns } from './tasks';
 
 export { authenticate, confirmAccess } from './accessTokens';
 export { confirmPassword } from './accountRoutes';
-export { cancelCodes, issueCode } from './codes';
+export { cancelCodes, issueCode, randomCode } from './codes';
 export { presentedToken, refreshTokenBody } from './cookie';
-export {
-  hashPassword,
-  isPassword,
-  replacePassword,
-  storePassword,
-} from './passwords';
+export { hashPassword, replacePassword } from './passwords';
 export { findSession, signedOut } from './sessions';
 
 export const authFeature: ServerFeature = {

@@ -1,12 +1,12 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { msPerDay } from '@pilotlight/domain';
 import type { Database } from '../db/database';
 import { backUp } from './backUp';
 import { PARTIAL_SUFFIX } from './format';
 
 export type Reason = 'daily' | 'manual' | 'before-upgrade' | 'before-restore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const NAME =
   /^pilotlight-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)-[a-z-]+\.jsonl\.gz$/;
 
@@ -42,7 +42,7 @@ export function backupShelf(dataDir: string) {
     /** The newest always stays, however old it is. */
     async prune(days: number) {
       for (const { file, madeAt } of (await list()).slice(1)) {
-        if (madeAt < Date.now() - days * DAY_MS) await rm(file);
+        if (madeAt < Date.now() - days * msPerDay) await rm(file);
       }
       for (const name of await names()) {
         if (name.endsWith(PARTIAL_SUFFIX)) await rm(join(folder, name));

@@ -1,6 +1,7 @@
 import {
   applianceBrands,
   applianceTypes,
+  arrivalWindowLabels,
   arrivalWindows,
   distinct,
   formatDate,
@@ -31,7 +32,6 @@ interface Form {
 type Name = keyof TypedForm;
 
 const daysShownAtFirst = 5;
-const windowWords = { AM: 'Morning', PM: 'Afternoon' };
 const optional = html`<small>Optional</small>`;
 
 const faultOf = ({ refusal }: Form, name: Name) =>
@@ -107,7 +107,7 @@ function windowChoice({ shop, windows, typed }: Form, when: DayWindow) {
   if (!windows.map(windowValue).includes(value))
     return html`<span class="muted">Not available</span>`;
   const [words, hours] = [
-    windowWords[when.window],
+    arrivalWindowLabels[when.window],
     formatSpan(shop.windows[when.window]),
   ];
   const spoken = `${formatLongDate(when.date)}, ${words} ${hours}`;

@@ -1,4 +1,4 @@
-import { publicRoute } from '../http/route';
+import { scriptRoute } from '../http/script';
 
 // The button stays hidden unless this runs, so the page is whole without it.
 const source = `const button = document.getElementById('locate');
@@ -28,16 +28,9 @@ if (navigator.geolocation && isSecureContext) {
 }
 `;
 
-export const locationScript = publicRoute({
-  method: 'get',
+export const locationScript = scriptRoute({
   path: '/book/location.js',
   summary:
     'The script with which a visitor can add their position to a request',
-  kind: 'page',
-  async handle({ response }) {
-    response
-      .set('Cache-Control', 'public, max-age=3600')
-      .type('js')
-      .send(source);
-  },
+  source,
 });

@@ -4,6 +4,7 @@ import {
   perform,
   Refusal,
 } from '@pilotlight/domain';
+import { originFor } from '../http/origin';
 import { route } from '../http/route';
 import { refusalFrom } from '../store';
 
@@ -17,7 +18,7 @@ export const bookingSite = route({
   access: 'manageShop',
   async handle({ services: { config }, request }) {
     return {
-      origin: config.publicUrl ?? `${request.protocol}://${request.host}`,
+      origin: originFor(config, request),
       isPublic: config.publicUrl !== null,
     };
   },

@@ -1,4 +1,4 @@
-import { publicRoute } from '../http/route';
+import { scriptRoute } from '../http/script';
 
 export const cardScriptPath = '/pay/scripts/card.js';
 
@@ -18,15 +18,8 @@ form.addEventListener('submit', () => {
 frame.hidden = false;
 `;
 
-export const cardScript = publicRoute({
-  method: 'get',
+export const cardScript = scriptRoute({
   path: cardScriptPath,
   summary: 'The script that takes a token from the card processor’s form',
-  kind: 'page',
-  async handle({ response }) {
-    response
-      .set('Cache-Control', 'public, max-age=3600')
-      .type('js')
-      .send(source);
-  },
+  source,
 });

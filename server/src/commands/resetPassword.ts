@@ -1,17 +1,12 @@
-import { randomInt } from 'node:crypto';
-import { hashPassword, replacePassword } from '../auth';
+import { formatCode } from '@pilotlight/domain';
+import { hashPassword, randomCode, replacePassword } from '../auth';
 import type { Config } from '../config';
 import { appliedMigrations, pendingAfter } from '../db/migrate';
 import { asServer } from '../db/transaction';
 import { OperatorError } from '../operatorError';
 import { withExistingDatabase } from './withDatabase';
 
-// It will be read out and typed on a phone, so no two of these look alike.
-const LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
-const newPassword = () =>
-  'xxxx-xxxx-xxxx-xxxx'.replace(/x/g, () =>
-    LETTERS.charAt(randomInt(LETTERS.length)),
-  );
+const newPassword = () => formatCode(randomCode(16)).toLowerCase();
 
 export function resetPasswordCommand(config: Config, email: string) {
   return withExistingDatabase(config, async database => {

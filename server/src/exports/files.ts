@@ -4,6 +4,7 @@ import {
   Connection,
   Customer,
   Failure,
+  photoExtensions,
   rulebook,
   type Actor,
   type Entity,
@@ -105,7 +106,7 @@ async function* photosOf(
     for (const [id, jobId] of rows) {
       const file = await read(sql => readPhotoFile(sql, shopId, String(id)));
       if (!file) continue;
-      const ending = file.contentType === 'image/png' ? 'png' : 'jpg';
+      const ending = photoExtensions[file.contentType];
       yield {
         path: `photos/${jobId}/${id}.${ending}`,
         content: [file.bytes],

@@ -12,6 +12,7 @@ import type { Services } from '../services';
 import { onBehalfOf } from '../store';
 import { isWorthRetrying, notConnected, problemOf } from './errors';
 import { gatewaysOf, type Gateways } from './gatewaysOf';
+import { connectedServices } from './settings';
 
 const serviceBehind: Record<keyof Gateways, ServiceName> = {
   mail: 'mail',
@@ -96,6 +97,17 @@ export function defineDelivery<
         );
     },
   };
+}
+
+export async function queueIfConnected(
+  { sql, shopId, services }: Written,
+  service: ServiceName,
+  due: readonly { delivery: Delivery<'id'>; id: string }[],
+) {
+  if (due.length === 0) return;
+  if (!(await connectedServices(sql, shopId)).includes(service)) return;
+  for (const { delivery, id } of due)
+    await services.tasks.queue(sql, delivery, { shopId, id });
 }
 
 /** Queues again those of these deliveries for which an owner has just pressed Retry. */

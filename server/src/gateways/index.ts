@@ -1,16 +1,15 @@
 export type { AccountingGateway, BookKind } from './accounting';
-export type { CardAttempt, CardGateway, CardOutcome } from './cards';
-export { defineDelivery, queueRetries } from './deliveries';
+export type { CardAttempt, CardGateway } from './cards';
+export { defineDelivery, queueIfConnected, queueRetries } from './deliveries';
 export {
   GatewayError,
   isWorthRetrying,
   notConnected,
   problemOf,
 } from './errors';
-export type { FileStore, StoredFile } from './fileStore';
-export { gatewaysOf, type Gateways } from './gatewaysOf';
+export { gatewaysOf } from './gatewaysOf';
 export { isPermittedScheme } from './http';
-export type { Mail, MailGateway } from './mail';
+export type { MailGateway } from './mail';
 export {
   connectedServices,
   forgetSettings,
@@ -18,4 +17,3 @@ export {
   storeSettings,
 } from './settings';
 export { parseJson } from './signedJson';
-export type { TextGateway } from './texts';

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
+  bearsOnCommission,
   distinct,
   Document,
   Job,
@@ -8,22 +8,6 @@ import {
   type RowChange,
 } from '@pilotlight/domain';
 import type { Written } from '../feature';
-
-const commissionFields: (keyof Job)[] = [
-  'techId',
-  'helperIds',
-  'jobType',
-  'isRecall',
-  'date',
-  'status',
-];
-
-const bearsOnCommission = ({ before, after }: RowChange) =>
-  before &&
-  after &&
-  commissionFields.some(
-    name => !isDeepStrictEqual(valueOf(before, name), valueOf(after, name)),
-  );
 
 /** What a field held before these changes, and holds after them. */
 const valuesIn = (changes: readonly RowChange[], name: string) =>

@@ -12,6 +12,7 @@ import { cancelCodes, issueCode } from '../auth';
 import { isoInstant, selectRows } from '../db/tables';
 import { asShop } from '../db/transaction';
 import { gatewaysOf, problemOf } from '../gateways';
+import { originFor } from '../http/origin';
 import { route, type Call, type Caller } from '../http/route';
 
 /** Makes a person's one working invitation, and mails it if the shop can. */
@@ -40,7 +41,7 @@ export async function invite(
     },
   );
 
-  const origin = config.publicUrl ?? `${request.protocol}://${request.host}`;
+  const origin = originFor(config, request);
   const link = `${origin}/app/join?code=${code}`;
   const { mail } = await gatewaysOf(services, caller.shopId);
   const mailProblem = await mail

@@ -1,7 +1,7 @@
 import type { ServerFeature } from '../feature';
 import { downloadPhoto, uploadPhoto } from './routes';
 
-export { readPhotoFile, type PhotoFile } from './files';
+export { readPhotoFile } from './files';
 
 export const photosFeature: ServerFeature = {
   routes: [uploadPhoto, downloadPhoto],

@@ -24,6 +24,7 @@ import {
 import * as z from 'zod';
 import { asPerson } from '../db/transaction';
 import { gatewaysOf, notConnected } from '../gateways';
+import { originFor } from '../http/origin';
 import { route, type Caller } from '../http/route';
 import type { Services } from '../services';
 import { Loader } from '../store';
@@ -176,8 +177,7 @@ export const makeLink = route({
     });
     return {
       paymentLinkUrl,
-      staffUrl:
-        paymentLinkUrl ?? `${request.protocol}://${request.host}${path}`,
+      staffUrl: originFor(services.config, request) + path,
     };
   },
 });

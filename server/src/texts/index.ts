@@ -3,7 +3,7 @@ import { rememberOptOuts } from './optOuts';
 import { queueTexts, sendQueuedText } from './queuedTexts';
 
 export { forgetOptOut, whoOptedOut } from './optOuts';
-export { sendText, type OutgoingText } from './sendText';
+export { sendText } from './sendText';
 
 export const textsFeature: ServerFeature = {
   tasks: [sendQueuedText],

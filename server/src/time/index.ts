@@ -1,21 +1,4 @@
-import { periodInput, TimeEntry } from '@pilotlight/domain';
 import type { ServerFeature } from '../feature';
-import { route } from '../http/route';
-import { recordLimit, sendOlderRecords } from '../sync';
-
-const findShifts = route({
-  method: 'get',
-  path: '/time/entries',
-  summary: 'Fetch everyone’s shifts between two days, however long ago',
-  access: 'runPayroll',
-  query: periodInput.safeExtend({ limit: recordLimit }),
-  handle: call =>
-    sendOlderRecords(call, {
-      entity: TimeEntry,
-      clauses: 'where day between $1 and $2 order by day, id',
-      values: [call.query.from, call.query.to],
-      limit: call.query.limit,
-    }),
-});
+import { findShifts } from './routes';
 
 export const timeFeature: ServerFeature = { routes: [findShifts] };

@@ -1,6 +1,7 @@
 import {
   countOf,
   daysOverdue,
+  documentKindLabels,
   formatMoney,
   formatShortDate,
   isOwed,
@@ -38,7 +39,7 @@ export function headlineOf(document: Document): {
     return { label: 'Customer’s credit', amount: formatMoney(-balanceCents) };
   if (isOwed(document))
     return { label: 'Amount due', amount: formatMoney(balanceCents) };
-  const kind = document.kind === 'invoice' ? 'Invoice' : 'Estimate';
+  const kind = documentKindLabels[document.kind];
   return {
     label: status === 'Void' ? 'Canceled amount' : `${kind} total`,
     amount: formatMoney(totalCents),

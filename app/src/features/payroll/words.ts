@@ -1,20 +1,19 @@
 import {
   formatMoney,
+  formatRate,
   isOnCommission,
+  rateCentsOf,
   type PayLine,
   type Wage,
 } from '@pilotlight/domain';
 
 export const hoursInWords = (hours: number) => `${Number(hours.toFixed(2))} h`;
 
-const rateOf = (wage: Wage) =>
-  wage.payType === 'hourly' ? wage.hourlyRateCents : wage.salaryCents;
-
 export const wageInWords = (wage: Wage) =>
-  `${formatMoney(rateOf(wage))} ${wage.payType === 'hourly' ? 'an hour' : 'a year'}${isOnCommission(wage) ? ', plus commission' : ''}`;
+  `${formatRate(wage)}${isOnCommission(wage) ? ', plus commission' : ''}`;
 
 export const lacksRate = (line: PayLine) =>
-  line.regularHours > 0 && rateOf(line.wage) === 0;
+  line.regularHours > 0 && rateCentsOf(line.wage) === 0;
 
 export const lineInWords = (line: PayLine) =>
   [

@@ -1,5 +1,5 @@
 import { ApiClient } from './client';
 
-export { isTemporary, Unreachable } from './client';
+export { isTemporary } from './client';
 
 export const api = new ApiClient();

@@ -1,7 +1,7 @@
 import type { Period, Taking } from '@pilotlight/domain';
-import type { ApiClient } from './client';
+import { api } from '.';
 
-export const moneyApi = (api: ApiClient) => ({
+export const moneyApi = {
   takings: (params: Period, signal?: AbortSignal) =>
     api.get<{ takings: Taking[] }>('/money/takings', { params, signal }),
-});
+};

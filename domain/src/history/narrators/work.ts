@@ -1,14 +1,16 @@
-import { Address, Appliance, applianceName, Customer } from '../../customers';
-import type { Rows } from '../../core';
+import {
+  Address,
+  Appliance,
+  applianceName,
+  Customer,
+  customerName,
+} from '../../customers';
 import { DayOff } from '../../dispatch';
 import { Job, JobNote, jobStatusLabels, jobTitle } from '../../jobs';
 import { Lead } from '../../leads';
 import { personName } from '../../people';
 import { formatPhone } from '../../phones';
 import { narrate, type Narrator } from '../narrator';
-
-const customerName = (rows: Rows, id: string) =>
-  rows.find(Customer, id)?.name ?? 'a customer';
 
 const leadDeeds = {
   Open: 'reopened',

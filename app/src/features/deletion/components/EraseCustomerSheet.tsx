@@ -4,9 +4,8 @@ import {
   erasedName,
   formatMoney,
   isFinished,
-  isOwed,
   Job,
-  sumOf,
+  owedCents,
   type Customer,
   type Rows,
 } from '@pilotlight/domain';
@@ -26,10 +25,7 @@ function unfinishedBusiness(rows: Rows, customerId: string): string {
   const open = rows
     .where(Job, 'customerId', customerId)
     .filter(job => !isFinished(job)).length;
-  const owed = sumOf(
-    rows.where(Document, 'customerId', customerId).filter(isOwed),
-    invoice => invoice.balanceCents,
-  );
+  const owed = owedCents(rows.where(Document, 'customerId', customerId));
   return [
     open > 0 && `have ${countOf(open, 'open job')}`,
     owed > 0 && `owe ${formatMoney(owed)}`,

@@ -5,6 +5,7 @@ import {
   lineCents,
   lineName,
   linesOf,
+  taxLabel,
   totalsOf,
   type Document,
   type LineItem,
@@ -81,11 +82,11 @@ function Sums({
   return (
     <Stack padding="lg" gap="sm">
       <AmountRow label="Subtotal" cents={subtotalCents} />
-      {taxes.map(({ category, ratePct, taxCents }) => (
+      {taxes.map(tax => (
         <AmountRow
-          key={category}
-          label={`Tax on ${lineCategoryLabels[category].toLowerCase()}, ${ratePct}%`}
-          cents={taxCents}
+          key={tax.category}
+          label={taxLabel(tax)}
+          cents={tax.taxCents}
         />
       ))}
       {taxes.length === 0 && (

@@ -5,6 +5,7 @@ import {
   isOnCrew,
   Job,
   jobsMatching,
+  placeInLane,
   sortedBy,
 } from '@pilotlight/domain';
 import { useDeferredValue, useState } from 'react';
@@ -38,7 +39,7 @@ export function useJobList() {
         rows.all(Job).filter(job => showsAll || isOnCrew(job, person.id)),
         job => job.date,
         job => job.window,
-        job => job.routeOrder ?? Infinity,
+        placeInLane,
         job => job.id,
       ),
     [showsAll, person.id],

@@ -1,4 +1,5 @@
 import {
+  bookedStatus,
   editJob,
   jobStepsFor,
   reportNobodyHome,
@@ -103,7 +104,7 @@ export function useJobSteps(
     unstart: {
       label: 'Mark as not started',
       icon: 'arrow-undo-outline',
-      onPress: mark(job.techId ? 'Scheduled' : 'Requested'),
+      onPress: mark(bookedStatus(job)),
     },
     needsParts: {
       label: 'Needs parts',

@@ -1,16 +1,10 @@
 import {
   applyPayment,
-  awaitsPayment,
   describeDocument,
-  Document,
-  documentMatcher,
   formatMoney,
+  invoicesToApplyTo,
   keptCents,
-  newestFirst,
-  payerName,
-  sortedBy,
   type Payment,
-  type Rows,
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { currentRows, save, useRows } from '../../../services/sync';
@@ -24,25 +18,6 @@ import {
 } from '../../../shared/components';
 import { DocumentRow } from '../../invoices';
 
-/** The same payer's invoices come first, and then those that the payment would settle exactly. */
-function candidatesFor(rows: Rows, payment: Payment, query: string) {
-  const matches = documentMatcher(query);
-  const payerId = rows.find(Document, payment.documentId)?.customerId;
-  return sortedBy(
-    newestFirst(
-      rows
-        .all(Document)
-        .filter(
-          invoice =>
-            awaitsPayment(invoice) &&
-            matches(invoice, payerName(rows, invoice)),
-        ),
-    ),
-    invoice => (invoice.customerId === payerId ? 0 : 1),
-    invoice => (invoice.balanceCents === keptCents(payment) ? 0 : 1),
-  );
-}
-
 export function ApplySheet({
   payment,
   onClose,
@@ -52,7 +27,7 @@ export function ApplySheet({
 }) {
   const [query, setQuery] = useState('');
   const invoices = useRows(
-    rows => candidatesFor(rows, payment, query),
+    rows => invoicesToApplyTo(rows, payment, query),
     [payment, query],
   );
   const amount = formatMoney(keptCents(payment));

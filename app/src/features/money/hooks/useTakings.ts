@@ -1,6 +1,5 @@
 import { isOnDevice, takingsIn, type Period } from '@pilotlight/domain';
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../../../services/api';
 import { moneyApi } from '../../../services/api/money.api';
 import { useRows, useToday } from '../../../services/sync';
 
@@ -13,7 +12,7 @@ export function useTakings({ from, to }: Period) {
   );
   const { data, error, refetch } = useQuery({
     queryKey: ['takings', from, to],
-    queryFn: ({ signal }) => moneyApi(api).takings({ from, to }, signal),
+    queryFn: ({ signal }) => moneyApi.takings({ from, to }, signal),
     enabled: !isLocal,
   });
   return { takings: local ?? data?.takings, error, retry: () => refetch() };

@@ -1,4 +1,9 @@
-import { formatMoney, Wage, type Payroll } from '@pilotlight/domain';
+import {
+  formatMoney,
+  mayChangeWageOf,
+  Wage,
+  type Payroll,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { useRow } from '../../../services/sync';
@@ -26,7 +31,7 @@ export function PayLines({ payroll: { lines, status }, onPayChanged }: Props) {
   const open = lines.find(line => line.userId === openId);
   const wage = useRow(Wage, openId);
   const mayChangePay =
-    status === 'Draft' && (person.role === 'owner' || openId !== person.id);
+    status === 'Draft' && !!openId && mayChangeWageOf(person, openId);
 
   return (
     <>

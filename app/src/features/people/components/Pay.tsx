@@ -1,6 +1,7 @@
 import {
-  formatMoney,
+  formatRate,
   payTypeLabels,
+  rateCentsOf,
   Wage,
   type User,
 } from '@pilotlight/domain';
@@ -9,14 +10,6 @@ import { useRow } from '../../../services/sync';
 import { Card, ListRow, Section } from '../../../shared/components';
 import { SyncBadge } from '../../sync';
 import { PaySheet } from './PaySheet';
-
-function rateOf({ payType, hourlyRateCents, salaryCents }: Wage) {
-  const [cents, period] =
-    payType === 'hourly'
-      ? [hourlyRateCents, 'an hour']
-      : [salaryCents, 'a year'];
-  return cents > 0 ? `${formatMoney(cents)} ${period}` : 'No rate set';
-}
 
 function termsOf({ payType, earnsCommission, overtimeExempt }: Wage) {
   if (payType === 'hourly')
@@ -34,7 +27,7 @@ export function Pay({ user }: { user: User }) {
         <ListRow
           icon="wallet-outline"
           tone="success"
-          title={rateOf(wage)}
+          title={rateCentsOf(wage) > 0 ? formatRate(wage) : 'No rate set'}
           subtitle={termsOf(wage)}
           trailing={<SyncBadge entity={Wage} id={wage.id} />}
           onPress={() => setEditing(true)}

@@ -1,4 +1,4 @@
-import { formatSpan, pointOf } from '@pilotlight/domain';
+import { arrivalWindowLabels, formatSpan, pointOf } from '@pilotlight/domain';
 import { Fragment, useState } from 'react';
 import { useDenial } from '../../../services/device/useDenial';
 import {
@@ -14,8 +14,6 @@ import { optimize } from '../optimize';
 import { MissingPins } from './MissingPins';
 import { ReorderRow } from './ReorderRow';
 import { StopCard } from './StopCard';
-
-const windowNames = { AM: 'Morning', PM: 'Afternoon' };
 
 interface Props extends Pick<Day, 'shop' | 'stops'> {
   onOpen: (jobId: string) => void;
@@ -60,7 +58,7 @@ export function StopList({ shop, stops, onOpen }: Props) {
         <Fragment key={stop.job.id}>
           {stop.window !== stops[index - 1]?.window && (
             <Text role="heading" aria-level={2} variant="label" tone="muted">
-              {windowNames[stop.window]},{' '}
+              {arrivalWindowLabels[stop.window]},{' '}
               {formatSpan(shop.windows[stop.window])}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import {
   isOnCrew,
+  isStillToDo,
   isUnderWay,
   Job,
   jobFacts,
@@ -38,10 +39,7 @@ export function useDay(day: string) {
           .map(job => ({ job, facts: jobFacts(rows, job) })),
         leftOver: rows
           .where(Job, 'techId', personId)
-          .filter(
-            job =>
-              job.date < day && (job.status === 'Scheduled' || isUnderWay(job)),
-          ).length,
+          .filter(job => job.date < day && isStillToDo(job)).length,
       };
     },
     [personId, day, shop],

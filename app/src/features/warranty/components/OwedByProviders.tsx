@@ -1,8 +1,8 @@
 import {
+  centsIn,
   countOf,
   formatMoney,
   owedByProviders,
-  sumOf,
 } from '@pilotlight/domain';
 import { useRows } from '../../../services/sync';
 import { ListRow, LongCard, Section } from '../../../shared/components';
@@ -16,9 +16,7 @@ export function OwedByProviders({
   const debts = useRows(rows => owedByProviders(rows), []);
   if (debts.length === 0) return null;
   return (
-    <Section
-      title={`Warranty providers owe ${formatMoney(sumOf(debts, debt => debt.cents))}`}
-    >
+    <Section title={`Warranty providers owe ${formatMoney(centsIn(debts))}`}>
       <LongCard
         first={4}
         items={debts}

@@ -1,4 +1,9 @@
-import { Customer, editPerson, pointOf } from '@pilotlight/domain';
+import {
+  Customer,
+  editPerson,
+  pointOf,
+  usualCapacity,
+} from '@pilotlight/domain';
 import { CommonActions } from '@react-navigation/native';
 import { useCan, usePerson } from '../../../../services/session';
 import { save, useRows, useShop } from '../../../../services/sync';
@@ -10,8 +15,6 @@ import {
   type IconName,
 } from '../../../../shared/components';
 import { useAppNavigation, useCanOpen } from '../../../../shared/navigation';
-
-const ownCapacity = 4;
 
 interface Step {
   screen: string;
@@ -38,10 +41,14 @@ export function FirstSteps({
 
   async function takeJobs() {
     await save(
-      editPerson.with({ id, capacityAM: ownCapacity, capacityPM: ownCapacity }),
+      editPerson.with({
+        id,
+        capacityAM: usualCapacity,
+        capacityPM: usualCapacity,
+      }),
     );
     notify(
-      `You have a column now, with room for ${ownCapacity} jobs in each window`,
+      `You have a column now, with room for ${usualCapacity} jobs in each window`,
     );
   }
 

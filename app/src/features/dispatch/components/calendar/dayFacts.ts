@@ -2,6 +2,7 @@ import {
   arrivalWindows,
   countOf,
   formatLongDate,
+  isOverCapacity,
   sumOf,
   type WindowLoad,
 } from '@pilotlight/domain';
@@ -14,10 +15,8 @@ export interface CalendarViewProps {
   onOpen: (date: string) => void;
 }
 
-export const isOverbooked = (
-  { isPast }: CalendarDay,
-  { booked, capacity, lanesOver }: WindowLoad,
-) => !isPast && (lanesOver > 0 || (capacity > 0 && booked > capacity));
+export const isOverbooked = ({ isPast }: CalendarDay, load: WindowLoad) =>
+  !isPast && isOverCapacity(load);
 
 /** A closed day shows its counts only if someone was booked anyway. */
 export const loadToShow = ({ isOpen, load }: CalendarDay) =>

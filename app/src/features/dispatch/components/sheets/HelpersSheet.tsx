@@ -1,14 +1,11 @@
 import {
   absenceLabels,
-  bookingsOn,
+  arrivalWindowLabels,
   countOf,
   editJob,
-  laneOf,
-  sortedBy,
-  takesJobs,
+  possibleHelpers,
   type Job,
   type Lane,
-  type Rows,
 } from '@pilotlight/domain';
 import { save, useRows, useToday } from '../../../../services/sync';
 import {
@@ -20,23 +17,9 @@ import {
 } from '../../../../shared/components';
 import { placeOnBoard } from '../../words';
 
-function possibleHelpers(rows: Rows, job: Job): Lane[] {
-  const bookings = bookingsOn(rows, job.date);
-  const people = bookings.users.filter(
-    user =>
-      user.id !== job.techId &&
-      (takesJobs(user) ||
-        (user.active && user.role !== 'office') ||
-        job.helperIds.includes(user.id)),
-  );
-  return sortedBy(people, user => user.name.toLowerCase()).map(user =>
-    laneOf(bookings, user, job),
-  );
-}
-
 function availability({ absence, jobs, window }: Lane): string {
   if (absence && absence !== 'noCapacity') return absenceLabels[absence];
-  const part = window === 'AM' ? 'morning' : 'afternoon';
+  const part = arrivalWindowLabels[window].toLowerCase();
   return jobs.length > 0
     ? `Has ${countOf(jobs.length, 'job')} that ${part}`
     : `Free that ${part}`;

@@ -1,14 +1,9 @@
 import {
-  Address,
-  Appliance,
-  applianceName,
   awaitsRebooking,
-  Customer,
-  factLine,
   formatPhone,
   isFinished,
   Job,
-  jobCustomerName,
+  jobFacts,
   User,
   type Rows,
 } from '@pilotlight/domain';
@@ -39,21 +34,18 @@ import { HelpersSheet } from './HelpersSheet';
 import { MoveJobSheet } from './MoveJobSheet';
 
 function glanceAt(rows: Rows, job: Job, today: string) {
-  const appliance = rows.find(Appliance, job.applianceId);
+  const { customer, address, name, work } = jobFacts(rows, job);
   const helpers = job.helperIds.map(id => rows.find(User, id)?.name).join(', ');
-  const phone = rows.find(Customer, job.customerId)?.phones[0];
+  const phone = customer?.phones[0];
   const facts: [IconName, string | undefined][] = [
-    [
-      'construct-outline',
-      factLine(appliance ? applianceName(appliance) : job.jobType, job.problem),
-    ],
-    ['location-outline', rows.find(Address, job.addressId)?.line],
+    ['construct-outline', work],
+    ['location-outline', address?.line],
     ['call-outline', phone && formatPhone(phone)],
     ['people-outline', helpers && `With ${helpers}`],
     ['document-text-outline', job.notes],
   ];
   return {
-    name: jobCustomerName(rows, job),
+    name,
     place: placeOnBoard(rows, job, today),
     phone,
     facts: facts.filter(([, words]) => words),

@@ -1,8 +1,7 @@
 import {
   countOf,
   daysOfPeriod,
-  isStillToDo,
-  Job,
+  jobsInTimeOff,
   timeOffInput,
   type User,
 } from '@pilotlight/domain';
@@ -43,16 +42,7 @@ export default function TimeOffSheet({
   const { control, getValues, setValue } = form;
   const [from, to, part] = useWatch({ control, name: ['from', 'to', 'part'] });
   const clashes = useRows(
-    rows =>
-      rows
-        .where(Job, 'techId', user.id)
-        .filter(
-          job =>
-            isStillToDo(job) &&
-            from <= job.date &&
-            job.date <= to &&
-            (part === 'day' || part === job.window),
-        ).length,
+    rows => jobsInTimeOff(rows, user.id, { from, to, part }).length,
     [user.id, from, to, part],
   );
 

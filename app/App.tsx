@@ -1,13 +1,13 @@
-import { AppProviders } from './src/app/providers/AppProviders';
+import { AppShell } from './src/app/providers/AppShell';
 import { SessionGate } from './src/app/SessionGate';
 import { Push, type PushGateway } from './src/services/push/PushGateway';
 
 export default function App({ pushGateway }: { pushGateway?: PushGateway }) {
   return (
-    <AppProviders>
+    <AppShell>
       <Push value={pushGateway}>
         <SessionGate />
       </Push>
-    </AppProviders>
+    </AppShell>
   );
 }

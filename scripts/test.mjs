@@ -2,7 +2,7 @@ import { ensureChromium } from './lib/chromium.mjs';
 import { setUp } from './lib/setup.mjs';
 import { fail, run, say } from './lib/system.mjs';
 
-const SUITES = {
+const suites = {
   jest: 'Rules, sync and server',
   'jest:native': 'The app as iOS and as Android',
   'test:browser': 'Journeys in the browser',
@@ -16,7 +16,7 @@ for (const signal of ['SIGINT', 'SIGTERM'])
   process.on(signal, () => (interrupted = true));
 
 const failed = [];
-for (const [script, title] of Object.entries(SUITES)) {
+for (const [script, title] of Object.entries(suites)) {
   if (interrupted) fail('Interrupted.');
   say(`\n${title} (npm run ${script})`);
   if ((await run('npm', ['run', '--silent', script])) !== 0)

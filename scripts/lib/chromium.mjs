@@ -8,14 +8,14 @@ import {
   say,
 } from './system.mjs';
 
-const PROGRAMS = [
+const programs = [
   'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
   'google-chrome-stable',
 ];
-const APPLICATIONS = [
+const applications = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
@@ -32,8 +32,8 @@ export async function ensureChromium() {
   const find = () =>
     [
       process.env.CHROMIUM_PATH,
-      ...PROGRAMS.map(findProgram),
-      ...APPLICATIONS,
+      ...programs.map(findProgram),
+      ...applications,
       chromium.executablePath(),
     ].find(works);
 

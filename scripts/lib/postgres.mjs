@@ -16,14 +16,14 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { fail, findProgram, installSystemPackage } from './system.mjs';
 
-const DEBIAN_HOME = '/usr/lib/postgresql';
+const debianHome = '/usr/lib/postgresql';
 
 function findTools() {
   const onPath = findProgram('pg_ctl');
   if (onPath) return dirname(realpathSync(onPath));
-  return (existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME) : [])
+  return (existsSync(debianHome) ? readdirSync(debianHome) : [])
     .sort((a, b) => b - a)
-    .map(version => join(DEBIAN_HOME, version, 'bin'))
+    .map(version => join(debianHome, version, 'bin'))
     .find(folder => existsSync(join(folder, 'pg_ctl')));
 }
 

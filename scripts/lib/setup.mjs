@@ -15,10 +15,10 @@ import { fail, root, run, say } from './system.mjs';
 const inRoot = path => join(root, path);
 const readJson = path => JSON.parse(readFileSync(inRoot(path), 'utf8'));
 
-const NOT_AN_INPUT =
+const notAnInput =
   /^(\..*|node_modules|dist|android|ios)$|\.test\.tsx?$|\.tsbuildinfo$/;
 
-const INSTALL_FLAGS = [
+const installFlags = [
   '--ignore-scripts',
   '--prefer-offline',
   '--no-audit',
@@ -26,7 +26,7 @@ const INSTALL_FLAGS = [
   '--loglevel=error',
 ];
 
-const BUILDS = [
+const builds = [
   {
     name: 'server',
     title: 'Building the server',
@@ -104,7 +104,7 @@ export async function ensureInstalled() {
   await step('Installing dependencies', 'npm', [
     'ci',
     '--include=dev',
-    ...INSTALL_FLAGS,
+    ...installFlags,
   ]);
 }
 
@@ -115,13 +115,13 @@ export async function installRuntimeInto(cwd) {
   await step(
     'Installing the runtime',
     'npm',
-    ['install', '--no-package-lock', ...INSTALL_FLAGS],
+    ['install', '--no-package-lock', ...installFlags],
     cwd,
   );
 }
 
 function filesIn(path) {
-  if (NOT_AN_INPUT.test(basename(path))) return [];
+  if (notAnInput.test(basename(path))) return [];
   if (!statSync(inRoot(path)).isDirectory()) return [path];
   return readdirSync(inRoot(path))
     .sort()
@@ -138,7 +138,7 @@ function fingerprint(inputs) {
 /** Builds only what has changed, judged by content, since a checkout resets every file's time. */
 export async function ensureBuilt(names = ['server', 'web']) {
   mkdirSync(inRoot('dist'), { recursive: true });
-  for (const { name, title, inputs, output, command } of BUILDS) {
+  for (const { name, title, inputs, output, command } of builds) {
     if (!names.includes(name)) continue;
     const stamp = inRoot(`dist/${name}.stamp`);
     const built =

@@ -19,7 +19,7 @@ export const findProgram = name =>
     .map(folder => join(folder, name))
     .find(existsSync);
 
-const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const forwardedSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 /** Runs a program to its end, passing signals on to it, and gives its exit code. */
 export function run(program, args, options = {}) {
@@ -30,11 +30,13 @@ export function run(program, args, options = {}) {
     ...options,
   });
   const forward = signal => child.kill(signal);
-  for (const signal of SIGNALS) process.on(signal, forward);
+  for (const signal of forwardedSignals) process.on(signal, forward);
   return new Promise((resolve, reject) => {
     child.on('error', reject);
     child.on('close', code => resolve(code ?? 1));
-  }).finally(() => SIGNALS.forEach(signal => process.off(signal, forward)));
+  }).finally(() =>
+    forwardedSignals.forEach(signal => process.off(signal, forward)),
+  );
 }
 
 /** Installs a Debian package where that needs no password. Says whether it did. */

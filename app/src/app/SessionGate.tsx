@@ -3,7 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { FirstSyncScreen, ServerAddressScreen } from '../features/auth';
 import { session, useSession } from '../services/session';
 import { clearFeedback } from '../shared/components';
-import { AppNavigator } from './navigation/AppNavigator';
+import { RootStack } from './navigation/RootStack';
 import { tabsOf } from './navigation/tabs';
 import { QueryProvider } from './providers/QueryProvider';
 
@@ -32,7 +32,7 @@ export function SessionGate() {
   const tabs = person && tabsOf(person).map(tab => tab.screen);
   return (
     <QueryProvider key={person?.id} person={person}>
-      <AppNavigator
+      <RootStack
         key={tabs?.join()}
         person={person}
         ignoreAddress={hadPerson && !person}

@@ -4,15 +4,15 @@ import { appliedMigrations } from '../db/migrate';
 import { messageOf, OperatorError } from '../operatorError';
 import { isBinary, readTables, toText, type Column } from './catalog';
 import {
-  FORMAT,
-  VERSION,
+  formatName,
+  formatVersion,
   writeBackupFile,
   type Entry,
   type Header,
 } from './format';
 
-const ROWS_AT_ONCE = 1000;
-const FILES_AT_ONCE = 4;
+const rowsAtOnce = 1000;
+const filesAtOnce = 4;
 
 /** Writes everything that a restore needs, as of one moment, to `file`. */
 export async function backUp(
@@ -40,8 +40,8 @@ async function* contents(
     `SET row_security = off; SET extra_float_digits = 3; SET intervalstyle = 'postgres'`,
   );
   yield {
-    format: FORMAT,
-    version: VERSION,
+    format: formatName,
+    version: formatVersion,
     createdAt: new Date().toISOString(),
     migrations: await appliedMigrations(client),
   };
@@ -63,7 +63,7 @@ async function* rowsOf(
   await client.query(
     `DECLARE backup NO SCROLL CURSOR FOR SELECT ${values.join()} FROM ${pg.escapeIdentifier(table)}`,
   );
-  const text = `FETCH ${columns.some(isBinary) ? FILES_AT_ONCE : ROWS_AT_ONCE} FROM backup`;
+  const text = `FETCH ${columns.some(isBinary) ? filesAtOnce : rowsAtOnce} FROM backup`;
   for (;;) {
     const { rows } = await client.query<(string | null)[]>({
       text,

@@ -8,15 +8,20 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { FORMAT, readBackupFile, VERSION, writeBackupFile } from './format';
+import {
+  formatName,
+  readBackupFile,
+  formatVersion,
+  writeBackupFile,
+} from './format';
 
 const folder = mkdtempSync(join(tmpdir(), 'pilotlight-test-'));
 const file = join(folder, 'backup');
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const header = {
-  format: FORMAT,
-  version: VERSION,
+  format: formatName,
+  version: formatVersion,
   createdAt: '2027-01-07T12:00:00Z',
   migrations: [],
 };
@@ -82,6 +87,6 @@ test('refuses a file with no end mark', async () => {
 });
 
 test('refuses a later format', async () => {
-  await write({ format: FORMAT, version: VERSION + 1 });
+  await write({ format: formatName, version: formatVersion + 1 });
   await expect(read()).rejects.toThrow('newer release');
 });

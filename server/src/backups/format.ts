@@ -13,11 +13,11 @@ import { codeOf, messageOf, OperatorError } from '../operatorError';
  * Values are PostgreSQL's own text for them, which every version reads back exactly.
  * Each later release must go on reading this version.
  */
-export const FORMAT = 'pilotlight-backup';
-export const VERSION = 1;
-export const PARTIAL_SUFFIX = '.partial';
+export const formatName = 'pilotlight-backup';
+export const formatVersion = 1;
+export const partialSuffix = '.partial';
 
-const Signature = z.object({ format: z.literal(FORMAT), version: z.int() });
+const Signature = z.object({ format: z.literal(formatName), version: z.int() });
 const Header = Signature.extend({
   createdAt: z.iso.datetime(),
   migrations: z.array(z.string()),
@@ -65,7 +65,7 @@ export async function writeBackupFile(
   async function* lines() {
     for await (const entry of contents) yield `${JSON.stringify(entry)}\n`;
   }
-  const partial = file + PARTIAL_SUFFIX;
+  const partial = file + partialSuffix;
   try {
     await pipeline(
       lines,
@@ -113,7 +113,7 @@ export async function readBackupFile<T>(
 
   try {
     const { value: first } = await lines.next();
-    if ((Signature.safeParse(first).data?.version ?? 0) > VERSION) {
+    if ((Signature.safeParse(first).data?.version ?? 0) > formatVersion) {
       throw new OperatorError(
         `${file} is from a newer release of Pilotlight. Nothing was changed.`,
       );

@@ -20,7 +20,7 @@ export interface RestoreOptions {
   beforeReplacing?: () => Promise<unknown>;
 }
 
-const WITHOUT_TIMERS = { supervise: false, schedule: false };
+const withoutTimers = { supervise: false, schedule: false };
 
 /**
  * Rebuilds the schema that the backup had, loads it, and upgrades it to this release. All of that
@@ -38,13 +38,13 @@ export function restore(
       const occupied = (await withSession(database.pool, readTables)).size > 0;
       if (occupied) await makeWay(database, options);
       await prepareMigrations(database, log);
-      await startBoss(database.pool, log, WITHOUT_TIMERS);
+      await startBoss(database.pool, log, withoutTimers);
 
       return withSession(database.pool, async client => {
         await client.query('BEGIN');
         if (occupied) await erase(client);
         await applyWithin(client, migrations);
-        const boss = await startBoss(client, log, WITHOUT_TIMERS);
+        const boss = await startBoss(client, log, withoutTimers);
         const skippedTables = await withoutForeignKeys(client, () =>
           load(client, boss, entries),
         );

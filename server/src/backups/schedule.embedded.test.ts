@@ -10,7 +10,7 @@ import { eventually } from '../../../test/support/eventually';
 import { startBackups } from './schedule';
 import { backupName, backupShelf } from './shelf';
 
-const HOUR_MS = 3_600_000;
+const hourMs = 3_600_000;
 const place = await freshDatabase();
 const database = await connectTo(place.env);
 const dataDir = place.env.DATA_DIR;
@@ -19,7 +19,7 @@ afterAll(() => database.close().then(place.dispose));
 
 test("makes the night's backup, then prunes only its own expired and unfinished files", async () => {
   const aged = (days: number) =>
-    backupName(new Date(Date.now() - days * 24 * HOUR_MS), 'daily');
+    backupName(new Date(Date.now() - days * 24 * hourMs), 'daily');
   const recent = aged(13);
   await backupShelf(dataDir).list();
   for (const name of [aged(15), recent, `${aged(2)}.partial`, 'mine.jsonl.gz'])
@@ -27,7 +27,7 @@ test("makes the night's backup, then prunes only its own expired and unfinished 
 
   const startedAnHourAgo = jest
     .spyOn(Date, 'now')
-    .mockReturnValue(new Date().getTime() - HOUR_MS);
+    .mockReturnValue(new Date().getTime() - hourMs);
   const backups = startBackups(
     database,
     { dataDir, backupDays: 14 },

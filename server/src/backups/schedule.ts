@@ -7,18 +7,18 @@ import type { Database } from '../db/database';
 import { startLoop } from '../db/loop';
 import { backupShelf, type Reason } from './shelf';
 
-const QUIET_HOUR = 3;
-const LOOK_EVERY_MS = 1000;
-const AFTER_START_MS = 10 * 60_000;
-const BETWEEN_TRIES_MS = 30 * 60_000;
+const quietHour = 3;
+const lookEveryMs = 1000;
+const afterStartMs = 10 * 60_000;
+const betweenTriesMs = 30 * 60_000;
 
 /** Only the server can open its embedded database, so `pilotlight backup` asks it with this file. */
 export const requestFile = (dataDir: string) => join(dataDir, 'backup.request');
 
 function lastQuietHour() {
   const at = new Date();
-  if (at.getHours() < QUIET_HOUR) at.setDate(at.getDate() - 1);
-  return at.setHours(QUIET_HOUR, 0, 0, 0);
+  if (at.getHours() < quietHour) at.setDate(at.getDate() - 1);
+  return at.setHours(quietHour, 0, 0, 0);
 }
 
 /** Backs up the embedded database every night, or soon after starting if it was off that night. */
@@ -31,7 +31,7 @@ export function startBackups(
   const shelf = backupShelf(dataDir);
   const request = requestFile(dataDir);
   const stopping = new AbortController();
-  let nextTry = Date.now() + AFTER_START_MS;
+  let nextTry = Date.now() + afterStartMs;
 
   async function add(reason: Reason) {
     const file = await shelf.add(database, reason, stopping.signal);
@@ -39,11 +39,11 @@ export function startBackups(
     await shelf.prune(backupDays);
   }
 
-  const loop = startLoop('The backup', LOOK_EVERY_MS, log, async () => {
+  const loop = startLoop('The backup', lookEveryMs, log, async () => {
     if (existsSync(request))
       await add('manual').finally(() => rm(request, { force: true }));
     if (Date.now() < nextTry) return;
-    nextTry = Date.now() + BETWEEN_TRIES_MS;
+    nextTry = Date.now() + betweenTriesMs;
     // A backup dated in the future, by a clock since corrected, does not count as tonight's.
     const done = (await shelf.list()).some(
       ({ madeAt }) => madeAt >= lastQuietHour() && madeAt <= Date.now(),

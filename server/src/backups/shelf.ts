@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import { msPerDay } from '@pilotlight/domain';
 import type { Database } from '../db/database';
 import { backUp } from './backUp';
-import { PARTIAL_SUFFIX } from './format';
+import { partialSuffix } from './format';
 
 export type Reason = 'daily' | 'manual' | 'before-upgrade' | 'before-restore';
 
-const NAME =
+const namePattern =
   /^pilotlight-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)-[a-z-]+\.jsonl\.gz$/;
 
 export const backupName = (at: Date, reason: Reason) =>
@@ -22,10 +22,10 @@ export function backupShelf(dataDir: string) {
   /** Newest first. */
   const list = async () =>
     (await names())
-      .filter(name => NAME.test(name))
+      .filter(name => namePattern.test(name))
       .map(name => ({
         file: join(folder, name),
-        madeAt: Date.parse(name.replace(NAME, '$1:$2:$3')),
+        madeAt: Date.parse(name.replace(namePattern, '$1:$2:$3')),
       }))
       .sort((a, b) => b.madeAt - a.madeAt);
 
@@ -45,7 +45,7 @@ export function backupShelf(dataDir: string) {
         if (madeAt < Date.now() - days * msPerDay) await rm(file);
       }
       for (const name of await names()) {
-        if (name.endsWith(PARTIAL_SUFFIX)) await rm(join(folder, name));
+        if (name.endsWith(partialSuffix)) await rm(join(folder, name));
       }
     },
   };

@@ -1,14 +1,14 @@
 import type { Config } from '../config';
 import { startServer } from '../server';
 
-const STOP_WITHIN_MS = 30_000;
+const stopWithinMs = 30_000;
 
 export async function serveCommand(config: Config) {
   // One Ctrl-C can arrive twice, from the terminal and from npm, so a repeat changes nothing.
   const stopAsked = new Promise(resolve =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );
-  void stopAsked.then(() => setTimeout(giveUpWaiting, STOP_WITHIN_MS).unref());
+  void stopAsked.then(() => setTimeout(giveUpWaiting, stopWithinMs).unref());
 
   console.log(
     config.databaseUrl

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const RECONNECT_MS = 1000;
+const reconnectMs = 1000;
 
 interface Subscription {
   channel: string;
@@ -25,7 +25,7 @@ export function createListener(connection: pg.ClientConfig, log: Logger) {
       log.warn(`Live updates paused: ${error.message}`),
     );
     client.once('end', () => {
-      if (!closed) retry = setTimeout(reconnect, RECONNECT_MS);
+      if (!closed) retry = setTimeout(reconnect, reconnectMs);
     });
     client.on('notification', ({ channel, payload = '' }) => {
       for (const each of subscriptions)

@@ -4,11 +4,11 @@ import { messageOf, OperatorError } from '../operatorError';
 import { createListener } from './listener';
 import { createPool, drain, withSession, type Database } from './pool';
 
-const OLDEST_VERSION = 15;
-const SERVER_NAME = 'pilotlight server';
+const oldestVersion = 15;
+const serverName = 'pilotlight server';
 
 // The time-out frees a shop's lock when the machine that held it vanishes.
-const SESSION_SETTINGS = `
+const sessionSettings = `
   SET timezone = 'UTC';
   SET datestyle = 'ISO';
   SET search_path = public;
@@ -31,7 +31,7 @@ export async function openPostgres(
       ...connection,
       max: 10,
       idleTimeoutMillis: 300_000,
-      onConnect: client => client.query(SESSION_SETTINGS),
+      onConnect: client => client.query(sessionSettings),
     },
     log,
   );
@@ -44,7 +44,7 @@ export async function openPostgres(
     );
   }
   const listener = createListener(
-    { ...connection, application_name: SERVER_NAME },
+    { ...connection, application_name: serverName },
     log,
   );
 
@@ -76,11 +76,11 @@ async function checkServer(pool: pg.Pool) {
   const { rowCount } = await pool.query(
     `SELECT WHERE current_setting('server_version_num')::int >= $1
               AND current_setting('server_encoding') = 'UTF8'`,
-    [OLDEST_VERSION * 10_000],
+    [oldestVersion * 10_000],
   );
   if (!rowCount) {
     throw new Error(
-      `it must be PostgreSQL ${OLDEST_VERSION} or later, with UTF8 encoding`,
+      `it must be PostgreSQL ${oldestVersion} or later, with UTF8 encoding`,
     );
   }
 }
@@ -89,7 +89,7 @@ async function checkServer(pool: pg.Pool) {
 export async function isBeingServed(pool: pg.Pool) {
   const { rowCount } = await pool.query(
     'SELECT FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
-    [SERVER_NAME],
+    [serverName],
   );
   return !!rowCount;
 }

@@ -20,11 +20,11 @@ export interface TaskDefinition<Data extends object, Services> {
   onGiveUp?(data: Data, services: Services, error: unknown): Promise<unknown>;
 }
 
-const IDLE_MS = 30_000;
-const AT_ONCE_PER_TASK = 4;
-const STOP_GRACE_MS = 10_000;
+const idleMs = 30_000;
+const atOncePerTask = 4;
+const stopGraceMs = 10_000;
 
-const NEXT_DUE = `
+const nextDue = `
   SELECT name, ceil(extract(epoch FROM min(start_after) - now()) * 1000) AS "waitMs"
   FROM pgboss.job WHERE state < 'active' GROUP BY name`;
 
@@ -97,12 +97,12 @@ export async function startRunner<Services>({
     const { rows } = await database.pool.query<{
       name: string;
       waitMs: number;
-    }>(NEXT_DUE);
-    let nextMs = IDLE_MS;
+    }>(nextDue);
+    let nextMs = idleMs;
     for (const { name, waitMs } of rows) {
       const task = definitions.find(each => each.name === name);
       const batchSize =
-        AT_ONCE_PER_TASK -
+        atOncePerTask -
         [...active.keys()].filter(job => job.name === name).length;
       if (!task || !batchSize) continue;
       nextMs = Math.min(nextMs, Math.max(waitMs, 250));
@@ -124,7 +124,7 @@ export async function startRunner<Services>({
     );
     for (const { name, id } of rows) await boss.fail(name, id);
   }
-  const loop = startLoop('Looking for tasks', IDLE_MS, log, beginDue);
+  const loop = startLoop('Looking for tasks', idleMs, log, beginDue);
 
   return {
     wake: loop.wake,
@@ -132,7 +132,7 @@ export async function startRunner<Services>({
       await loop.stop();
       await Promise.race([
         Promise.all(active.values()),
-        delay(STOP_GRACE_MS, null, { ref: false }),
+        delay(stopGraceMs, null, { ref: false }),
       ]);
       // Hand back what is unfinished, so that it need not wait for its time-out.
       await Promise.allSettled(

@@ -6,7 +6,7 @@ import { ensureQueues, startBoss, through, type Queryable } from './taskStore';
 
 export type { TaskDefinition };
 
-const CHANNEL = 'pilotlight_tasks';
+const taskChannel = 'pilotlight_tasks';
 
 export const defineTask = <Data extends object, Services = unknown>(
   definition: TaskDefinition<Data, Services>,
@@ -65,7 +65,7 @@ export async function startTasks(
         services,
         log,
       });
-      await database.listen(CHANNEL, runner.wake, runner.wake);
+      await database.listen(taskChannel, runner.wake, runner.wake);
       runner.wake();
     },
 
@@ -86,7 +86,7 @@ export async function startTasks(
       });
       // Either way the runner looks after the commit: here it has to wait for the one connection.
       if (database.kind === 'embedded') runner?.wake();
-      else await sql.query(`NOTIFY ${CHANNEL}`, []);
+      else await sql.query(`NOTIFY ${taskChannel}`, []);
     },
 
     async stop() {

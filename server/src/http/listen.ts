@@ -4,7 +4,7 @@ import type { AddressInfo, Socket } from 'node:net';
 import type { Config } from '../config';
 import { codeOf, OperatorError } from '../operatorError';
 
-const FINISH_WITHIN_MS = 15_000;
+const finishWithinMs = 15_000;
 
 export async function listen(
   app: RequestListener,
@@ -34,7 +34,7 @@ export async function listen(
       const sweeper = setInterval(closeUnused, 20);
       const deadline = setTimeout(
         () => server.closeAllConnections(),
-        FINISH_WITHIN_MS,
+        finishWithinMs,
       );
       await once(server.close(), 'close');
       clearInterval(sweeper);

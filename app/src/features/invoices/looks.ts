@@ -4,7 +4,7 @@ import {
   type DocumentStatus,
   type LineCategory,
 } from '@pilotlight/domain';
-import type { IconName } from '../../shared/components';
+import { optionsOf, type IconName } from '../../shared/components';
 import type { Tone } from '../../theme';
 
 export const categoryIcons: Record<LineCategory, IconName> = {
@@ -16,10 +16,7 @@ export const categoryIcons: Record<LineCategory, IconName> = {
   appliance: 'tv-outline',
 };
 
-export const categoryOptions = lineCategories.map(value => ({
-  value,
-  label: lineCategoryLabels[value],
-}));
+export const categoryOptions = optionsOf(lineCategories, lineCategoryLabels);
 
 export const statusTones: Record<DocumentStatus, Tone> = {
   Draft: 'neutral',

@@ -1,11 +1,9 @@
 import { countOf, roleLabels, type Role, type User } from '@pilotlight/domain';
+import { optionsOf } from '../../shared/components';
 
 const usualFirst: Role[] = ['tech', 'office', 'owner'];
 
-export const roleOptions = usualFirst.map(role => ({
-  value: role,
-  label: roleLabels[role],
-}));
+export const roleOptions = optionsOf(usualFirst, roleLabels);
 
 export function capacityOf({ capacityAM, capacityPM }: User) {
   const jobs = capacityAM + capacityPM;

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { createPool, drain } from '../pool';
 import { startEngine, type Engine } from './engine';
 
-const TERMINATE = 'X'.charCodeAt(0);
+const terminateMessage = 'X'.charCodeAt(0);
 
 /** What pg takes for a socket. No port is opened, so no other program can connect. */
 class EngineSocket extends Duplex {
@@ -26,7 +26,7 @@ class EngineSocket extends Duplex {
   // pg corks the socket around a query's messages, so they cross to the engine together.
   override _writev(writes: { chunk: Buffer }[], done: (error?: Error) => void) {
     const request = Buffer.concat(writes.map(({ chunk }) => chunk));
-    if (request[0] === TERMINATE) return done();
+    if (request[0] === terminateMessage) return done();
     this.engine
       .then(engine => engine.exchange(request))
       .then(reply => {

@@ -16,7 +16,8 @@ import {
   DateInput,
   IconButton,
   ListRow,
-  Notice,
+  OfflineNotice,
+  optionsOf,
   Screen,
   Section,
   type IconName,
@@ -71,16 +72,12 @@ export default function AccountingScreen() {
   return (
     <Screen title="Accounting" width="narrow">
       {!online && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="These files come from the server, so they need a connection."
-        />
+        <OfflineNotice message="These files come from the server, so they need a connection." />
       )}
       <Card gap="lg">
         <ChoiceChips
           label="Period"
-          options={Object.keys(usual).map(label => ({ label, value: label }))}
+          options={optionsOf(Object.keys(usual))}
           value={
             Object.entries(usual).find(
               ([, { from, to }]) => from === period.from && to === period.to,

@@ -1,12 +1,11 @@
 import {
   dismissFailure,
   Failure,
-  formatInstant,
   groupedBy,
   retryFailure,
   sortedBy,
 } from '@pilotlight/domain';
-import { save, useRows, useShop, useToday } from '../../../services/sync';
+import { save, useRows } from '../../../services/sync';
 import {
   Button,
   Card,
@@ -16,6 +15,7 @@ import {
   Stack,
   Text,
 } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 
 /** An outage fails many of a kind at once, so they are shown and retried by kind. */
 export function Failures() {
@@ -39,8 +39,7 @@ export function Failures() {
 }
 
 function FailureCard({ failures }: { failures: Failure[] }) {
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   const latest = failures.at(-1);
   const idle = failures.filter(({ retrying }) => !retrying);
   if (!latest) return null;
@@ -65,7 +64,7 @@ function FailureCard({ failures }: { failures: Failure[] }) {
         </Text>
         <Text tone="danger">{latest.problem}</Text>
         <Text variant="caption" tone="muted">
-          Last tried: {formatInstant(latest.at, timezone, today)}
+          Last tried: {formatInstant(latest.at)}
         </Text>
       </Stack>
       <Row justify="flex-end">

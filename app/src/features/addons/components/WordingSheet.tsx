@@ -7,9 +7,8 @@ import {
 import * as z from 'zod';
 import { save, useShop } from '../../../services/sync';
 import {
+  FormSheet,
   Notice,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -32,11 +31,12 @@ export function WordingSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="What callers are texted"
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >
       <TextField
         control={form.control}
@@ -58,6 +58,6 @@ export function WordingSheet({ onClose }: { onClose: () => void }) {
         title="During business hours"
         message={missedCallReply(edited, { afterHours: false })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { use } from 'react';
 import { Push } from '../../../services/push/PushGateway';
 import { Screen } from '../../../shared/components';
 import { Failures } from '../components/Failures';
-import { ServiceCard } from '../components/ServiceCard';
+import { ConnectionCard } from '../components/ConnectionCard';
 import { TextBackCard } from '../components/TextBackCard';
 import { useConnection } from '../hooks/useConnection';
 
@@ -12,12 +12,12 @@ export default function AddOnsScreen() {
   return (
     <Screen title="Add-ons" width="narrow">
       <Failures />
-      <ServiceCard service="phoneLine" />
+      <ConnectionCard service="phoneLine" />
       <TextBackCard />
-      <ServiceCard service="cardProcessor" />
-      <ServiceCard service="accounting" />
-      <ServiceCard service="fileStore" />
-      {(takesPushes || relay) && <ServiceCard service="push" />}
+      <ConnectionCard service="cardProcessor" />
+      <ConnectionCard service="accounting" />
+      <ConnectionCard service="fileStore" />
+      {(takesPushes || relay) && <ConnectionCard service="push" />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { formatInstant, readAlert } from '@pilotlight/domain';
-import { save, useShop, useToday } from '../../../services/sync';
+import { readAlert } from '@pilotlight/domain';
+import { save } from '../../../services/sync';
 import {
   Badge,
   Button,
@@ -9,14 +9,14 @@ import {
   Row,
   Text,
 } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import { useAlerts } from '../hooks/useAlerts';
 import { topics, useOpenAlert } from '../hooks/useOpenAlert';
 
 export default function AlertsScreen() {
   const alerts = useAlerts();
   const open = useOpenAlert();
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   const unread = alerts.filter(alert => alert.unread);
 
   return (
@@ -49,7 +49,7 @@ export default function AlertsScreen() {
           >
             <Row wrap>
               <Text variant="caption" tone="muted">
-                {formatInstant(alert.at, timezone, today)}
+                {formatInstant(alert.at)}
               </Text>
               {alert.unread && alert.urgent && (
                 <Badge tone="warning" label="Urgent" />

@@ -8,6 +8,7 @@ import {
   Card,
   Chip,
   ChoiceField,
+  optionsOf,
   Row,
   Section,
   TextField,
@@ -74,7 +75,7 @@ export function ProblemPart({ booking }: { booking: BookingForm }) {
             control={control}
             name="jobType"
             label="Job type"
-            options={jobTypes.map(type => ({ value: type, label: type }))}
+            options={optionsOf(jobTypes)}
           />
           <TextField
             control={control}

@@ -1,10 +1,9 @@
 import { bookingLinkInput } from '@pilotlight/domain';
 import { bookingApi } from '../../../services/api/booking.api';
 import {
+  FormSheet,
   Notice,
   notify,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -27,11 +26,12 @@ export function SlugSheet({
     notify('Link saved');
   });
   return (
-    <Sheet
+    <FormSheet
       title="Change the link"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save link"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save link" onPress={submit} />}
     >
       <TextField
         control={form.control}
@@ -45,6 +45,6 @@ export function SlugSheet({
         tone="warning"
         message="The old link, and any QR code printed from it, will stop working."
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useOnline } from '../../../services/sync';
 import {
   Button,
-  Notice,
+  OfflineNotice,
   Screen,
   Stack,
   Text,
@@ -64,11 +64,7 @@ export function CardCharge({ step, ...props }: Props) {
         </Text>
       </Stack>
       {isChecking && !online && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="There is no signal. You can leave: the invoice shows the result once you have some."
-        />
+        <OfflineNotice message="There is no signal. You can leave: the invoice shows the result once you have some." />
       )}
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
   Button,
   ErrorState,
   Notice,
+  OfflineNotice,
   Row,
   Screen,
   Skeleton,
@@ -70,11 +71,7 @@ export function CardEntry({
         <Notice tone="danger" title="Not charged" message={problem} />
       )}
       {!online && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="Cards need a connection. Wait for signal, or take cash or a check."
-        />
+        <OfflineNotice message="Cards need a connection. Wait for signal, or take cash or a check." />
       )}
       {online && !token && (
         <ProcessorForm amountCents={amountCents} onToken={setToken} />

@@ -14,9 +14,8 @@ import { newId, save } from '../../../services/sync';
 import {
   Button,
   CoordinatesField,
+  FormSheet,
   Notice,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -92,26 +91,21 @@ export function AddressSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Save address"
-          onPress={submit}
-          beside={
-            opened && (
-              <Button
-                variant="quietDanger"
-                label="Delete"
-                onPress={() => remove(opened)}
-              />
-            )
-          }
-        />
+      form={form}
+      submitLabel="Save address"
+      onSubmit={submit}
+      beside={
+        opened && (
+          <Button
+            variant="quietDanger"
+            label="Delete"
+            onPress={() => remove(opened)}
+          />
+        )
       }
+      onClose={onClose}
     >
       <FormProvider {...form}>
         <AddressFields autoFocus={!opened} />
@@ -127,6 +121,6 @@ export function AddressSheet({
           }}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,6 +10,7 @@ import {
   ChoiceChips,
   Columns,
   Labelled,
+  optionsOf,
   TextField,
   TextInput,
 } from '../../../shared/components';
@@ -66,10 +67,7 @@ function TapOrType({ name, label, usual, optional }: Props) {
   const [asked, setAsked] = useState(false);
   const first = usual.slice(0, shownAtFirst);
   const showsAll = asked || (value !== '' && !first.includes(value));
-  const options = (showsAll ? usual : first).map(word => ({
-    value: word,
-    label: word,
-  }));
+  const options = optionsOf(showsAll ? usual : first);
 
   function choose(word: string | null) {
     if (word === null) setAsked(true);

@@ -16,9 +16,8 @@ import { useCan } from '../../../services/session';
 import { newId, save, useRows } from '../../../services/sync';
 import {
   Button,
+  FormSheet,
   SelectField,
-  Sheet,
-  SubmitButton,
   useDraftForm,
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
@@ -102,27 +101,22 @@ function ApplianceForm({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={opened ? 'Edit appliance' : 'New appliance'}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Save appliance"
-          onPress={submit}
-          beside={
-            opened &&
-            mayDelete && (
-              <Button
-                variant="quietDanger"
-                label="Delete"
-                onPress={() => remove(opened)}
-              />
-            )
-          }
-        />
+      form={form}
+      submitLabel="Save appliance"
+      onSubmit={submit}
+      beside={
+        opened &&
+        mayDelete && (
+          <Button
+            variant="quietDanger"
+            label="Delete"
+            onPress={() => remove(opened)}
+          />
+        )
       }
+      onClose={onClose}
     >
       <FormProvider {...form}>
         <ApplianceFields />
@@ -138,6 +132,6 @@ function ApplianceForm({
           }))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,8 @@
-import { detailsInSearch, type Customer } from '@pilotlight/domain';
+import {
+  detailsInSearch,
+  formatCount,
+  type Customer,
+} from '@pilotlight/domain';
 import { useCan } from '../../../services/session';
 import {
   Card,
@@ -83,7 +87,7 @@ export function CustomerSearch({
       )}
       {unseen > 0 && (
         <Text variant="caption" tone="muted" align="center">
-          Keep typing to search the other {unseen.toLocaleString('en-US')}.
+          Keep typing to search the other {formatCount(unseen)}.
         </Text>
       )}
     </Stack>

@@ -9,8 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { useCan } from '../../../services/session';
 import {
   Button,
-  Sheet,
-  SubmitButton,
+  FormSheet,
   SwitchField,
   TextField,
   useDraftForm,
@@ -42,11 +41,12 @@ export function EditCustomerSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Edit customer"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >
       <TextField control={control} name="name" label="Name" kind="name" />
       {phones.map((_, index) => (
@@ -93,6 +93,6 @@ export function EditCustomerSheet({
           hint="New estimates and invoices carry no tax."
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,12 +9,7 @@ import {
 import { FormProvider } from 'react-hook-form';
 import * as z from 'zod';
 import { currentRows, newId, save } from '../../../services/sync';
-import {
-  Sheet,
-  SubmitButton,
-  TextField,
-  useDraftForm,
-} from '../../../shared/components';
+import { FormSheet, TextField, useDraftForm } from '../../../shared/components';
 import { addressWords } from './AddressSheet';
 import { ContactFields } from './ContactFields';
 import { DuplicateWarning } from './DuplicateWarning';
@@ -50,11 +45,12 @@ export function NewCustomerSheet({ query, onDone, onClose }: Props) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="New customer"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Add customer"
+      onSubmit={add}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Add customer" onPress={add} />}
     >
       <FormProvider {...form}>
         <ContactFields>
@@ -67,6 +63,6 @@ export function NewCustomerSheet({ query, onDone, onClose }: Props) {
           />
         </ContactFields>
       </FormProvider>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { countOf } from '@pilotlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { deletionApi } from '../../../services/api/deletion.api';
 import { useOnline } from '../../../services/sync';
-import { Notice } from '../../../shared/components';
+import { Notice, OfflineNotice } from '../../../shared/components';
 
 /** What every deletion has in common: it needs the server, it is final, and backups outlast it. */
 export function Finality() {
@@ -14,11 +14,7 @@ export function Finality() {
   }).data?.backupDays;
   if (!online)
     return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message="This is done on the server, so it needs a connection."
-      />
+      <OfflineNotice message="This is done on the server, so it needs a connection." />
     );
 
   return (

@@ -10,7 +10,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import {
   DayStepper,
-  Notice,
+  OfflineNotice,
   PillSwitch,
   Screen,
   Text,
@@ -82,9 +82,7 @@ export default function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
       }
     >
       {lacksOlderDays && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
+        <OfflineNotice
           message={`Days more than ${workingSetDays} days ago are counted by the server, which cannot be reached now.`}
           action={retry && { label: 'Try again', onPress: retry }}
         />

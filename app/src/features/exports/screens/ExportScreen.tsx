@@ -3,7 +3,7 @@ import { useOnline } from '../../../services/sync';
 import {
   Card,
   ListRow,
-  Notice,
+  OfflineNotice,
   Screen,
   Section,
   Text,
@@ -17,11 +17,7 @@ export default function ExportScreen() {
   return (
     <Screen title="Export" width="narrow" footer={<ExportButton />}>
       {!online && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="The export comes from the server, so it needs a connection."
-        />
+        <OfflineNotice message="The export comes from the server, so it needs a connection." />
       )}
       <Section
         title="In one zip file"

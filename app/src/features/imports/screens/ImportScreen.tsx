@@ -14,6 +14,7 @@ import {
   ListRow,
   messageOf,
   Notice,
+  OfflineNotice,
   PillSwitch,
   Screen,
   Skeleton,
@@ -40,11 +41,7 @@ export default function ImportScreen({
   const expected = preview.data?.created ?? 0;
   const frame = { title: `Import ${kind}`, width: 'narrow' } as const;
   const offline = !online && (
-    <Notice
-      tone="neutral"
-      icon="cloud-offline-outline"
-      message="Importing needs a connection."
-    />
+    <OfflineNotice message="Importing needs a connection." />
   );
 
   if (!file) {

@@ -11,9 +11,9 @@ import { useCan } from '../../../services/session';
 import { save, useRows } from '../../../services/sync';
 import {
   ChoiceField,
+  FormSheet,
   notify,
-  Sheet,
-  SubmitButton,
+  optionsOf,
   TextField,
   Toggle,
   useDraftForm,
@@ -64,11 +64,12 @@ export function AcceptSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Accept lead"
+      form={form}
+      submitLabel="Create job"
+      onSubmit={accept}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={<SubmitButton form={form} label="Create job" onPress={accept} />}
     >
       {!customerId && (
         <TextField
@@ -91,7 +92,7 @@ export function AcceptSheet({
           control={form.control}
           name="address"
           label="Addresses on file"
-          options={onFile.map(line => ({ value: line, label: line }))}
+          options={optionsOf(onFile)}
         />
       )}
       {mayDispatch && (
@@ -103,6 +104,6 @@ export function AcceptSheet({
         />
       )}
       {scheduling && <AppointmentPicker value={picked} onChange={setPicked} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,6 @@
 import { addLead, newLeadInput } from '@pilotlight/domain';
 import { newId, save } from '../../../services/sync';
-import {
-  Sheet,
-  SubmitButton,
-  TextField,
-  useDraftForm,
-} from '../../../shared/components';
+import { FormSheet, TextField, useDraftForm } from '../../../shared/components';
 
 export function AddLeadSheet({
   onAdded,
@@ -25,12 +20,13 @@ export function AddLeadSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="New lead"
       subtitle="Someone to call back, such as from a voicemail."
+      form={form}
+      submitLabel="Add lead"
+      onSubmit={add}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={<SubmitButton form={form} label="Add lead" onPress={add} />}
     >
       <TextField
         control={form.control}
@@ -58,6 +54,6 @@ export function AddLeadSheet({
         label="Address"
         optional
       />
-    </Sheet>
+    </FormSheet>
   );
 }

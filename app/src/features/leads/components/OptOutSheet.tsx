@@ -2,9 +2,8 @@ import { formatPhone, mobileNumber, optOutNumber } from '@pilotlight/domain';
 import * as z from 'zod';
 import { newId, save } from '../../../services/sync';
 import {
+  FormSheet,
   notify,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -29,12 +28,13 @@ export function OptOutSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Stop texts to a number"
       subtitle="It will get no invoices, arrival texts or replies by text."
+      form={form}
+      submitLabel="Stop texts"
+      onSubmit={stop}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={<SubmitButton form={form} label="Stop texts" onPress={stop} />}
     >
       <TextField
         control={form.control}
@@ -43,6 +43,6 @@ export function OptOutSheet({
         kind="phone"
         onEnter={stop}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

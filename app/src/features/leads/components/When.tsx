@@ -1,6 +1,6 @@
-import { factLine, formatInstant } from '@pilotlight/domain';
-import { useShop, useToday } from '../../../services/sync';
+import { factLine } from '@pilotlight/domain';
 import { Text } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 
 /** A moment on the shop's clock, among other small facts. */
 export function When({
@@ -12,7 +12,8 @@ export function When({
   before?: string;
   after?: string;
 }) {
-  const moment = formatInstant(at, useShop().timezone, useToday());
+  const formatInstant = useFormatInstant();
+  const moment = formatInstant(at);
   return (
     <Text variant="caption" tone="muted">
       {factLine(before, moment, after)}

@@ -9,6 +9,7 @@ import {
 } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRows } from '../../../services/sync';
+import { optionsOf } from '../../../shared/components';
 
 const summariesIn = (rows: Rows) =>
   sortedBy(rows.all(Conversation), conversation => conversation.lastAt)
@@ -60,7 +61,7 @@ export function useConversations() {
       label: 'Show',
       value: view,
       onChange: setView,
-      options: Object.keys(views).map(label => ({ label, value: label })),
+      options: optionsOf(Object.keys(views)),
     },
   };
 }

@@ -9,7 +9,7 @@ import {
 import { useToday } from '../../../services/sync';
 import {
   AmountRow,
-  BarChart,
+  ColumnChart,
   Card,
   PillSwitch,
   type Option,
@@ -46,7 +46,7 @@ export function TakingsChart({ day, span, onSpan, onDay }: Props) {
         onChange={onSpan}
       />
       {takings && (
-        <BarChart
+        <ColumnChart
           label="Takings by day"
           height={104}
           formatValue={formatMoney}

@@ -14,6 +14,7 @@ import {
   LongCard,
   messageOf,
   Notice,
+  OfflineNotice,
   Screen,
   Section,
   Skeleton,
@@ -73,11 +74,7 @@ export default function MoneyScreen() {
       }
     >
       {!online && takings && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="You are offline. What others have taken since you lost signal is not counted yet."
-        />
+        <OfflineNotice message="You are offline. What others have taken since you lost signal is not counted yet." />
       )}
       {!takings && error && (
         <Notice

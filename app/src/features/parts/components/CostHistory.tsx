@@ -10,12 +10,11 @@ import * as z from 'zod';
 import { recordsOf, useOlderRecords, useRows } from '../../../services/sync';
 import {
   Card,
+  FormSheet,
   ListRow,
   LongCard,
   MoneyField,
   Section,
-  Sheet,
-  SubmitButton,
   Text,
   useDraftForm,
 } from '../../../shared/components';
@@ -70,11 +69,12 @@ function CostSheet({ cost, onClose }: { cost: PartCost; onClose: () => void }) {
     saveChanges(correctPartCost, cost, values).then(onClose),
   );
   return (
-    <Sheet
+    <FormSheet
       title="Correct this cost"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save cost"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save cost" onPress={submit} />}
     >
       <Card>
         <MoneyField
@@ -84,6 +84,6 @@ function CostSheet({ cost, onClose }: { cost: PartCost; onClose: () => void }) {
           onEnter={submit}
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,10 +14,9 @@ import {
   ChoiceField,
   Columns,
   DraftNotice,
+  FormSheet,
   MoneyField,
   NumberField,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -78,11 +77,12 @@ export function PartSheet({ part, onClose, onAdded = onClose }: Props) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={part ? 'Edit part' : 'New part'}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save part"
+      onSubmit={submit}
       onClose={abandon}
-      footer={<SubmitButton form={form} label="Save part" onPress={submit} />}
     >
       <DraftNotice form={form} />
       <Card gap="lg">
@@ -129,6 +129,6 @@ export function PartSheet({ part, onClose, onAdded = onClose }: Props) {
           hint="Warns when this many are left. 0 never warns."
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,6 +14,7 @@ import {
   ChoiceChips,
   MoneyField,
   Notice,
+  OfflineNotice,
   Screen,
   Stack,
   SubmitButton,
@@ -22,7 +23,7 @@ import {
 } from '../../../shared/components';
 import { CardCharge, useCardCharge } from '../../cards';
 import { usePaymentForm, type Taken } from '../hooks/usePaymentForm';
-import { CardRoute, type CardWay } from './CardRoute';
+import { CardWayChoice, type CardWay } from './CardWayChoice';
 import { MethodTiles } from './MethodTiles';
 
 interface Props {
@@ -125,14 +126,10 @@ export function PaymentForm({
         unavailable={online ? null : 'card'}
       />
       {!online && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="Cards need a connection. Take cash or a check, and it syncs when you have signal."
-        />
+        <OfflineNotice message="Cards need a connection. Take cash or a check, and it syncs when you have signal." />
       )}
       {usable === 'card' && (
-        <CardRoute
+        <CardWayChoice
           hasProcessor={hasProcessor}
           value={cardWay}
           onChange={setCardWay}

@@ -3,10 +3,9 @@ import {
   AmountRow,
   Card,
   ChoiceField,
+  FormSheet,
   MoneyField,
   notify,
-  Sheet,
-  SubmitButton,
   TextField,
   type Option,
 } from '../../../shared/components';
@@ -52,21 +51,16 @@ export function RefundSheet({
   const { bill, returned, amountCents } = form.watch();
 
   return (
-    <Sheet
+    <FormSheet
       title="Refund"
       subtitle={`${paymentName(payment)} · up to ${formatMoney(leftCents)}`}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant="danger"
-          label={
-            amountCents > 0 ? `Refund ${formatMoney(amountCents)}` : 'Refund'
-          }
-          onPress={submit}
-        />
+      form={form}
+      variant="danger"
+      submitLabel={
+        amountCents > 0 ? `Refund ${formatMoney(amountCents)}` : 'Refund'
       }
+      onSubmit={submit}
+      onClose={onClose}
     >
       <Card gap="lg">
         {hasBill && (
@@ -112,6 +106,6 @@ export function RefundSheet({
           />
         </Card>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

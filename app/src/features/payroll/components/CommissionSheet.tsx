@@ -8,10 +8,9 @@ import {
 import { newId, save } from '../../../services/sync';
 import {
   Button,
+  FormSheet,
   notify,
   NumberField,
-  Sheet,
-  SubmitButton,
   useDraftForm,
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
@@ -49,26 +48,21 @@ export function CommissionSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={`Commission for ${jobType}`}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Save"
-          onPress={submit}
-          beside={
-            rule && (
-              <Button
-                variant="quietDanger"
-                label="Remove"
-                onPress={() => remove(rule)}
-              />
-            )
-          }
-        />
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
+      beside={
+        rule && (
+          <Button
+            variant="quietDanger"
+            label="Remove"
+            onPress={() => remove(rule)}
+          />
+        )
       }
+      onClose={onClose}
     >
       <NumberField
         control={control}
@@ -91,6 +85,6 @@ export function CommissionSheet({
         label="Helpers’ share, in percent"
         hint="It comes out of the lead’s commission. Several helpers split it."
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,10 +14,10 @@ import { currentRows, newId, save } from '../../../services/sync';
 import {
   ChoiceField,
   DateField,
+  FormSheet,
   NumberField,
+  optionsOf,
   SelectField,
-  Sheet,
-  SubmitButton,
   useDraftForm,
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
@@ -26,10 +26,7 @@ const weekdays = Array.from({ length: 7 }, (_, value) => ({
   value,
   label: weekdayName(value),
 }));
-const frequencies = payFrequencies.map(value => ({
-  value,
-  label: payFrequencyLabels[value],
-}));
+const frequencies = optionsOf(payFrequencies, payFrequencyLabels);
 
 export function OvertimeSheet({ onClose }: { onClose: () => void }) {
   const [opened] = useState(() => currentRows().all(OvertimeRule)[0]);
@@ -48,11 +45,12 @@ export function OvertimeSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Overtime and pay periods"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >
       <NumberField
         control={control}
@@ -93,6 +91,6 @@ export function OvertimeSheet({ onClose }: { onClose: () => void }) {
           label="First day of any pay period"
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

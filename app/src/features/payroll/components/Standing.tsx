@@ -1,6 +1,6 @@
-import { formatInstant, type Payroll, type Period } from '@pilotlight/domain';
-import { useShop, useToday } from '../../../services/sync';
+import { type Payroll, type Period } from '@pilotlight/domain';
 import { Notice } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import { useAppNavigation } from '../../../shared/navigation';
 
 interface Props {
@@ -14,15 +14,14 @@ export function Standing({
   onPeriod,
 }: Props) {
   const navigation = useAppNavigation();
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   if (finalizedAt) {
     return (
       <Notice
         tone="success"
         icon="lock-closed-outline"
         title="This run is final"
-        message={`${formatInstant(finalizedAt, timezone, today)}. Anything that has arrived since goes on the next run.`}
+        message={`${formatInstant(finalizedAt)}. Anything that has arrived since goes on the next run.`}
       />
     );
   }

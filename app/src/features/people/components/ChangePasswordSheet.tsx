@@ -1,9 +1,8 @@
 import { changePasswordInput } from '@pilotlight/domain';
 import { accountApi } from '../../../services/api/account.api';
 import {
+  FormSheet,
   notify,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -23,13 +22,12 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Change password"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save password"
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <SubmitButton form={form} label="Save password" onPress={submit} />
-      }
     >
       <TextField
         control={form.control}
@@ -46,6 +44,6 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
         hint="At least 8 characters. Your other devices are signed out."
         onEnter={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

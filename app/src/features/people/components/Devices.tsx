@@ -1,7 +1,6 @@
-import { formatInstant, type SignedInDevice } from '@pilotlight/domain';
+import { type SignedInDevice } from '@pilotlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { accountApi } from '../../../services/api/account.api';
-import { useShop, useToday } from '../../../services/sync';
 import {
   Badge,
   Button,
@@ -9,10 +8,11 @@ import {
   confirm,
   ListRow,
   messageOf,
-  Notice,
+  OfflineNotice,
   Section,
   Skeleton,
 } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import { signInsKey } from '../hooks/useInvitations';
 
 const nameOf = (device: SignedInDevice) => device.name || 'Unnamed device';
@@ -27,8 +27,7 @@ export function Devices({
   userId: string;
   isDeactivated?: boolean;
 }) {
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   const { data, error, refetch } = useQuery({
     queryKey: [signInsKey, 'devices', userId],
     queryFn: ({ signal }) => accountApi.devices(userId, signal),
@@ -58,9 +57,7 @@ export function Devices({
       }
     >
       {!!error && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
+        <OfflineNotice
           message={messageOf(error)}
           action={{ label: 'Try again', onPress: refetch }}
         />
@@ -85,7 +82,7 @@ export function Devices({
               }
               tone="info"
               title={nameOf(device)}
-              subtitle={`Last sync: ${formatInstant(device.lastSyncAt, timezone, today)}`}
+              subtitle={`Last sync: ${formatInstant(device.lastSyncAt)}`}
               trailing={
                 device.isCurrent && <Badge tone="success" label="This one" />
               }

@@ -11,9 +11,8 @@ import { usePerson } from '../../../services/session';
 import {
   ChoiceField,
   Columns,
+  FormSheet,
   NumberField,
-  Sheet,
-  SubmitButton,
   Text,
   TextField,
   useDraftForm,
@@ -55,11 +54,12 @@ export function EditPersonSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Edit person"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >
       <TextField control={control} name="name" label="Name" kind="name" />
       <TextField control={control} name="email" label="Email" kind="email" />
@@ -89,6 +89,6 @@ export function EditPersonSheet({
       <Text variant="caption" tone="muted">
         Anyone with capacity has a column on the dispatch board.
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,18 +9,15 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
+  FormSheet,
   MoneyField,
-  Sheet,
-  SubmitButton,
+  optionsOf,
   SwitchField,
   useDraftForm,
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
 
-const payOptions = payTypes.map(value => ({
-  value,
-  label: payTypeLabels[value],
-}));
+const payOptions = optionsOf(payTypes, payTypeLabels);
 
 interface Props {
   name: string;
@@ -40,12 +37,13 @@ export function PaySheet({ name, wage, onClose }: Props) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Pay"
       subtitle={name}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >
       <ChoiceField
         control={control}
@@ -83,6 +81,6 @@ export function PaySheet({ name, wage, onClose }: Props) {
           />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

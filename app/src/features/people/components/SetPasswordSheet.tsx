@@ -1,9 +1,8 @@
 import { firstName, setPasswordInput, type User } from '@pilotlight/domain';
 import { peopleApi } from '../../../services/api/people.api';
 import {
+  FormSheet,
   notify,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -29,14 +28,13 @@ export function SetPasswordSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Set a new password"
       subtitle={user.name}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save password"
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <SubmitButton form={form} label="Save password" onPress={submit} />
-      }
     >
       <TextField
         control={form.control}
@@ -46,6 +44,6 @@ export function SetPasswordSheet({
         hint="At least 8 characters. Their devices are signed out, and send any unsent work once they sign in again."
         onEnter={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,5 @@
 import {
   countOf,
-  formatInstant,
   formatMoney,
   HandIn,
   personName,
@@ -10,7 +9,7 @@ import {
 } from '@pilotlight/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { peopleApi } from '../../../services/api/people.api';
-import { useRow, useRows, useShop, useToday } from '../../../services/sync';
+import { useRow, useRows } from '../../../services/sync';
 import {
   Button,
   confirm,
@@ -21,6 +20,7 @@ import {
   Screen,
   Text,
 } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import type { ScreenProps } from '../../../shared/navigation';
 import { HandedInCard } from '../components/HandedInCard';
 
@@ -68,8 +68,7 @@ function HandedInWork({
   handIn: HandIn;
 }) {
   const name = useRows(rows => personName(rows, userId), [userId]);
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   const client = useQueryClient();
   const queryKey = ['handIn', id];
   const { data, error, refetch } = useQuery({
@@ -118,10 +117,7 @@ function HandedInWork({
         </Notice>
       }
       renderItem={item => (
-        <HandedInCard
-          item={item}
-          when={formatInstant(item.at, timezone, today)}
-        />
+        <HandedInCard item={item} when={formatInstant(item.at)} />
       )}
       empty={gone}
       footer={

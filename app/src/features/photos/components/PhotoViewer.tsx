@@ -1,5 +1,4 @@
 import {
-  formatInstant,
   mayDeletePhoto,
   mayWorkOn,
   User,
@@ -9,8 +8,9 @@ import {
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { usePerson } from '../../../services/session';
-import { useRow, useShop, useToday } from '../../../services/sync';
+import { useRow } from '../../../services/sync';
 import { IconButton, Row, Sheet } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import { usePhotoActions } from '../hooks/usePhotoActions';
 import { Picture } from './Picture';
 
@@ -25,7 +25,8 @@ interface Props {
 export function PhotoViewer({ job, photos, photo, onShow }: Props) {
   const person = usePerson();
   const author = useRow(User, photo.authorId);
-  const taken = formatInstant(photo.at, useShop().timezone, useToday());
+  const formatInstant = useFormatInstant();
+  const taken = formatInstant(photo.at);
   const pane = { height: useWindowDimensions().height * 0.55 };
   const [isZoomed, setZoomed] = useState(false);
   const { remove } = usePhotoActions();

@@ -1,5 +1,5 @@
 import { useOnline } from '../../../services/sync';
-import { messageOf, Notice } from '../../../shared/components';
+import { messageOf, Notice, OfflineNotice } from '../../../shared/components';
 import type { Link } from '../hooks/useLink';
 
 function offlineAdvice({ url, mayAskTwice }: Link): string {
@@ -14,14 +14,7 @@ function offlineAdvice({ url, mayAskTwice }: Link): string {
 /** Why there is no link to give, or why the shop cannot send it. */
 export function LinkNotice({ link }: { link: Link }) {
   if (!useOnline()) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline-outline"
-        title="No signal"
-        message={offlineAdvice(link)}
-      />
-    );
+    return <OfflineNotice title="No signal" message={offlineAdvice(link)} />;
   }
   if (link.lacksPublicUrl) {
     return (

@@ -1,12 +1,11 @@
 import {
   coverNote,
   documentTitle,
-  formatInstant,
   payerName,
   type Document,
   type SendChannel,
 } from '@pilotlight/domain';
-import { useRows, useShop, useToday } from '../../../services/sync';
+import { useRows } from '../../../services/sync';
 import {
   Button,
   Card,
@@ -18,6 +17,7 @@ import {
   TextField,
   type Option,
 } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import { useLink } from '../hooks/useLink';
 import { useSendForm } from '../hooks/useSendForm';
 import { sendLabel } from '../words';
@@ -53,8 +53,7 @@ const wording = {
 
 /** Every way to put an estimate, invoice or receipt in the customer's hands. */
 export function SendSheet({ document, receipt = false, onClose }: Props) {
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   const link = useLink(document);
   const url = link.mayAskTwice ? null : link.url;
   const { form, channel, isFromShop, hasFailed, send, sendByHand } =
@@ -123,7 +122,7 @@ export function SendSheet({ document, receipt = false, onClose }: Props) {
                 {[
                   enclosures && `With ${enclosures}.`,
                   document.sentAt &&
-                    `Last sent: ${formatInstant(document.sentAt, timezone, today)}.`,
+                    `Last sent: ${formatInstant(document.sentAt)}.`,
                 ]
                   .filter(Boolean)
                   .join(' ')}

@@ -1,10 +1,7 @@
-import { formatInstant } from '@pilotlight/domain';
 import {
   canDiscard,
   discardRefused,
   retryRefused,
-  useShop,
-  useToday,
   type OutboxEntry,
 } from '../../../services/sync';
 import {
@@ -17,11 +14,13 @@ import {
   Stack,
   Text,
 } from '../../../shared/components';
+import { useFormatInstant } from '../../../shared/hooks/useFormatInstant';
 import { useOpenAffected } from '../hooks/useOpenAffected';
 
 export function OutboxCard({ entry }: { entry: OutboxEntry }) {
   const { item, summary, refusal } = entry;
-  const when = formatInstant(item.updatedAt, useShop().timezone, useToday());
+  const formatInstant = useFormatInstant();
+  const when = formatInstant(item.updatedAt);
   return (
     <Card accessibilityLabel={summary}>
       <Row gap="md">

@@ -23,10 +23,9 @@ import {
   Columns,
   confirm,
   DateField,
+  FormSheet,
   NumberField,
   SelectField,
-  Sheet,
-  SubmitButton,
   Text,
   TimeField,
   useDraftForm,
@@ -98,27 +97,22 @@ export function ShiftSheet({ shift, userId = shift?.userId, onClose }: Props) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={shift ? 'Correct shift' : 'Add a shift'}
       subtitle={person?.name}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Save"
-          onPress={submit}
-          beside={
-            shift && (
-              <Button
-                variant="quietDanger"
-                label="Delete"
-                onPress={() => remove(shift)}
-              />
-            )
-          }
-        />
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
+      beside={
+        shift && (
+          <Button
+            variant="quietDanger"
+            label="Delete"
+            onPress={() => remove(shift)}
+          />
+        )
       }
+      onClose={onClose}
     >
       {!userId && (
         <SelectField
@@ -142,6 +136,6 @@ export function ShiftSheet({ shift, userId = shift?.userId, onClose }: Props) {
         kind="digits"
         label="Unpaid break, in minutes"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

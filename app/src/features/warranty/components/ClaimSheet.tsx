@@ -8,8 +8,7 @@ import { useState } from 'react';
 import * as z from 'zod';
 import {
   Card,
-  Sheet,
-  SubmitButton,
+  FormSheet,
   Text,
   TextField,
   useDraftForm,
@@ -37,17 +36,12 @@ export function ClaimSheet({ claim, submits, onClose }: Props) {
     ).then(onClose),
   );
   return (
-    <Sheet
+    <FormSheet
       title={submits ? 'Submit claim' : 'Edit claim'}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel={submits ? 'Save as submitted' : 'Save claim'}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label={submits ? 'Save as submitted' : 'Save claim'}
-          onPress={submit}
-        />
-      }
     >
       {submits && (
         <Text tone="muted">
@@ -75,6 +69,6 @@ export function ClaimSheet({ claim, submits, onClose }: Props) {
           onEnter={submit}
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

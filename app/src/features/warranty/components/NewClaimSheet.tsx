@@ -19,10 +19,9 @@ import {
   AmountRow,
   Card,
   Checkbox,
+  FormSheet,
   Labelled,
   Notice,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
@@ -94,14 +93,13 @@ function ClaimForm({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="New warranty claim"
       subtitle={subtitle}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Create claim"
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <SubmitButton form={form} label="Create claim" onPress={submit} />
-      }
     >
       <Card gap="lg">
         <TextField
@@ -157,6 +155,6 @@ function ClaimForm({
           message="The customer has already paid for some of this, and will be owed a refund."
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -11,9 +11,8 @@ import { save } from '../../../services/sync';
 import {
   Card,
   ChoiceField,
+  FormSheet,
   MoneyField,
-  Sheet,
-  SubmitButton,
   Text,
   TextField,
   useDraftForm,
@@ -62,18 +61,13 @@ export function ResultSheet({ claim, status, onClose }: Props) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={isPaid ? 'Claim paid' : 'Claim denied'}
       subtitle={`${providerName(claim)} · ${formatMoney(claimedCents)} claimed`}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel={isPaid ? 'Save payment' : 'Save denial'}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label={isPaid ? 'Save payment' : 'Save denial'}
-          onPress={submit}
-        />
-      }
     >
       <Card gap="lg">
         {isPaid && (
@@ -104,6 +98,6 @@ export function ResultSheet({ claim, status, onClose }: Props) {
       <Text variant="caption" tone="muted">
         This closes the claim, and cannot be undone.
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,6 +14,7 @@ import {
   Card,
   IconButton,
   ListScreen,
+  optionsOf,
   SplitView,
   useSplitSelection,
 } from '../../../shared/components';
@@ -92,7 +93,7 @@ export default function ClaimsScreen({ navigation }: ScreenProps<'Claims'>) {
         label: 'Status',
         value: filter,
         onChange: setFilter,
-        options: filters.map(value => ({ value, label: value })),
+        options: optionsOf(filters),
       }}
       listHeader={
         filter === 'Open' && !query && <OwedByProviders onPress={setQuery} />

@@ -11,14 +11,14 @@ export interface FormOutcome {
   problemViews: RefObject<number>;
 }
 
-interface Props extends ButtonProps {
+export interface SubmitButtonProps extends ButtonProps {
   form: FormOutcome;
   /** A lesser button to its left, such as Back. */
   beside?: ReactNode;
 }
 
 /** A form's main button, under the reason why it was last refused. */
-export function SubmitButton({ form, beside, ...button }: Props) {
+export function SubmitButton({ form, beside, ...button }: SubmitButtonProps) {
   const { saving, problem, problemViews } = form;
 
   useEffect(() => {

@@ -18,7 +18,7 @@ import { SheetHeader, type SheetContent } from './SheetHeader';
 // It brings the gesture and animation libraries, which most screens never need.
 const SlidingSheet = loadable(() => import('./SlidingSheet'));
 
-interface Props extends SheetContent {
+export interface SheetProps extends SheetContent {
   /** Leave out when the sheet is only rendered while it is open. */
   open?: boolean;
   /** It holds typed text, so ask before the person closes it. */
@@ -35,11 +35,11 @@ const mayDiscard = () =>
   });
 
 /** A panel that slides up on a phone, and is a centred dialog on a desktop. */
-export function Sheet({ open = true, ...props }: Props) {
+export function Sheet({ open = true, ...props }: SheetProps) {
   return use(Frame).focused && open ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ dirty, onClose, ...content }: Props) {
+function OpenSheet({ dirty, onClose, ...content }: SheetProps) {
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const onTop = useLayer();

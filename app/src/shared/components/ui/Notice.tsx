@@ -11,7 +11,7 @@ const icons: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle',
 };
 
-interface Props {
+export interface NoticeProps {
   title?: string;
   message?: string;
   tone?: Tone;
@@ -29,7 +29,7 @@ export function Notice({
   icon = icons[tone] ?? 'information-circle',
   action,
   children,
-}: Props) {
+}: NoticeProps) {
   const { tint, dark } = colors[tone];
   return (
     <View

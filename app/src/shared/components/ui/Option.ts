@@ -19,3 +19,10 @@ export interface Choice<Value> {
   value: Value | null | undefined;
   onChange: (value: NoInfer<Value>) => unknown;
 }
+
+/** Without `labels`, each value is its own label. */
+export const optionsOf = <Value extends string>(
+  values: readonly Value[],
+  labels?: Record<Value, string>,
+): Option<Value>[] =>
+  values.map(value => ({ value, label: labels?.[value] ?? value }));

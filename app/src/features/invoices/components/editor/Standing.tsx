@@ -1,20 +1,19 @@
 import {
   amountAskedFor,
-  formatInstant,
   formatMoney,
   Review,
   reviewReasonLabels,
   type Document,
 } from '@pilotlight/domain';
-import { useRows, useShop, useToday } from '../../../../services/sync';
+import { useRows } from '../../../../services/sync';
 import { Notice } from '../../../../shared/components';
+import { useFormatInstant } from '../../../../shared/hooks/useFormatInstant';
 import { useAppNavigation } from '../../../../shared/navigation';
 
 /** What has happened to a document that its status alone does not tell. */
 export function Standing({ document }: { document: Document }) {
   const navigation = useAppNavigation();
-  const { timezone } = useShop();
-  const today = useToday();
+  const formatInstant = useFormatInstant();
   const { id, acceptedAt, acceptedBy, voidedAt, voidReason, balanceCents } =
     document;
   const review = useRows(
@@ -41,7 +40,7 @@ export function Standing({ document }: { document: Document }) {
         <Notice
           tone="success"
           title={`Accepted by ${acceptedBy || 'the customer'}`}
-          message={formatInstant(acceptedAt, timezone, today)}
+          message={formatInstant(acceptedAt)}
         />
       )}
       {!!voidedAt && (
@@ -49,7 +48,7 @@ export function Standing({ document }: { document: Document }) {
           tone="neutral"
           icon="ban-outline"
           title={`Voided: ${voidReason}`}
-          message={formatInstant(voidedAt, timezone, today)}
+          message={formatInstant(voidedAt)}
         />
       )}
       {askedCents > 0 && askedCents < balanceCents && (

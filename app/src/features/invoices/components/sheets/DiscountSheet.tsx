@@ -14,11 +14,10 @@ import {
   Button,
   Card,
   ChoiceField,
+  FormSheet,
   MoneyField,
   NumberField,
   PillSwitch,
-  Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../../shared/components';
@@ -64,26 +63,21 @@ export function DiscountSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title="Discount"
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Apply discount"
-          beside={
-            discount && (
-              <Button
-                variant="quietDanger"
-                label="Remove"
-                onPress={() => apply(null)}
-              />
-            )
-          }
-          onPress={form.submit(apply)}
-        />
+      form={form}
+      submitLabel="Apply discount"
+      beside={
+        discount && (
+          <Button
+            variant="quietDanger"
+            label="Remove"
+            onPress={() => apply(null)}
+          />
+        )
       }
+      onSubmit={form.submit(apply)}
+      onClose={onClose}
     >
       <Card gap="lg">
         <PillSwitch
@@ -131,6 +125,6 @@ export function DiscountSheet({
           cents={totalWithDiscount(lines, { ...document, discount: typed })}
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -18,10 +18,9 @@ import {
   ChoiceField,
   Columns,
   DraftNotice,
+  FormSheet,
   MoneyField,
   NumberField,
-  Sheet,
-  SubmitButton,
   SwitchField,
   TextField,
   useDraftForm,
@@ -90,18 +89,13 @@ export function LineSheet({ document, line, onClose }: Props) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={line ? 'Edit line' : 'New line'}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel={line ? 'Save line' : `Add to ${document.kind}`}
+      beside={removal}
+      onSubmit={submit}
       onClose={abandon}
-      footer={
-        <SubmitButton
-          form={form}
-          label={line ? 'Save line' : `Add to ${document.kind}`}
-          beside={removal}
-          onPress={submit}
-        />
-      }
     >
       <DraftNotice form={form} />
       <Card gap="lg">
@@ -151,6 +145,6 @@ export function LineSheet({ document, line, onClose }: Props) {
           hint="The customer is not charged, and the office claims it."
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

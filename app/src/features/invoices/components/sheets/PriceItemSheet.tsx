@@ -10,10 +10,9 @@ import {
   Button,
   Card,
   ChoiceField,
+  FormSheet,
   MoneyField,
   notify,
-  Sheet,
-  SubmitButton,
   SwitchField,
   TextField,
   useDraftForm,
@@ -55,27 +54,22 @@ export function PriceItemSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={listed ? 'Edit price' : 'New price'}
       subtitle={listed && 'Invoices already written keep their prices.'}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Save price"
-          beside={
-            listed && (
-              <Button
-                variant="quietDanger"
-                label="Remove"
-                onPress={() => remove(listed)}
-              />
-            )
-          }
-          onPress={submit}
-        />
+      form={form}
+      submitLabel="Save price"
+      beside={
+        listed && (
+          <Button
+            variant="quietDanger"
+            label="Remove"
+            onPress={() => remove(listed)}
+          />
+        )
       }
+      onSubmit={submit}
+      onClose={onClose}
     >
       <Card gap="lg">
         <ChoiceField
@@ -109,6 +103,6 @@ export function PriceItemSheet({
           hint="Offered on every new invoice and estimate."
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

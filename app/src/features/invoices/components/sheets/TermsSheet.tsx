@@ -15,10 +15,9 @@ import {
   Card,
   ChoiceChips,
   DateField,
+  FormSheet,
   MoneyField,
-  Sheet,
   Stack,
-  SubmitButton,
   SwitchField,
   useDraftForm,
 } from '../../../../shared/components';
@@ -60,11 +59,12 @@ export function TermsSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Terms"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save terms"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save terms" onPress={submit} />}
     >
       <Card gap="lg">
         {document.kind === 'invoice' && (
@@ -113,6 +113,6 @@ export function TermsSheet({
           />
         )}
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,20 +10,21 @@ import { save } from '../../../../services/sync';
 import {
   Card,
   ChoiceChips,
+  FormSheet,
   Notice,
+  optionsOf,
   Sheet,
-  SubmitButton,
   TextField,
   useDraftForm,
 } from '../../../../shared/components';
 
 const schema = z.object({ voidReason: documentFields.voidReason });
 
-const usualReasons = [
+const usualReasons = optionsOf([
   'Written by mistake',
   'Duplicate',
   'Customer canceled',
-].map(label => ({ label, value: label }));
+]);
 
 export function VoidSheet({
   document,
@@ -51,19 +52,14 @@ export function VoidSheet({
     );
   }
   return (
-    <Sheet
+    <FormSheet
       title={title}
       subtitle="Nothing will be owed on it. This cannot be undone."
-      dirty={form.formState.isDirty}
+      form={form}
+      variant="danger"
+      submitLabel={`Void ${kind}`}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant="danger"
-          label={`Void ${kind}`}
-          onPress={submit}
-        />
-      }
     >
       <Card gap="xs">
         <TextField control={form.control} name="voidReason" label="Reason" />
@@ -76,6 +72,6 @@ export function VoidSheet({
           }
         />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,10 @@ import * as z from 'zod';
 import { save } from '../../../../services/sync';
 import {
   ChoiceChips,
+  FormSheet,
   Notice,
   notify,
-  Sheet,
-  SubmitButton,
+  optionsOf,
   TextField,
   useDraftForm,
 } from '../../../../shared/components';
@@ -15,14 +15,14 @@ const schema = z.object({
   cancelReason: jobFields.cancelReason.min(1, 'Choose or write a reason.'),
 });
 
-const usualReasons = [
+const usualReasons = optionsOf([
   'Customer canceled',
   'Working again',
   'Replacing the appliance',
   'Went elsewhere',
   'Could not reach them',
   'Booked twice',
-].map(reason => ({ value: reason, label: reason }));
+]);
 
 export function CancelSheet({
   job,
@@ -42,18 +42,13 @@ export function CancelSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Cancel this job?"
-      dirty={form.formState.isDirty}
+      form={form}
+      variant="danger"
+      submitLabel="Cancel job"
+      onSubmit={cancel}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant="danger"
-          label="Cancel job"
-          onPress={cancel}
-        />
-      }
     >
       {job.billing === 'invoiced' && (
         <Notice
@@ -75,6 +70,6 @@ export function CancelSheet({
         label="Reason"
         onEnter={cancel}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

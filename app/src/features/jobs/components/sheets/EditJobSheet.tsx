@@ -21,10 +21,10 @@ import {
   Button,
   Card,
   ChoiceField,
+  FormSheet,
   ListRow,
+  optionsOf,
   SelectField,
-  Sheet,
-  SubmitButton,
   SwitchField,
   TextField,
   useDraftForm,
@@ -56,10 +56,7 @@ function choicesFor(rows: Rows, job: Job) {
       ),
     }));
   return {
-    types: distinct([...shopOf(rows).jobTypes, job.jobType]).map(type => ({
-      value: type,
-      label: type,
-    })),
+    types: optionsOf(distinct([...shopOf(rows).jobTypes, job.jobType])),
     addresses: rows
       .where(Address, 'customerId', job.customerId)
       .map(({ id, line }) => ({ value: id, label: line })),
@@ -95,11 +92,12 @@ export function EditJobSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Edit job"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save" onPress={submit} />}
     >
       {dispatches && (
         <ChoiceField
@@ -174,7 +172,7 @@ export function EditJobSheet({
           hint="There will be nothing to invoice."
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,4 +1,9 @@
-import { addressFields, editAddress, type Address } from '@pilotlight/domain';
+import {
+  addressFields,
+  editAddress,
+  formatCount,
+  type Address,
+} from '@pilotlight/domain';
 import { useState } from 'react';
 import * as z from 'zod';
 import { currentPosition } from '../../../../services/device/location';
@@ -8,10 +13,9 @@ import {
   Button,
   CoordinatesField,
   DenialNotice,
+  FormSheet,
   Notice,
   notify,
-  Sheet,
-  SubmitButton,
   useDraftForm,
 } from '../../../../shared/components';
 
@@ -55,12 +59,13 @@ export function PinSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Map pin"
       subtitle={address.line}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save pin"
+      onSubmit={pin}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Save pin" onPress={pin} />}
     >
       <DenialNotice title="Your position cannot be used" reason={denial} />
       <Button
@@ -73,7 +78,7 @@ export function PinSheet({
       {withinFeet !== undefined && (
         <Notice
           tone={withinFeet >= roughFromFeet ? 'warning' : 'success'}
-          message={`Found you to within ${withinFeet.toLocaleString('en-US')} feet. Save this only if you are at the address now.`}
+          message={`Found you to within ${formatCount(withinFeet)} feet. Save this only if you are at the address now.`}
         />
       )}
       <CoordinatesField
@@ -82,6 +87,6 @@ export function PinSheet({
         lng="lng"
         label="Map link or coordinates"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

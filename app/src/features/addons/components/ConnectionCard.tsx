@@ -8,7 +8,7 @@ import { statusOf } from '../status';
 import { AddOnCard } from './AddOnCard';
 import { ConnectionSheet } from './ConnectionSheet';
 
-export function ServiceCard({ service }: { service: WebService }) {
+export function ConnectionCard({ service }: { service: WebService }) {
   const { connection, test } = useConnection(service);
   const toggle = useSwitch(switchOf(service));
   const [editing, setEditing] = useState(false);

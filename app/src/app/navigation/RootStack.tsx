@@ -41,7 +41,7 @@ interface Props {
   justSignedIn?: boolean;
 }
 
-export function AppNavigator({ person, ignoreAddress, justSignedIn }: Props) {
+export function RootStack({ person, ignoreAddress, justSignedIn }: Props) {
   const container = useNavigationContainerRef<RootRoutes>();
   const wide = useIsWide();
 

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Whether a card is charged in the app, or only recorded. */
-export function CardRoute({ hasProcessor, value, onChange }: Props) {
+export function CardWayChoice({ hasProcessor, value, onChange }: Props) {
   return (
     <>
       {hasProcessor && (

@@ -24,7 +24,7 @@ interface Props {
 
 const mostLabels = 8;
 
-export function BarChart({
+export function ColumnChart({
   label,
   bars,
   selectedKey,

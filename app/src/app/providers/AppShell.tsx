@@ -10,7 +10,7 @@ import { Feedback, useNoSheetIsOpen } from '../../shared/components';
 import { paperTheme } from '../../theme';
 import { Crashed } from '../navigation/DeadEnds';
 
-export function AppProviders({ children }: { children: ReactNode }) {
+export function AppShell({ children }: { children: ReactNode }) {
   const onTop = useNoSheetIsOpen();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,17 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { Document, Payment, recordPayment } from '@pilotlight/domain';
+import { Document, Payment } from '@pilotlight/domain';
 import { queued, type Account } from './account';
+import { cash } from './books';
 import { signUpShop } from './shop';
 
-export const cash = (documentId: string, amountCents: number) =>
-  queued(
-    recordPayment.with({
-      id: randomUUID(),
-      documentId,
-      method: 'cash',
-      amountCents,
-    }),
-  );
+export const queuedCash = (documentId: string, amountCents: number) =>
+  queued(cash(documentId, amountCents));
 
 /** A shop with one invoice, large enough to take any number of small payments. */
 export async function shopWithInvoice(server: { url: string }) {

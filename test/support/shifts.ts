@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   addDays,
+  addMs,
   addShift,
   instantAt,
+  msPerHour,
   setCommissionRule,
   setOvertimeRule,
 } from '@pilotlight/domain';
@@ -18,9 +20,7 @@ export function shift(
   { start = '07:00', ...values }: Record<string, any> = {},
 ) {
   const clockIn = inChicago(day, start);
-  const clockOut = new Date(
-    Date.parse(clockIn) + Math.round(hours * 3_600_000),
-  ).toISOString();
+  const clockOut = addMs(clockIn, Math.round(hours * msPerHour));
   return addShift.with({ id: randomUUID(), clockIn, clockOut, ...values });
 }
 

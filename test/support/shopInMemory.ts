@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addMs,
   addPerson,
   Change,
   foundShop,
@@ -88,7 +89,7 @@ export class ShopInMemory {
   /** Each deed takes a millisecond. */
   private occasion(actor: Actor) {
     const at = this.now;
-    this.now = new Date(Date.parse(at) + 1).toISOString();
+    this.now = addMs(at, 1);
     return { id: randomUUID(), actor, at, onServer: true };
   }
 }

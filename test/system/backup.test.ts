@@ -8,7 +8,7 @@ import {
   worked,
 } from '../support/command';
 import { contentsOf } from '../support/contents';
-import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
+import { queuedCash, ledgerOf, shopWithInvoice } from '../support/ledger';
 
 const pilotlight = commandLine();
 
@@ -19,13 +19,13 @@ test('a running shop is backed up, and later overwritten only when asked and onl
   );
   let server = await pilotlight.serve(env);
   const { owner, invoiceId } = await shopWithInvoice(server);
-  await owner.save(cash(invoiceId, 100));
+  await owner.save(queuedCash(invoiceId, 100));
   expect(await pilotlight.run(env, 'backup', file)).toMatchObject(worked);
   expect(await pilotlight.run(env, 'backup', file)).toMatchObject(
     refusedInOneLine('already exists'),
   );
 
-  await owner.save(cash(invoiceId, 20));
+  await owner.save(queuedCash(invoiceId, 20));
   const { cursor } = await owner.pull();
   expect(await pilotlight.run(env, 'restore', file, '--replace')).toMatchObject(
     refusedInOneLine('Stop'),

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { commandLine, movedTo, worked } from '../support/command';
 import { contentsOf } from '../support/contents';
 import { addBusyShop, download, photograph } from '../support/busyShop';
-import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
+import { queuedCash, ledgerOf, shopWithInvoice } from '../support/ledger';
 import { picture } from '../support/pictures';
 
 const pilotlight = commandLine();
@@ -36,7 +36,7 @@ test('a shop moves to PostgreSQL and back, and a phone that was offline througho
   const invoice = await shop.bill({ jobId: job.id });
   const photo = await photograph(tech, job.id);
   const { cursor } = await tech.pull();
-  const queue = [cash(invoice.id, 5400), cash(invoice.id, 10_000)];
+  const queue = [queuedCash(invoice.id, 5400), queuedCash(invoice.id, 10_000)];
   // The first got through, but its answer was lost with the signal.
   await tech.save(queue[0]);
   await before.stop();

@@ -11,7 +11,7 @@ import {
   worked,
 } from '../support/command';
 import { eventually } from '../support/eventually';
-import { cash, shopWithInvoice } from '../support/ledger';
+import { queuedCash, shopWithInvoice } from '../support/ledger';
 import { signUpShop } from '../support/shop';
 
 const pilotlight = commandLine();
@@ -76,7 +76,7 @@ test('asked to stop, it takes no new request and finishes the write it has begun
   await eventually(() =>
     expect(call(`${server.url}/health`, 'GET')).rejects.toBeDefined(),
   );
-  const item = cash(invoiceId, 500);
+  const item = queuedCash(invoiceId, 500);
   const [response] = await once(
     upload.end(JSON.stringify({ items: [item] })),
     'response',

@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Account } from '../support/account';
 import { commandLine, movedTo } from '../support/command';
 import { eventually } from '../support/eventually';
-import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
+import { queuedCash, ledgerOf, shopWithInvoice } from '../support/ledger';
 
 const CRASHES = Number(process.env.CRASHES ?? 3);
 const BATCH_SIZES = [1, 1, 5, 20];
@@ -16,7 +16,7 @@ async function payUntilCutOff(
   acknowledged: string[],
 ) {
   for (;;) {
-    const items = Array.from({ length }, () => cash(invoiceId, 1));
+    const items = Array.from({ length }, () => queuedCash(invoiceId, 1));
     const reply = await owner.post('/outbox', { items }).catch(() => null);
     if (!reply) return items;
     expect(reply.body.results.filter(result => result.error)).toEqual([]);

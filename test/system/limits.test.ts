@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import {
+  addAddress,
   addCustomer,
   answerByText,
   editCustomer,
   editJob,
   editShop,
+  formatCount,
   formatMoney,
   importLimits,
   limits,
@@ -16,7 +18,6 @@ import {
   mostLines,
   mostProblemLength,
   photoLimits,
-  addAddress,
 } from '@pilotlight/domain';
 import { requestsByDevice } from '../../server/src/auth/accessTokens';
 import { call, succeeded } from '../support/account';
@@ -44,7 +45,6 @@ const send = () =>
   shop.owner.post(`/documents/${invoiceId}/send`, { channel: 'sms' });
 const post = (path: string, body: object) =>
   call(server.url + path, 'POST', body);
-const figure = (value: number) => value.toLocaleString('en-US');
 const megabytes = (bytes: number) => `${bytes / 2 ** 20} MB`;
 
 const stated = Object.fromEntries(
@@ -61,28 +61,28 @@ const stated = Object.fromEntries(
 test('the manual states the sizes that the code has', () => {
   expect(stated).toMatchObject({
     'JSON body, signed in': megabytes(limits.bodyBytes),
-    'Items in one `POST /outbox`': figure(limits.batchItems),
+    'Items in one `POST /outbox`': formatCount(limits.batchItems),
     "Items that a deactivated person's device hands in":
-      figure(mostItemsHandedIn),
-    'Name or label': `${figure(limits.nameLength)} characters`,
-    'Address, line description or reason': `${figure(limits.lineLength)} characters`,
-    'Notes or problem': `${figure(limits.textLength)} characters`,
-    'Problem on the booking page': `${figure(mostProblemLength)} characters`,
-    'Text message': `${figure(longestText)} characters`,
+      formatCount(mostItemsHandedIn),
+    'Name or label': `${formatCount(limits.nameLength)} characters`,
+    'Address, line description or reason': `${formatCount(limits.lineLength)} characters`,
+    'Notes or problem': `${formatCount(limits.textLength)} characters`,
+    'Problem on the booking page': `${formatCount(mostProblemLength)} characters`,
+    'Text message': `${formatCount(longestText)} characters`,
     'Amount, line or total': formatMoney(limits.cents),
-    Quantity: figure(limits.quantity),
-    'Lines on an estimate or invoice': figure(mostLines),
-    'Days in a shift': figure(longestShiftDays),
+    Quantity: formatCount(limits.quantity),
+    'Lines on an estimate or invoice': formatCount(mostLines),
+    'Days in a shift': formatCount(longestShiftDays),
     'One photo': `${megabytes(photoLimits.bytes)} and ${photoLimits.megapixels} megapixels`,
-    'Photos on a job': figure(photoLimits.perJob),
+    'Photos on a job': formatCount(photoLimits.perJob),
     File: megabytes(importLimits.fileBytes),
     'Workbook, unpacked': expect.stringContaining(
       megabytes(importLimits.unpackedBytes),
     ),
-    'Filled rows': figure(importLimits.rows),
-    Columns: figure(importLimits.columns),
-    'Characters in a row': figure(importLimits.rowLength),
-    'Addresses of one customer': figure(importLimits.addressesEach),
+    'Filled rows': formatCount(importLimits.rows),
+    Columns: formatCount(importLimits.columns),
+    'Characters in a row': formatCount(importLimits.rowLength),
+    'Addresses of one customer': formatCount(importLimits.addressesEach),
   });
 });
 
@@ -214,7 +214,7 @@ test('one device’s requests are refused past the stated rate', async () => {
     await tech.get(`/users/${tech.id}/devices`),
   ).devices;
   expect(stated['Requests from one device, to each server process']).toBe(
-    `${figure(requestsByDevice.points)} a minute`,
+    `${formatCount(requestsByDevice.points)} a minute`,
   );
   await requestsByDevice.set(device.id, requestsByDevice.points, 600);
   expect((await tech.get('/sync')).status).toBe(429);
@@ -310,7 +310,7 @@ test.each([
     .flatMap(({ mock }) => mock.calls)
     .findLast(([each]) => each.name === name);
   expect(stated[what]).toBe(
-    `${figure(limit.most)} ${limit.perSeconds === 3600 ? 'an hour' : `in ${limit.perSeconds / 60} minutes`}`,
+    `${formatCount(limit.most)} ${limit.perSeconds === 3600 ? 'an hour' : `in ${limit.perSeconds / 60} minutes`}`,
   );
 
   // In place of hundreds of requests.

@@ -16,7 +16,7 @@ import { demoLogins } from '../../dev/demoShop';
 import { packagePath } from '../../server/src/paths';
 import { call } from '../support/account';
 import { commandLine, worked } from '../support/command';
-import { cash } from '../support/ledger';
+import { queuedCash } from '../support/ledger';
 import { signUpShop } from '../support/shop';
 
 const checkout = packagePath('.');
@@ -77,7 +77,7 @@ describe.each(Object.keys(sources))('installed from %s', source => {
     const tech = await shop.hire('tech');
     const job = await shop.book({ techId: tech.id });
     const invoice = await shop.bill({ jobId: job.id });
-    await tech.save(cash(invoice.id, 15_400));
+    await tech.save(queuedCash(invoice.id, 15_400));
     const rows = await tech.rows();
     expect(rows.find(Job, job.id)).toMatchObject({ techId: tech.id });
     expect(rows.find(Document, invoice.id)).toMatchObject({ status: 'Paid' });

@@ -5,7 +5,7 @@ import { commandLine, movedTo, worked } from '../support/command';
 import { connectTo, silentLog } from '../support/database';
 import { eventually } from '../support/eventually';
 import { download, photograph } from '../support/busyShop';
-import { cash, ledgerOf, shopWithInvoice } from '../support/ledger';
+import { queuedCash, ledgerOf, shopWithInvoice } from '../support/ledger';
 import { picture } from '../support/pictures';
 
 const pilotlight = commandLine();
@@ -18,7 +18,7 @@ async function expectLiveUpdate(
 ) {
   const held = watcher.pull((await watcher.pull()).cursor, '&wait=10');
   await watcher.pull();
-  const item = cash(invoiceId, 100);
+  const item = queuedCash(invoiceId, 100);
   await writer.save(item);
   expect((await held).changes.payment).toMatchObject([{ id: item.payload.id }]);
 }
@@ -33,7 +33,7 @@ test('servers started together on an empty database share sign-ins, live updates
   const photo = await photograph(owners[0], job.id);
   expect(await download(owners[1], photo)).toEqual(picture());
 
-  const items = Array.from({ length: 20 }, () => cash(invoiceId, 1));
+  const items = Array.from({ length: 20 }, () => queuedCash(invoiceId, 1));
   await Promise.all(owners.map(each => each.save(...items)));
   expect(await ledgerOf(owners[2], invoiceId)).toMatchObject({
     paidCents: 120,
@@ -110,7 +110,7 @@ test('servers outlive a crash of the database, and take up live updates again', 
         ),
       );
 
-    const items = Array.from({ length: 40 }, () => cash(invoiceId, 1));
+    const items = Array.from({ length: 40 }, () => queuedCash(invoiceId, 1));
     await Promise.all([
       postgres.stop(),
       ...items.map(item => owner.post('/outbox', { items: [item] })),

@@ -104,6 +104,15 @@ export function raiseAlert(
   });
 }
 
+export function removeAlerts(
+  change: Change,
+  by: 'recordId' | 'userId' | 'customerId',
+  id: string,
+) {
+  for (const alert of change.where(Alert, by, id))
+    change.remove(Alert, alert.id);
+}
+
 export const readAlert = defineRule({
   entity: Alert,
   op: 'update',
@@ -125,7 +134,6 @@ export const alertsLeaveWithTheirCustomer = whenChanged(
   Customer,
   (change, before, after) => {
     if (!before || (after && !after.erased)) return;
-    for (const { id } of change.where(Alert, 'customerId', before.id))
-      change.remove(Alert, id);
+    removeAlerts(change, 'customerId', before.id);
   },
 );

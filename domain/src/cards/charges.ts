@@ -15,6 +15,7 @@ import {
   amountAskedFor,
   awaitsPayment,
   Document,
+  estimateCannotBePaid,
   issue,
   notYourInvoice,
   seesDocumentsOf,
@@ -66,11 +67,7 @@ function invoiceToCharge(change: Change, documentId: string): Document {
   const job = change.find(Job, invoice.jobId);
   if (!(job ? seesDocumentsOf(actor, job) : can(actor, 'seeAllInvoices')))
     throw notYourInvoice();
-  if (invoice.kind === 'estimate')
-    throw invalid(
-      'Accept the estimate first, then pay its invoice.',
-      'documentId',
-    );
+  if (invoice.kind === 'estimate') throw estimateCannotBePaid();
   return invoice;
 }
 

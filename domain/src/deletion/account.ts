@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { Failure } from '../addons';
-import { Alert, raiseAlert } from '../alerts';
+import { raiseAlert, removeAlerts } from '../alerts';
 import { anyPassword } from '../auth';
 import { field, invalid, type Change, type Rows } from '../core';
 import { editPerson, User } from '../people';
@@ -29,8 +29,7 @@ export const isLastOwner = (rows: Rows, userId: string) =>
 export function deleteAccount(change: Change, id: string) {
   editPerson.apply(change, { id, active: false });
   const { name } = change.patch(User, id, { email: null });
-  for (const alert of change.where(Alert, 'userId', id))
-    change.remove(Alert, alert.id);
+  removeAlerts(change, 'userId', id);
   // A mail server's refusal can quote the address.
   for (const failure of change.all(Failure)) {
     if (failure.data.userId === id) change.remove(Failure, failure.id);

@@ -1,4 +1,4 @@
-import { Alert } from '../alerts';
+import { removeAlerts } from '../alerts';
 import {
   demand,
   distinct,
@@ -53,8 +53,7 @@ export function eraseCustomer(
   });
 
   for (const [row, entity] of records) {
-    for (const { id } of change.where(Alert, 'recordId', row.id))
-      change.remove(Alert, id);
+    removeAlerts(change, 'recordId', row.id);
     if (!change.find(entity, row.id)) continue;
     if (erasedWhole.includes(entity)) change.remove(entity, row.id);
     else change.patch(entity, row.id, blanksFor(entity, row));

@@ -3,6 +3,7 @@ import { can, seesPrices, type Actor } from '../access';
 import {
   conflict,
   forbidden,
+  invalid,
   type Change,
   type Entity,
   type Stamped,
@@ -16,6 +17,9 @@ type OnAJob = Pick<Document, 'id' | 'jobId'>;
 
 export const notYourInvoice = () =>
   forbidden('You can only work with the invoices of your own jobs.');
+
+export const estimateCannotBePaid = () =>
+  invalid('Accept the estimate first, then pay its invoice.', 'documentId');
 
 export const seesDocumentsOf = (actor: Actor, job: Job) =>
   can(actor, 'seeAllInvoices') ||

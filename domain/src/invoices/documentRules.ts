@@ -6,10 +6,9 @@ import {
   field,
   invalid,
   type Change,
-  type Rows,
 } from '../core';
 import { Customer } from '../customers';
-import { Job } from '../jobs';
+import { Job, payerIdOf } from '../jobs';
 import { demandAtTheTime, User } from '../people';
 import {
   checkEditable,
@@ -20,26 +19,12 @@ import {
   writeOver,
 } from './access';
 import { creditDiagnostic } from './diagnosticCredit';
-import {
-  discountTerms,
-  Document,
-  documentKinds,
-  documentTitle,
-} from './document';
+import { discountTerms, Document, documentKinds } from './document';
 import { copyDocument, insertDraft } from './drafts';
 import { acceptEstimate, declineEstimate } from './estimates';
+import { describeDocument } from './lookups';
 import { issue, restate, retotal } from './standing';
 import { acceptedTaxRates, seenTaxRates } from './taxRates';
-
-/** `Invoice #0042 for Pat Lee` */
-export function describeDocument(rows: Rows, documentId: string): string {
-  const document = rows.find(Document, documentId);
-  if (!document) return 'an invoice';
-  const payer = rows.find(Customer, document.customerId);
-  return payer
-    ? `${documentTitle(document)} for ${payer.name}`
-    : documentTitle(document);
-}
 
 function checkPayer(change: Change, { jobId, customerId }: Document) {
   const job = change.find(Job, jobId);
@@ -78,8 +63,7 @@ export const startDocument = defineRule({
       );
     } else {
       const job = change.find(Job, input.jobId);
-      const customerId =
-        input.customerId ?? job?.billToId ?? job?.customerId ?? null;
+      const customerId = input.customerId ?? (job ? payerIdOf(job) : null);
       const document = insertDraft(change, {
         ...input,
         customerId,

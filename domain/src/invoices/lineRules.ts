@@ -20,8 +20,8 @@ import {
   writeOver,
 } from './access';
 import { Document } from './document';
-import { describeDocument } from './documentRules';
 import { appendLine, lineFields, LineItem, linesOf } from './lineItem';
+import { describeDocument } from './lookups';
 import { checkListedPrice, PriceItem } from './priceList';
 import { retotal } from './standing';
 import { lineCents } from './totals';

@@ -2,7 +2,7 @@ import { percentOf } from '../amounts';
 import { sortedBy, sumOf, type Rows } from '../core';
 import { Customer } from '../customers';
 import { isGoods } from './categories';
-import { Document, isOwed } from './document';
+import { Document, documentTitle, isOwed } from './document';
 import { linesOf, type LineItem } from './lineItem';
 import { totalsOf } from './totals';
 
@@ -27,6 +27,16 @@ export const payerName = (
   customerId
     ? (rows.find(Customer, customerId)?.name ?? 'Customer')
     : 'Walk-in';
+
+/** `Invoice #0042 for Pat Lee` */
+export function describeDocument(rows: Rows, documentId: string): string {
+  const document = rows.find(Document, documentId);
+  if (!document) return 'an invoice';
+  const payer = rows.find(Customer, document.customerId);
+  return payer
+    ? `${documentTitle(document)} for ${payer.name}`
+    : documentTitle(document);
+}
 
 export const isUnsettledInvoice = (document: Document) =>
   document.kind === 'invoice' &&
@@ -58,6 +68,16 @@ export function documentToCarryOn(
     )
   );
 }
+
+/** Numbers are never reused, so a draft that was left empty is taken up again. */
+export const blankDraftAmong = (
+  documents: readonly Document[],
+  kind: Document['kind'],
+) =>
+  documents.find(
+    other =>
+      other.kind === kind && other.status === 'Draft' && other.totalCents === 0,
+  );
 
 /** The deposits that shops usually ask for: the goods that must be ordered, or half the bill. */
 export function likelyDeposits(document: Document, lines: readonly LineItem[]) {

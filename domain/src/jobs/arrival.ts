@@ -1,9 +1,19 @@
+import type { Actor } from '../access';
+import { conflict } from '../core';
 import { dialableNumber } from '../phones';
 import { firstName } from '../words';
+import { isOnCrew, notYourJob } from './crew';
+import { isFinished, type Job } from './job';
 
 /** The first number that can be texted from anywhere. The others are local or have an extension. */
 export const textableNumber = ({ phones }: { phones: readonly string[] }) =>
   phones.find(phone => dialableNumber(phone) === phone);
+
+export function demandOwnOpenJob(actor: Actor, job: Job) {
+  if (!isOnCrew(job, actor.id)) throw notYourJob();
+  if (isFinished(job))
+    throw conflict('This job is already finished or canceled.');
+}
 
 export function onMyWayText({
   senderName,

@@ -108,6 +108,8 @@ export const bookedStatus = ({ techId }: Appointment): JobStatus =>
 /** A job that has just joined a lane has no place yet, and comes last in it. */
 export const placeInLane = (job: Job) => job.routeOrder ?? Infinity;
 
+export const payerIdOf = (job: Job) => job.billToId ?? job.customerId;
+
 export function awaitsInvoice(job: {
   status: JobStatus;
   billing: string;

@@ -7,8 +7,9 @@ import {
   leadsLeaveWithTheirCustomer,
 } from './rules';
 
+export * from './answering';
 export * from './lead';
-export * from './phoneEvents';
+export * from './phoneEvent';
 export { missedCallReply, usualClosedMessage } from './replies';
 export * from './rules';
 

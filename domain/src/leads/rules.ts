@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { mobileNumber } from '../addons';
-import { Alert } from '../alerts';
+import { removeAlerts } from '../alerts';
 import {
   conflict,
   defineRule,
@@ -148,8 +148,7 @@ export const leadsLeaveWithTheirCustomer = whenChanged(
     ];
     for (const id of distinct(leads.map(lead => lead.id))) {
       change.remove(Lead, id);
-      for (const alert of change.where(Alert, 'recordId', id))
-        change.remove(Alert, alert.id);
+      removeAlerts(change, 'recordId', id);
     }
   },
 );

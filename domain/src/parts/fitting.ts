@@ -17,7 +17,7 @@ import {
   retotal,
   type TaxRates,
 } from '../invoices';
-import { isOnCrew, Job, leftCrewLately, notYourJob } from '../jobs';
+import { isOnCrew, Job, leftCrewLately, notYourJob, payerIdOf } from '../jobs';
 import { demandAtTheTime } from '../people';
 import { seesAllMovements } from './movement';
 
@@ -69,7 +69,7 @@ export const billingAsSeen = (rows: Rows, { id, jobId, partId }: Fitting) => ({
 });
 
 function invoiceFor(change: Change, job: Job, fitting: Fitting): Document {
-  const customerId = job.billToId ?? job.customerId;
+  const customerId = payerIdOf(job);
   const start = (id: string) =>
     insertDraft(change, {
       id,

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { can } from '../access';
 import { formatMoney } from '../amounts';
-import { defineRule, field, invalid, type Change } from '../core';
+import { defineRule, field, type Change } from '../core';
 import {
   describeDocument,
   Document,
+  estimateCannotBePaid,
   flagForReview,
   movePaid,
   notYourInvoice,
@@ -98,11 +99,7 @@ export const recordPayment = defineRule({
       flagForReview(change, 'notPermitted', document.id, payment.id);
     if (isReassigned(change, document))
       flagForReview(change, 'reassigned', document.id, payment.id);
-    if (document.kind === 'estimate')
-      throw invalid(
-        'Accept the estimate first, then pay its invoice.',
-        'documentId',
-      );
+    if (document.kind === 'estimate') throw estimateCannotBePaid();
     creditPayment(change, document.id, payment);
   },
 });

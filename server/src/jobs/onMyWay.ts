@@ -1,15 +1,12 @@
 import {
-  conflict,
   Customer,
+  demandOwnOpenJob,
   derivedId,
   field,
   invalid,
-  isFinished,
-  isOnCrew,
   Job,
   localDay,
   notFound,
-  notYourJob,
   onMyWayText,
   Shop,
   textableNumber,
@@ -42,10 +39,7 @@ export const textOnMyWay = route({
   async handle({ caller, params, services }) {
     const text = await asPerson(services.database, caller, async sql => {
       const job = await read(sql, Job, params.id);
-      if (!isOnCrew(job, caller.id)) throw notYourJob();
-      if (isFinished(job)) {
-        throw conflict('This job is already finished or canceled.');
-      }
+      demandOwnOpenJob(caller, job);
       const to = textableNumber(await read(sql, Customer, job.customerId));
       if (!to) throw invalid('This customer has no number that can be texted.');
 

@@ -1,6 +1,7 @@
 import type { ServerFeature } from '../feature';
 import { answerEstimate, downloadFromLink, showLink } from './publicRoutes';
-import { downloadPdf, makeLink, sendDocument } from './routes';
+import { downloadPdf, makeLink } from './routes';
+import { sendDocument } from './sendRoute';
 
 export { customerPage, framed, notice } from './customerPage';
 export { linkParams, openLink, type LinkView } from './links';

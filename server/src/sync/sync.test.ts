@@ -10,9 +10,9 @@ import {
   editJob,
   Job,
   JobNote,
-  recordPayment,
 } from '@pilotlight/domain';
 import { queued } from '../../../test/support/account';
+import { cash } from '../../../test/support/books';
 import { serverForThisFile } from '../../../test/support/server';
 import {
   newDocument,
@@ -23,13 +23,6 @@ import {
 const server = serverForThisFile();
 
 const idsIn = (rows = []) => rows.map(row => row.id).sort();
-const cash = (documentId, amountCents = 15_400) =>
-  recordPayment.with({
-    id: randomUUID(),
-    documentId,
-    method: 'cash',
-    amountCents,
-  });
 const customerNamed = name => addCustomer.with({ id: randomUUID(), name });
 
 /** A job that was done, noted and paid a year ago. */
@@ -47,7 +40,7 @@ async function oldJob(shop, { paid = true } = {}) {
       text: 'Cleared a sock from the pump',
     }),
     ...invoice.intents,
-    ...(paid ? [cash(invoice.id)] : []),
+    ...(paid ? [cash(invoice.id, 15_400)] : []),
   ];
   await shop.owner.save(
     ...history.map(intent => queued(intent, `${date}T16:00:00Z`)),

@@ -1,4 +1,4 @@
-import { addDays, formatDate, startOfWeek } from '@pilotlight/domain';
+import { addDays, formatLongDate, startOfWeek } from '@pilotlight/domain';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { TestShop } from '../../support/shop';
 
@@ -18,7 +18,7 @@ export const tray = (page: Page, name = 'Unassigned') =>
   page.getByRole('region', { name });
 
 export const dayTile = (scope: Page | Locator, date: string) =>
-  scope.getByRole('radio', { name: `${formatDate(date, 'dddd, MMMM D')},` });
+  scope.getByRole('radio', { name: `${formatLongDate(date)},` });
 
 /** The card in the air, which says what a drop would do. */
 export const heldCard = (page: Page) => page.getByRole('tooltip');

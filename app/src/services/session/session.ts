@@ -65,10 +65,9 @@ export class Session {
       const { storage, serverUrl, openTabChannel } = this.device;
       this.api.serverUrl =
         serverUrl ?? (await readJson<string>(storage, keys.server)) ?? '';
-      this.otherTabs = openTabChannel(
-        'session',
-        () => void this.transition(() => this.followStorage()),
-      );
+      this.otherTabs = openTabChannel('session', () => {
+        void this.transition(() => this.followStorage());
+      });
       await this.followStorage();
       if (!this.workspace && (await readJson(storage, keys.owedSignOut)))
         await this.endOnServer();
@@ -159,12 +158,13 @@ export class Session {
       person.id,
       {
         onRenewed: user => this.adoptRights(workspace, user),
-        onLost: reason =>
+        onLost: reason => {
           void this.transition(
             async () =>
               this.credentials === credentials &&
               this.expel(person, reason.toJSON()),
-          ),
+          );
+        },
       },
     );
     if (signedIn) await credentials.adopt(signedIn);

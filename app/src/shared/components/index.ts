@@ -1,4 +1,4 @@
-export { useAction, type Action } from '../hooks/useAction';
+export type { Action } from '../hooks/useAction';
 export { useIsWide } from '../hooks/useIsWide';
 export { messageOf } from '../utils/messageOf';
 
@@ -8,24 +8,23 @@ export { notify, notifyError } from './feedback/notify';
 export { useNoSheetIsOpen } from './feedback/layers';
 export { useSnackClearance } from './feedback/snackClearance';
 
-export { DateInput, TimeInput } from './form/DateInputs';
+export { DateInput } from './form/DateInputs';
 export { DraftNotice } from './form/DraftNotice';
 export * from './form/fields';
 export { FormSheet } from './form/FormSheet';
 export { HoursInput } from './form/HoursInput';
 export { FieldError, Labelled } from './form/Labelled';
-export { MoneyInput, NumberInput } from './form/NumberInputs';
+export { NumberInput } from './form/NumberInputs';
 export { Select, SelectSheet } from './form/Select';
 export { SubmitButton } from './form/SubmitButton';
 export { TextInput } from './form/TextInput';
 export { timezoneOptions } from './form/timezoneOptions';
 export { Checkbox, Toggle } from './form/Toggle';
-export { useDraftForm, type DraftForm, type FormOf } from './form/useDraftForm';
+export { useDraftForm, type FormOf } from './form/useDraftForm';
 
 export { Frame } from './layout/Frame';
 export { HeroHeader, type Figure } from './layout/HeroHeader';
 export { ListScreen } from './layout/ListScreen';
-export { RecordList } from './layout/RecordList';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Sheet } from './layout/Sheet';
@@ -39,12 +38,13 @@ export * from './records/JobStatusBadge';
 export { AmountRow } from './ui/AmountRow';
 export { Avatar } from './ui/Avatar';
 export { Badge, CountBadge, type BadgeProps } from './ui/Badge';
-export { ColumnChart, type Bar } from './ui/ColumnChart';
+export { BigAmount } from './ui/BigAmount';
 export { BrandMark } from './ui/BrandMark';
 export { Button, type ButtonProps } from './ui/Button';
 export { Card, Divider } from './ui/Card';
 export { Chip } from './ui/Chip';
 export { ChoiceChips } from './ui/ChoiceChips';
+export { ColumnChart } from './ui/ColumnChart';
 export { DayStepper } from './ui/DayStepper';
 export { DenialNotice } from './ui/DenialNotice';
 export { EmptyState, ErrorState } from './ui/EmptyState';

@@ -6,6 +6,7 @@ import { cardsApi } from '../../../services/api/cards.api';
 import { WebFrame } from '../../../services/device/WebFrame';
 import { useOnline } from '../../../services/sync';
 import {
+  BigAmount,
   Button,
   ErrorState,
   Notice,
@@ -60,12 +61,7 @@ export function CardEntry({
       }
     >
       <Stack gap="xxs" align="center" padding="sm">
-        <Text variant="label" tone="muted">
-          To charge
-        </Text>
-        <Text variant="display" numeric>
-          {amount}
-        </Text>
+        <BigAmount label="To charge" amount={amount} />
       </Stack>
       {!!problem && !token && (
         <Notice tone="danger" title="Not charged" message={problem} />

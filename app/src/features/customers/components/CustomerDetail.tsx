@@ -26,11 +26,12 @@ import { HistoryLink } from '../../history';
 import { CustomerBalance, CustomerDocuments } from '../../invoices';
 import { SyncBadge } from '../../sync';
 import { useCustomerRemoval } from '../hooks/useRemoval';
+import { Addresses } from './Addresses';
+import { Appliances } from './Appliances';
 import { ContactCard } from './ContactCard';
 import { CustomerActions } from './CustomerActions';
 import { CustomerJobs } from './CustomerJobs';
 import { EditCustomerSheet } from './EditCustomerSheet';
-import { Addresses, Appliances } from './Household';
 import { Missing } from './Missing';
 import { SameCustomerNotice } from './SameCustomerNotice';
 

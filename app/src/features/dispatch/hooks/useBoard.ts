@@ -8,9 +8,9 @@ import {
   type Rows,
   type User,
 } from '@pilotlight/domain';
-import { useEffect } from 'react';
 import { dispatchApi } from '../../../services/api/dispatch.api';
-import { useOlderRecords, useRows } from '../../../services/sync';
+import { useRows } from '../../../services/sync';
+import { useAllOlderRecords } from '../../../shared/hooks/useAllOlderRecords';
 
 export interface BoardLane extends Lane {
   /** Other people's jobs on which this person helps. They use none of the helper's room. */
@@ -46,12 +46,10 @@ export const useColumns = (date: string) =>
 
 /** Borrows a long-past day from the server. Until it is `complete`, the day must not be drawn. */
 export function useWholeDay(date: string, today: string) {
-  const { status, loadMore } = useOlderRecords(
+  const { status, loadMore } = useAllOlderRecords(
     date < firstDayHeld(today) ? dispatchApi.jobsOn(date) : null,
   );
-  useEffect(() => {
-    if (status === 'more') loadMore?.();
-  }, [status, loadMore]);
+
   if (status !== 'more') return status;
   return loadMore ? 'loading' : 'unavailable';
 }

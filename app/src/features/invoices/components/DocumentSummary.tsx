@@ -1,6 +1,6 @@
 import { Document, isOverdue } from '@pilotlight/domain';
 import { useShop, useToday } from '../../../services/sync';
-import { Card, Row, Stack, Text } from '../../../shared/components';
+import { BigAmount, Card, Row, Stack, Text } from '../../../shared/components';
 import { SyncBadge } from '../../sync';
 import { headlineOf, timingOf } from '../words';
 import { DocumentBadge } from './DocumentBadge';
@@ -13,12 +13,7 @@ export function DocumentSummary({ document }: { document: Document }) {
     <Card accessibilityLabel="Summary">
       <Row wrap align="flex-start" justify="space-between">
         <Stack gap="xxs">
-          <Text variant="label" tone="muted">
-            {label}
-          </Text>
-          <Text variant="display" numeric>
-            {amount}
-          </Text>
+          <BigAmount label={label} amount={amount} />
           <Text
             variant="caption"
             tone={isOverdue(document, today) ? 'danger' : 'muted'}

@@ -1,4 +1,5 @@
 import {
+  blankDraftAmong,
   can,
   Document,
   newestFirst,
@@ -22,14 +23,8 @@ export function JobDocuments({ job }: { job: Job }) {
   );
   if (!seesDocumentsOf(person, job)) return null;
 
-  // Numbers are never reused, so a draft that was left empty is taken up again.
   const begin = (kind: Document['kind']) => () => {
-    const blank = documents.find(
-      other =>
-        other.kind === kind &&
-        other.status === 'Draft' &&
-        other.totalCents === 0,
-    );
+    const blank = blankDraftAmong(documents, kind);
     return blank ? open(blank.id) : start(kind, { jobId: job.id });
   };
 

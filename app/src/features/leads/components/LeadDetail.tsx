@@ -23,7 +23,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { useAppNavigation, useRecordOpener } from '../../../shared/navigation';
-import { AcceptSheet } from './AcceptSheet';
+import { AcceptLeadSheet } from './AcceptLeadSheet';
 import { Bubble } from './Bubble';
 import { CallButton } from './CallButton';
 import { LeadBadges } from './LeadCard';
@@ -103,7 +103,7 @@ function Detail({ lead }: { lead: Lead }) {
         </Section>
       )}
       {accepting && (
-        <AcceptSheet lead={lead} onClose={() => setAccepting(false)} />
+        <AcceptLeadSheet lead={lead} onClose={() => setAccepting(false)} />
       )}
     </Screen>
   );

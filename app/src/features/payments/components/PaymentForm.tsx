@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { useOnline, useRows } from '../../../services/sync';
 import {
   AmountRow,
+  BigAmount,
   Card,
   ChoiceChips,
   MoneyField,
@@ -18,7 +19,6 @@ import {
   Screen,
   Stack,
   SubmitButton,
-  Text,
   TextField,
 } from '../../../shared/components';
 import { CardCharge, useCardCharge } from '../../cards';
@@ -99,12 +99,12 @@ export function PaymentForm({
       }
     >
       <Stack gap="xxs" align="center" padding="sm">
-        <Text variant="label" tone="muted">
-          {isDeposit ? `Deposit on ${formatMoney(dueCents)}` : 'Amount due'}
-        </Text>
-        <Text variant="display" numeric>
-          {formatMoney(askedCents)}
-        </Text>
+        <BigAmount
+          label={
+            isDeposit ? `Deposit on ${formatMoney(dueCents)}` : 'Amount due'
+          }
+          amount={formatMoney(askedCents)}
+        />
       </Stack>
       {dueCents === 0 && (
         <Notice

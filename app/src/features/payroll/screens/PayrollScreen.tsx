@@ -27,7 +27,7 @@ import {
 import type { ScreenProps } from '../../../shared/navigation';
 import { DaysSheet } from '../components/DaysSheet';
 import { PayLines } from '../components/PayLines';
-import { Standing } from '../components/Standing';
+import { RunNotice } from '../components/RunNotice';
 import { usePayroll } from '../hooks/usePayroll';
 import { hoursInWords } from '../words';
 
@@ -116,7 +116,7 @@ export default function PayrollScreen({
       {!payroll && !error && <Skeleton />}
       {payroll && (
         <>
-          <Standing payroll={payroll} onPeriod={show} />
+          <RunNotice payroll={payroll} onPeriod={show} />
           <Section title="People" hint="Before taxes and withholding">
             <PayLines payroll={payroll} onPayChanged={refresh} />
           </Section>

@@ -5,6 +5,7 @@ import { copyText } from '../../../services/device/clipboard';
 import { openPage } from '../../../services/device/links';
 import { useOnline } from '../../../services/sync';
 import {
+  BigAmount,
   Card,
   ListRow,
   notify,
@@ -98,12 +99,7 @@ export function OtherWays({
         >
           <Card>
             <Stack align="center" gap="xs">
-              <Text variant="label" tone="muted">
-                {headline.label}
-              </Text>
-              <Text variant="display" numeric>
-                {headline.amount}
-              </Text>
+              <BigAmount label={headline.label} amount={headline.amount} />
               <QrCode
                 value={url}
                 size={260}

@@ -11,13 +11,8 @@ import {
   startOfWeek,
   TimeEntry,
 } from '@pilotlight/domain';
-import { useEffect } from 'react';
-import {
-  useNow,
-  useOlderRecords,
-  useRows,
-  useToday,
-} from '../../../services/sync';
+import { useNow, useRows, useToday } from '../../../services/sync';
+import { useAllOlderRecords } from '../../../shared/hooks/useAllOlderRecords';
 
 /** Each person's shifts in the workweek around a day. */
 export function useTimesheets(day: string) {
@@ -29,14 +24,11 @@ export function useTimesheets(day: string) {
   const to = addDays(from, 6);
   const week = { from, to };
 
-  const { status, loadMore } = useOlderRecords(
+  const { status } = useAllOlderRecords(
     isOnDevice(week, useToday())
       ? null
       : { path: '/time/entries', params: week },
   );
-  useEffect(() => {
-    if (status === 'more') loadMore?.();
-  }, [status, loadMore]);
 
   const sheets = useRows(
     rows => {

@@ -17,13 +17,13 @@ import {
   type DocumentSheet,
 } from '../../hooks/useDocumentSteps';
 import { DocumentSummary } from '../DocumentSummary';
-import { AcceptSheet } from '../sheets/AcceptSheet';
+import { AcceptEstimateSheet } from '../sheets/AcceptEstimateSheet';
 import { MoreSheet } from '../sheets/MoreSheet';
 import { VoidSheet } from '../sheets/VoidSheet';
 import { Details } from './Details';
 import { Lines } from './Lines';
 import { NextSteps } from './NextSteps';
-import { Standing } from './Standing';
+import { DocumentNotices } from './DocumentNotices';
 
 export function DocumentEditor({ document }: { document: Document }) {
   const payer = useRows(rows => payerName(rows, document), [document]);
@@ -58,7 +58,7 @@ export function DocumentEditor({ document }: { document: Document }) {
       <Columns minWidth={380}>
         <Stack gap="lg">
           <DocumentSummary document={document} />
-          <Standing document={document} />
+          <DocumentNotices document={document} />
           <Lines document={document} />
         </Stack>
         <Stack gap="lg">
@@ -78,7 +78,7 @@ export function DocumentEditor({ document }: { document: Document }) {
       )}
       {sheet === 'send' && <SendSheet document={document} onClose={close} />}
       {sheet === 'accept' && (
-        <AcceptSheet estimate={document} onClose={close} />
+        <AcceptEstimateSheet estimate={document} onClose={close} />
       )}
       {sheet === 'void' && <VoidSheet document={document} onClose={close} />}
     </Screen>

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useRows, useToday } from '../../../services/sync';
 import { Badge, Card, ListRow, Section } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
-import { AddressSheet } from './AddressSheet';
+import { addAction } from './addAction';
 import { applianceIcon, plateOf } from './applianceLook';
 import { ApplianceSheet } from './ApplianceSheet';
 
@@ -17,17 +17,6 @@ interface Props {
   customerId: string;
   mayEdit: boolean;
 }
-
-const addButton = (
-  accessibilityLabel: string,
-  onPress: (() => void) | undefined,
-) =>
-  onPress && {
-    label: 'Add',
-    icon: 'add' as const,
-    accessibilityLabel,
-    onPress,
-  };
 
 export function Appliances({ customerId, mayEdit }: Props) {
   const navigation = useAppNavigation();
@@ -53,7 +42,7 @@ export function Appliances({ customerId, mayEdit }: Props) {
   );
 
   return (
-    <Section title="Appliances" action={addButton('Add an appliance', add)}>
+    <Section title="Appliances" action={addAction('Add an appliance', add)}>
       <Card rows>
         {appliances.map(({ appliance, place, isGuaranteed }) => (
           <ListRow
@@ -87,52 +76,6 @@ export function Appliances({ customerId, mayEdit }: Props) {
         <ApplianceSheet
           customerId={customerId}
           onClose={() => setAdding(false)}
-        />
-      )}
-    </Section>
-  );
-}
-
-export function Addresses({ customerId, mayEdit }: Props) {
-  const [sheet, setSheet] = useState<{ address?: Address }>();
-  const add = mayEdit ? () => setSheet({}) : undefined;
-  const addresses = useRows(
-    rows =>
-      sortedBy(
-        rows.where(Address, 'customerId', customerId),
-        ({ line }) => line,
-      ),
-    [customerId],
-  );
-
-  return (
-    <Section title="Addresses" action={addButton('Add an address', add)}>
-      <Card rows>
-        {addresses.map(address => (
-          <ListRow
-            key={address.id}
-            icon="location-outline"
-            title={address.line}
-            subtitle={
-              address.lat === null ? 'No map pin yet' : 'Pinned on the map'
-            }
-            onPress={mayEdit ? () => setSheet({ address }) : undefined}
-          />
-        ))}
-        {addresses.length === 0 && (
-          <ListRow
-            icon="location-outline"
-            tone="neutral"
-            title={add ? 'Add their address' : 'None yet'}
-            onPress={add}
-          />
-        )}
-      </Card>
-      {sheet && (
-        <AddressSheet
-          customerId={customerId}
-          address={sheet.address}
-          onClose={() => setSheet(undefined)}
         />
       )}
     </Section>

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { isConnected, isSwitchedOn } from '../addons';
 import { raiseAlert } from '../alerts';
 import { derivedId, field, type Change } from '../core';
@@ -18,26 +17,8 @@ import {
 import { needAfter } from './capture';
 import { convertLead } from './convert';
 import { blankLead, callerOf, Lead, openLeadOf } from './lead';
+import type { KnownOfCaller, PhoneEvent } from './phoneEvent';
 import { captureReply, helpReply, missedCallReply } from './replies';
-
-const happening = z.object({
-  id: field.name,
-  from: field.label,
-  at: field.instant.optional(),
-});
-
-/** What a phone line reports. */
-export const phoneEvent = z.discriminatedUnion('type', [
-  happening.extend({ type: z.literal('call.missed') }),
-  happening.extend({ type: z.literal('text.received'), body: z.string() }),
-]);
-export type PhoneEvent = z.output<typeof phoneEvent>;
-
-/** What only the database can say of a number. */
-export interface KnownOfCaller {
-  customerIds: readonly string[];
-  optedOutBy: Conversation['optedOutBy'];
-}
 
 /** People redial at once, and should get one text and cause one alert. */
 const redialMs = msPerHour;

@@ -11,7 +11,7 @@ import { useFormatInstant } from '../../../../shared/hooks/useFormatInstant';
 import { useAppNavigation } from '../../../../shared/navigation';
 
 /** What has happened to a document that its status alone does not tell. */
-export function Standing({ document }: { document: Document }) {
+export function DocumentNotices({ document }: { document: Document }) {
   const navigation = useAppNavigation();
   const formatInstant = useFormatInstant();
   const { id, acceptedAt, acceptedBy, voidedAt, voidReason, balanceCents } =

@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** Says that a run is final, or what keeps it from being so. */
-export function Standing({
+export function RunNotice({
   payroll: { finalizedAt, blockers },
   onPeriod,
 }: Props) {

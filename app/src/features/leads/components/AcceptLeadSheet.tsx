@@ -22,7 +22,7 @@ import { AppointmentPicker, confirmRoom } from '../../dispatch';
 
 const schema = z.object(leadFields).omit({ status: true });
 
-export function AcceptSheet({
+export function AcceptLeadSheet({
   lead,
   onClose,
 }: {

@@ -21,7 +21,7 @@ import { Bill } from '../Bill';
 const schema = z.object({ acceptedBy: documentFields.acceptedBy });
 
 /** The estimate as the customer agrees to it, fit to turn the phone toward them. */
-export function AcceptSheet({
+export function AcceptEstimateSheet({
   estimate,
   onClose,
 }: {

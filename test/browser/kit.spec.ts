@@ -7,7 +7,6 @@ import {
   heading,
   input,
   press,
-  tap,
   test,
   text,
 } from './support';
@@ -24,7 +23,12 @@ test('a tap lands although leaving a field brings up its error', async ({
   const wasOn = await toggle.isChecked();
 
   await input(sheet, 'Price').fill('12,5');
-  await tap(toggle);
+  await toggle.hover();
+  await page.mouse.down();
+  await expect(input(sheet, 'Price')).not.toBeFocused();
+  await expect(text(sheet, /Did you mean/)).toBeHidden();
+
+  await page.mouse.up();
   await expect(text(sheet, /Did you mean/)).toBeVisible();
   await expect(toggle).toBeChecked({ checked: !wasOn });
 });

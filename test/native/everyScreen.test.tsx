@@ -1,7 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { mayOpen, screens } from '../../app/src/app/navigation/screens';
 import { addressOf, deadEnd, refusal, roles, type Tour } from '../support/tour';
-import { followLink, openApp, press } from './support/app';
+import { followLink, openApp } from './support/app';
 import { bareText } from './support/bareText';
 import { serverForThisFile } from './support/server';
 
@@ -47,7 +52,8 @@ test.each(roles)(
         bareText: [],
       });
 
-      if (screen.queryByRole('button', { name: 'Back' })) await press('Back');
+      const back = screen.queryByLabelText('Back');
+      if (back) await fireEventAsync.press(back);
     }
   },
 );

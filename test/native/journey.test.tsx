@@ -25,11 +25,9 @@ const [owner, tech] = [freshLogin(), freshLogin()];
 /** Puts the phone where it is nine in the morning, so that the day outlasts the test. */
 function startTheDay() {
   const hoursBehind = ((new Date().getUTCHours() + 3) % 24) - 12;
-  jest
-    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
-    .mockReturnValue({
-      timeZone: `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`,
-    });
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({
+    timeZone: `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`,
+  });
 }
 
 async function createShop(serverUrl: string) {
@@ -82,9 +80,7 @@ async function writeLine(category: string, fields: Record<string, string>) {
   await choose(category);
   await fill(fields);
   await press(/^Add to /);
-  await waitFor(() =>
-    expect(screen.queryAllByLabelText('Price')).toHaveLength(0),
-  );
+  await waitFor(() => expect(screen.queryAllByText('New line').length).toBe(0));
 }
 
 async function handPhoneTo(login: typeof owner) {

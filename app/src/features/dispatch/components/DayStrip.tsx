@@ -68,6 +68,7 @@ export function DayStrip({
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
         <View role="radiogroup" aria-label="Day" style={styles.days}>

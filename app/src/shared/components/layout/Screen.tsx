@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, topBarHeight, type ContentWidth } from '../../../theme';
 import { useHeight } from '../../hooks/useHeight';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useNoSheetIsOpen } from '../feedback/layers';
 import { useSnackClearance } from '../feedback/snackClearance';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
@@ -37,6 +38,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const onTop = useNoSheetIsOpen();
   const { aboveTabBar, belowTopBar } = use(Frame);
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const clearOfHomeBar = { paddingBottom: footer ? 0 : bottomInset };
@@ -55,6 +57,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={onTop}
       // The keyboard covers the home bar, and so may cover the room left for it.
       keyboardVerticalOffset={top - bottomInset}
       style={[

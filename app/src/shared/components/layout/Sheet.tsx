@@ -60,6 +60,7 @@ function OpenSheet({ dirty, onClose, ...content }: SheetProps) {
       <OnBrand value={false}>
         <KeyboardAvoidingView
           behavior="padding"
+          enabled={onTop}
           keyboardVerticalOffset={-bottom}
           style={styles.fill}
         >

@@ -99,7 +99,7 @@ function TrayCell({
 const Miniature = memo(
   ({ day, onJump }: { day: TechDay } & Pick<Props, 'onJump'>) => (
     <Touchable
-      aria-label={`Show ${day.user.name}`}
+      accessibilityHint="Shows their morning and afternoon"
       onPress={() => onJump(day.user.id)}
       style={[styles.column, styles.person]}
     >

@@ -11,6 +11,7 @@ create table customers (
   created_at timestamptz not null,
   primary key (shop_id, id)
 );
+create index on customers using gin (phones);
 call store_entity('customers', $$ id = any (array(select unnest(array[customer_id, bill_to_id]) from my_jobs())) $$);
 call open_to_overseers('customers');
 

@@ -27,10 +27,10 @@ create table payroll_runs (
   id uuid not null,
   period_start date not null,
   period_end date not null check (period_end >= period_start),
-  status text not null check (status = 'Final'),
+  status text not null check (status in ('Draft', 'Final')),
   lines_json text not null,
   terms jsonb not null,
-  finalized_at timestamptz not null,
+  finalized_at timestamptz check ((finalized_at is not null) = (status = 'Final')),
   primary key (shop_id, id)
 );
 create index on payroll_runs (shop_id, period_end) where period_end is not null;
@@ -56,16 +56,11 @@ create index on pay_postings (shop_id, day) where day is not null;
 call store_entity('pay_postings');
 
 -- What has changed since a final run paid for it. The next run looks at these, and at nothing else of the past.
-create table late_days (
+create table late_changes (
   shop_id uuid not null,
-  day date not null,
-  primary key (shop_id, day)
+  id uuid not null,
+  day date,
+  job_id uuid check (num_nonnulls(day, job_id) = 1),
+  primary key (shop_id, id)
 );
-call secure('late_days');
-
-create table late_jobs (
-  shop_id uuid not null,
-  job_id uuid not null,
-  primary key (shop_id, job_id)
-);
-call secure('late_jobs');
+call store_entity('late_changes');

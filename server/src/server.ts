@@ -11,6 +11,7 @@ import { createApp } from './http/app';
 import { health } from './http/health';
 import { listen } from './http/listen';
 import { RateLimits } from './http/rateLimits';
+import { withoutDetails } from './log';
 import { withDescription } from './openapi';
 import type { Services } from './services';
 import { Wakeups, Writer } from './store';
@@ -52,8 +53,9 @@ async function assembleServices(
 
 export async function startServer(
   config: Config,
-  log: Logger = pino({ level: config.logLevel }),
+  output: Logger = pino({ level: config.logLevel }),
 ): Promise<RunningServer> {
+  const log = withoutDetails(output);
   const database = await openDatabase(config, log);
   const cleanUps = [() => database.close()];
   const close = async () => {

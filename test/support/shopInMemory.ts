@@ -48,7 +48,10 @@ export class ShopInMemory {
     for (const intent of intents) {
       const action = rulebook.check(JSON.parse(JSON.stringify(intent)), actor);
       this.rows.absorb(
-        rulebook.judge(action, this.rows, this.occasion(actor)).changes,
+        rulebook.judge(action, this.rows, {
+          arrivedAt: this.now,
+          ...this.occasion(actor),
+        }).changes,
       );
     }
   }

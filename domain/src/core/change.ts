@@ -1,6 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import type { Actor } from '../access';
-import { valueOf, type Entity, type Link, type Row } from './entity';
+import {
+  valueOf,
+  type Entity,
+  type FieldOf,
+  type Link,
+  type Row,
+} from './entity';
 import { derivedId } from './ids';
 import { creationStamps, restamped } from './merge';
 import { Overlay, type RowChange } from './overlay';
@@ -80,17 +86,22 @@ export class Change extends Overlay {
     if (this.find(entity, values.id))
       throw conflict(`That ${entity.noun} already exists.`);
     this.checkLinks(entity, values);
-    const row = this.onServer
+    // What the server makes by itself, such as a new shop's tax rates, gives way to an edit from any clock.
+    const row = this.occasion.arrivedAt
       ? { ...values, stamps: creationStamps(this.at) }
       : values;
     return this.store(entity, undefined, row);
   }
 
-  /** Sets the fields that are given and differ, and moves `updatedAt` if the row has one. */
+  /**
+   * Sets the fields that are given and differ, and moves `updatedAt` if the row has one.
+   * An `implied` field is nobody's word, so an earlier edit of it that arrives later still wins.
+   */
   patch<R extends Row>(
     entity: Entity<R>,
     id: string,
     values: NoInfer<Partial<R>>,
+    { implied }: { implied?: FieldOf<R> } = {},
   ): R {
     const before = this.get(entity, id);
     const differences: Record<string, unknown> = {};
@@ -109,7 +120,12 @@ export class Change extends Overlay {
     if ('updatedAt' in before && this.at > String(before.updatedAt))
       differences.updatedAt = this.at;
     if (this.onServer)
-      differences.stamps = restamped(entity, before, fields, this.at);
+      differences.stamps = restamped(
+        entity,
+        before,
+        fields.filter(name => name !== implied),
+        this.at,
+      );
     return this.store(entity, before, { ...before, ...differences });
   }
 

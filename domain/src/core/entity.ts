@@ -32,6 +32,8 @@ interface Traits<R extends Row, Field> {
   tallies?: readonly Field[];
   /** The history shows new rows too, and not only changes. */
   audited?: boolean;
+  /** Without `audited`, the history still tells of a deletion, with only these fields. */
+  rememberedBy?: readonly Field[];
   /** Grows with the shop's age, so devices store it in many pieces. */
   directory?: boolean;
 }

@@ -94,6 +94,18 @@ export const percent = z
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+/** Cuts a list short before its entries are checked, so that one which is far too long is refused as quickly as any. */
+export const listUpTo = <Entry extends z.ZodType>(
+  most: number,
+  list: z.ZodArray<Entry>,
+  error?: string,
+) =>
+  z.preprocess(
+    (value: z.input<Entry>[]) =>
+      Array.isArray(value) ? value.slice(0, most + 1) : value,
+    list.max(most, error),
+  );
+
 /** The input of an update: the row's id, and any of these fields. */
 export const changesTo = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.object(shape).partial().extend({ id });

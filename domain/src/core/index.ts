@@ -6,6 +6,7 @@ export * from './limits';
 export * from './lists';
 export type { Stamped } from './merge';
 export * from './overlay';
+export { inputFor } from './payload';
 export * from './refusal';
 export * from './rows';
 export * from './rule';

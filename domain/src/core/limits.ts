@@ -2,6 +2,7 @@
 export const limits = {
   bodyBytes: 5 * 1024 * 1024,
   batchItems: 1000,
+  batchRows: 10_000,
   nameLength: 200,
   lineLength: 500,
   textLength: 10_000,

@@ -47,3 +47,11 @@ export function defineRule<Input extends Row, Payload extends Row>(
     with: payload => ({ entity: terms.entity.name, op: terms.op, payload }),
   };
 }
+
+/** An intent whose permission and input have been checked. */
+export interface Action {
+  rule: Rule;
+  input: Row;
+  /** An update that came as the whole row. Its input is only the id, until the stored row shows what differs. */
+  wholeRow?: object;
+}

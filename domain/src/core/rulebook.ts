@@ -7,11 +7,13 @@ import {
   type Reaction,
 } from './change';
 import type { Entity, Link, Row } from './entity';
+import { onlyId } from './field';
 import { mergeByField } from './merge';
 import type { RowChange } from './overlay';
+import { inputFor, inputOf, isWholeRow } from './payload';
 import { checked, demand, forbidden, invalid } from './refusal';
 import type { Rows } from './rows';
-import type { Intent, Operation, Rule } from './rule';
+import type { Action, Intent, Operation, Rule } from './rule';
 
 export interface Feature {
   entities?: readonly Entity[];
@@ -19,12 +21,6 @@ export interface Feature {
   reactions?: readonly Reaction[];
   /** At most one feature has one. */
   censor?: Censor;
-}
-
-/** An intent whose permission and input have been checked. */
-export interface Action {
-  rule: Rule;
-  input: Row;
 }
 
 export interface Outcome {
@@ -108,7 +104,10 @@ export class Rulebook implements Model {
         : invalid(`There is no entity named “${intent.entity}”.`, 'entity');
     }
     if (rule.needs !== 'signedIn') demand(actor, rule.needs);
-    return { rule, input: checked(rule.input, intent.payload) };
+    const { payload } = intent;
+    return isWholeRow(rule, payload)
+      ? { rule, input: checked(onlyId, payload), wholeRow: payload }
+      : { rule, input: inputOf(rule, payload) };
   }
 
   describe({ rule, input }: Action, rows: Rows): string {
@@ -118,7 +117,8 @@ export class Rulebook implements Model {
   }
 
   /** Works out what an action changes, and leaves `rows` as they are. */
-  judge({ rule, input }: Action, rows: Rows, occasion: Occasion): Outcome {
+  judge(action: Action, rows: Rows, occasion: Occasion): Outcome {
+    const { rule, input, wholeRow } = action;
     const change = new Change(this, rows, occasion);
     if (rule.op !== 'update') {
       rule.apply(change, input);
@@ -127,19 +127,20 @@ export class Rulebook implements Model {
 
     const { entity, neverMerged = [] } = rule;
     const { id } = input;
-    const { won, lost } = mergeByField(
-      entity,
-      change.get(entity, id),
-      input,
-      occasion.at,
-    );
+    const stored = change.get(entity, id);
+    // An empty update first, or the choice of refusal would tell a stranger what the row holds.
+    if (wholeRow && rule.input.safeParse(input).success) {
+      rule.apply(new Change(this, rows, occasion), input);
+    }
+    const update = inputFor(action, stored);
+    const { won, lost } = mergeByField(entity, stored, update, occasion.at);
     for (const field of neverMerged.filter(name => name in lost)) {
       won[field] = lost[field];
       delete lost[field];
     }
     rule.apply(change, { ...won, id });
     const isOverruled = Object.keys(lost).length > 0;
-    if (!isOverruled && Object.keys(won).length === 0) {
+    if (!wholeRow && !isOverruled && Object.keys(won).length === 0) {
       throw invalid(`The update has no ${entity.noun} field that can be set.`);
     }
     change.stamp(entity, id, Object.keys(won));

@@ -13,9 +13,12 @@ export const mostPhones = 20;
 
 export const customerFields = {
   name: field.name,
-  phones: z
-    .array(phoneNumber)
-    .max(mostPhones, `Keep at most ${mostPhones} numbers.`)
+  phones: field
+    .listUpTo(
+      mostPhones,
+      z.array(phoneNumber),
+      `Keep at most ${mostPhones} numbers.`,
+    )
     .overwrite(distinct),
   email: field.orBlank(field.email),
   notes: field.text,
@@ -34,6 +37,7 @@ export const Customer = defineEntity({
   }),
   reach: ownUnless('seeAllJobs'),
   directory: true,
+  rememberedBy: ['name'],
 });
 export type Customer = RowOf<typeof Customer>;
 

@@ -1,6 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import type { Person } from '../access';
-import { Overlay, Refusal, valueOf, type Action, type Rows } from '../core';
+import {
+  inputFor,
+  Overlay,
+  Refusal,
+  valueOf,
+  type Action,
+  type Rows,
+} from '../core';
 import { recordPayment } from '../payments';
 import { rulebook } from '../rulebook';
 import type { OutboxItem } from '../sync';
@@ -9,9 +16,10 @@ import { recordName } from './narrators';
 import { differences, facts } from './particulars';
 
 function inPlainWords(action: Action, rows: Rows) {
-  const { rule, input } = action;
-  const row = rows.find(rule.entity, input.id);
-  const summary = rulebook.describe(action, rows);
+  const { rule } = action;
+  const row = rows.find(rule.entity, action.input.id);
+  const input = inputFor(action, row);
+  const summary = rulebook.describe({ rule, input }, rows);
   const news = Object.fromEntries(
     Object.entries(input).filter(
       ([name, value]) => !row || !isEqual(value, valueOf(row, name)),

@@ -17,6 +17,9 @@ export const labelFor = (name: string) =>
   inWords(name.replace(/(Cents|Pct|Json|Id)$/, '').replace(/Ids$/, 's'));
 
 function coreOf(schema: unknown): unknown {
+  if (schema instanceof z.ZodPipe && schema.out instanceof z.ZodArray) {
+    return coreOf(schema.out);
+  }
   const isWrapper =
     schema instanceof z.ZodNullable ||
     schema instanceof z.ZodDefault ||

@@ -137,6 +137,7 @@ export const editDocument = defineRule({
       'That status follows from payments and cannot be set.',
     ),
     ...documentFields,
+    acceptedBy: documentFields.acceptedBy.nullable(),
     /** Credits the job's service call against this document. */
     diagnosticCredit: z.literal(true),
     ...offlineMark,

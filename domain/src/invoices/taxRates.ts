@@ -55,10 +55,12 @@ export const taxRateOf = (rows: Rows, category: LineCategory) =>
 export const currentTaxRates = (rows: Rows): TaxRates =>
   byCategory(category => taxRateOf(rows, category)?.ratePct ?? 0);
 
-export const seenTaxRates = z.partialRecord(
-  z.enum(lineCategories),
-  field.percent,
-);
+export const seenTaxRates = z
+  .strictObject(
+    byCategory(() => field.percent),
+    'Give a rate for each category, by its name.',
+  )
+  .partial();
 
 /** The rates that a document's author saw, if the shop ever had them; today's for the rest. */
 export function acceptedTaxRates(

@@ -40,9 +40,8 @@ export const jobFields = {
   /** Another customer who pays, such as a landlord. */
   billToId: field.id.nullable(),
   techId: field.id.nullable(),
-  helperIds: z
-    .array(field.id)
-    .max(10, 'A job takes at most 10 helpers.')
+  helperIds: field
+    .listUpTo(10, z.array(field.id), 'A job takes at most 10 helpers.')
     .overwrite(distinct),
   date: field.day,
   window: z.enum(arrivalWindows),

@@ -176,3 +176,12 @@ test.each(['pena', '(614) 555-0142', 'alder st', 'WHIRLPOOL drain', 'c8123'])(
     expect(jobsMatching(shop.rows, [job()], `${query} dryer`)).toEqual([]);
   },
 );
+
+test('work finished offline stays finished, though the office has since put the job in the tray', () => {
+  const { shop, tech, edit, job } = aJob();
+  shop.now = '2027-01-11T19:00:00.000Z';
+  edit(shop.owner, { techId: null });
+  shop.now = '2027-01-11T18:00:00.000Z';
+  edit(tech, { status: 'Completed' });
+  expect(job()).toMatchObject({ techId: null, status: 'Completed' });
+});

@@ -139,7 +139,7 @@ export const editJob = defineRule({
     const status = values.status ?? statusAfterMove(before, wanted);
     const isRecall = wanted.isRecall || !!values.recallOfJobId;
     checkJob(change, wanted, before);
-    change.patch(Job, id, {
+    const changed = {
       ...values,
       helperIds: wanted.helperIds.filter(
         helperId => helperId !== wanted.techId,
@@ -152,6 +152,10 @@ export const editJob = defineRule({
         ? (values.routeOrder ?? null)
         : values.routeOrder,
       formerCrew: formerCrewAfter(change, before, wanted),
+    };
+    const followsTheMove = !values.status && before.status !== 'NeedsParts';
+    change.patch(Job, id, changed, {
+      implied: followsTheMove ? 'status' : undefined,
     });
   },
 });

@@ -59,7 +59,12 @@ export const applyPayment = defineRule({
   entity: Payment,
   op: 'update',
   needs: 'seeAllInvoices',
-  input: z.object({ id: field.id, documentId: field.id }),
+  input: z.object({
+    id: field.id,
+    documentId: z
+      .guid('A payment can only be moved to another invoice, or refunded.')
+      .toLowerCase(),
+  }),
   neverMerged: ['documentId'],
   describe: ({ documentId }, rows) =>
     `Applied a payment to ${describeDocument(rows, documentId)}`,

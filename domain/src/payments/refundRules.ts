@@ -40,9 +40,11 @@ export const refundInput = z.object({
   /** The bill goes down by the amount. Otherwise the customer owes it again. */
   lowerBill: z.boolean().default(false),
   /** The bill goes down by these lines instead. */
-  returned: z
-    .array(z.object({ lineId: field.id, qty: field.quantity.optional() }))
-    .max(mostLines)
+  returned: field
+    .listUpTo(
+      mostLines,
+      z.array(z.object({ lineId: field.id, qty: field.quantity.optional() })),
+    )
     .refine(
       lines => distinct(lines.map(line => line.lineId)).length === lines.length,
       'Name each line once.',

@@ -4,7 +4,7 @@ import { newDocument } from '../../../test/support/shop';
 import { defaultPermissions, theShop } from '../access';
 import { deleteLine, editLine } from '../invoices';
 import { editJob } from '../jobs';
-import { User } from '../people';
+import { editPerson, User } from '../people';
 import { applyPayment, reissue } from '.';
 
 const offline = { recordedOffline: true };
@@ -226,4 +226,19 @@ test('cash taken offline by someone who had just lost the permission is kept, un
     'Paid',
     ['notPermitted'],
   ]);
+});
+
+test('cash taken at the counter is kept, though its taker has since lost the invoices', () => {
+  const books = new Books();
+  const clerk = books.hire('office');
+  const { id } = books.bill();
+  books.add(editPerson.with({ id: clerk.id, role: 'tech' }));
+  books.add(cash(id, 15_400, offline), books.rows.find(User, clerk.id));
+  expect([books.document(id).status, books.toReview]).toEqual([
+    'Paid',
+    ['notPermitted'],
+  ]);
+  expect(() => books.add(cash(id, 100, offline), books.tech)).toThrow(
+    'your own jobs',
+  );
 });

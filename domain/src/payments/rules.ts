@@ -35,11 +35,24 @@ export function creditPayment(
     );
 }
 
-function isReassigned(change: Change, document: Document): boolean {
-  if (can(change.actor, 'seeAllInvoices')) return false;
+const mayNotHaveHeard = ({ at }: Change, revokedAt: string | undefined) =>
+  !!revokedAt && Date.parse(at) < Date.parse(revokedAt) + lateWorkMs;
+
+/** Passes whoever has or once had the invoice, and gives the reason for review in the second case. */
+function lostAccess(change: Change, document: Document) {
+  const { actor } = change;
+  if (can(actor, 'seeAllInvoices')) return null;
   const job = change.find(Job, document.jobId);
-  if (job && isOnCrew(job, change.actor.id)) return false;
-  if (job && leftCrewAt(job, change.actor.id)) return true;
+  if (job && isOnCrew(job, actor.id)) return null;
+  if (job && leftCrewAt(job, actor.id)) return 'reassigned';
+  if (
+    mayNotHaveHeard(
+      change,
+      change.find(User, actor.id)?.revokedAt.seeAllInvoices,
+    )
+  ) {
+    return 'notPermitted';
+  }
   throw notYourInvoice();
 }
 
@@ -48,11 +61,11 @@ function lostPermissionLately(change: Change): boolean {
   if (!change.onServer || can(change.actor, 'takePayments')) return false;
   const revokedAt = change.find(User, change.actor.id)?.revokedAt.takePayments;
   return (
-    !!revokedAt &&
-    revokedAt <= change.at &&
-    Date.parse(change.at) < Date.parse(revokedAt) + lateWorkMs
+    !!revokedAt && revokedAt <= change.at && mayNotHaveHeard(change, revokedAt)
   );
 }
+
+const notTaken = 'Record only money that was taken.';
 
 export const paymentFields = {
   amountCents: field.positiveCents,
@@ -75,10 +88,15 @@ export const recordPayment = defineRule({
     ...paymentFields,
     recordedOffline: z.boolean().default(false),
     at: field.instant.optional(),
+    /** Cash that is pending has only been waiting to sync. */
+    status: z.enum(['succeeded', 'pending'], notTaken).optional(),
   }),
   describe: ({ method, amountCents, documentId }, rows) =>
     `${paymentMethodLabels[method]} payment of ${formatMoney(amountCents)} on ${describeDocument(rows, documentId)}`,
   apply(change, input) {
+    if (input.method === 'card' && input.status === 'pending') {
+      throw invalid(notTaken, 'status');
+    }
     const isUnwitting = input.recordedOffline && lostPermissionLately(change);
     if (!isUnwitting) demandAtTheTime(change, 'takePayments');
     const document = change.find(Document, input.documentId);
@@ -97,8 +115,8 @@ export const recordPayment = defineRule({
 
     if (isUnwitting)
       flagForReview(change, 'notPermitted', document.id, payment.id);
-    if (isReassigned(change, document))
-      flagForReview(change, 'reassigned', document.id, payment.id);
+    const reason = lostAccess(change, document);
+    if (reason) flagForReview(change, reason, document.id, payment.id);
     if (document.kind === 'estimate') throw estimateCannotBePaid();
     creditPayment(change, document.id, payment);
   },

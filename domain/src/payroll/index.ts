@@ -10,7 +10,12 @@ import {
   OvertimeRule,
   setOvertimeRule,
 } from './overtimeRule';
-import { PayPosting, PayrollRun } from './run';
+import { LateChange, PayPosting, PayrollRun } from './run';
+import {
+  deletePayrollRun,
+  finalizePayrollRun,
+  startPayrollRun,
+} from './runRules';
 
 export type { PayrollPast } from './calendar';
 export { bearsOnCommission, isOnCommission } from './commission';
@@ -19,15 +24,19 @@ export * from './overtimeRule';
 export * from './payroll';
 export { payPeriodAround } from './periods';
 export { PayrollRun, type Earning, type PayLine } from './run';
+export * from './runRules';
 export * from './table';
 
 export const payrollFeature: Feature = {
-  entities: [OvertimeRule, CommissionRule, PayrollRun, PayPosting],
+  entities: [OvertimeRule, CommissionRule, PayrollRun, PayPosting, LateChange],
   rules: [
     setOvertimeRule,
     editOvertimeRule,
     setCommissionRule,
     editCommissionRule,
     deleteCommissionRule,
+    startPayrollRun,
+    finalizePayrollRun,
+    deletePayrollRun,
   ],
 };

@@ -128,29 +128,37 @@ export function previewPayroll(
 /** Given the `grossCents` that the person saw, it refuses to make any other total final. */
 export function finalizePayroll(
   change: Change,
-  { grossCents, ...period }: Period & { grossCents?: number },
+  {
+    id = change.idFor('run'),
+    grossCents,
+    ...period
+  }: Period & { id?: string; grossCents?: number },
   past: PayrollPast,
 ): PayrollRun {
   demand(change.actor, 'runPayroll');
   const calendar = new PayCalendar(change, period, past);
-  const { lines, postings } = reckon(calendar);
-  const blockers = blockersOf(calendar, period, shopDay(change, change.at));
+  const blockers = blockersOf(
+    calendar,
+    period,
+    shopDay(change, change.arrivedAt),
+  );
   if (blockers.length > 0)
     throw conflict(blockers.map(blocker => blocker.message).join(' '));
+  const { lines, postings } = reckon(calendar);
   if (grossCents !== undefined && grossCents !== grossPayOf(lines)) {
     throw conflict(
       'The figures have changed since you saw them. Check them, and finalize again.',
     );
   }
 
-  const run = change.insert(PayrollRun, {
-    id: change.idFor('run'),
+  const run = change.upsert(PayrollRun, {
+    id,
     periodStart: period.from,
     periodEnd: period.to,
     status: 'Final',
     linesJson: JSON.stringify(lines),
     terms: calendar.terms,
-    finalizedAt: change.at,
+    finalizedAt: change.arrivedAt,
   });
   postings.forEach((posting, index) =>
     change.insert(PayPosting, {

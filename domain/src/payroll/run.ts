@@ -25,7 +25,9 @@ export const presentTerms = (rows: Rows): PayTerms =>
     wages: rows.all(Wage),
   });
 
-/** No rule changes or deletes one. A draft is worked out afresh each time, and never stored. */
+export const runStatus = z.enum(['Draft', 'Final']);
+
+/** A final one never changes. A draft only names its period: its figures are those of the preview. */
 export const PayrollRun = defineEntity({
   name: 'payrollRun',
   noun: 'payroll run',
@@ -33,17 +35,29 @@ export const PayrollRun = defineEntity({
     id: field.id,
     periodStart: field.day,
     periodEnd: field.day,
-    status: z.enum(['Draft', 'Final']),
+    status: runStatus,
     linesJson: z.string(),
     /** The wages and rules that it used. They also price whatever arrives late for its days. */
     terms: payTerms,
-    finalizedAt: field.instant,
+    finalizedAt: field.instant.nullable(),
   }),
   reach: onlyWith('runPayroll'),
   settledOn: run => run.periodEnd,
   audited: true,
 });
 export type PayrollRun = RowOf<typeof PayrollRun>;
+
+/** A day or a job that has changed since a final run paid for it. The server notes these, and the next run clears them. */
+export const LateChange = defineEntity({
+  name: 'lateChange',
+  noun: 'late change',
+  schema: z.object({
+    id: field.id,
+    day: field.day.nullable(),
+    jobId: field.id.nullable(),
+  }),
+  reach: serverOnly,
+});
 
 /** What a run paid, and for what. A later run pays what is then due, less the sum of these. */
 export const PayPosting = defineEntity({

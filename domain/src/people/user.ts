@@ -8,7 +8,7 @@ export const userFields = {
   name: field.name,
   email: field.email,
   role: z.enum(roles),
-  permissions: z.array(z.enum(permissions)).max(50),
+  permissions: field.listUpTo(50, z.array(z.enum(permissions))),
   capacityAM: capacity,
   capacityPM: capacity,
   active: z.boolean(),

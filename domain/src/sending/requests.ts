@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { can } from '../access';
 import { field, invalid, type Change, type Rows } from '../core';
 import { Customer } from '../customers';
-import { Document, issue } from '../invoices';
+import { Document, invoiceIdFor, issue } from '../invoices';
 import { textableNumber } from '../jobs';
 import { phoneNumber } from '../phones';
 
@@ -66,6 +66,16 @@ export function noteLink(
   paymentLinkUrl: string | null,
 ) {
   change.patch(Document, documentId, { paymentLinkUrl });
+}
+
+/** Gives the documents whose links lead to this one's page: an accepted estimate and its invoice share theirs. */
+export function forgetLinks(change: Change, documentId: string): string[] {
+  const { estimateId } = change.get(Document, documentId);
+  const ids = [documentId, estimateId, invoiceIdFor(documentId)].flatMap(
+    id => change.find(Document, id)?.id ?? [],
+  );
+  for (const id of ids) noteLink(change, id, null);
+  return ids;
 }
 
 export function markSent(change: Change, documentId: string) {

@@ -9,10 +9,14 @@ export const timeSpan = z
   });
 export type TimeSpan = z.infer<typeof timeSpan>;
 
+const sevenDays = 'Give all seven days, from Sunday.';
+
 /** Seven days from Sunday. A closed day is null. */
-export const weekHours = z
-  .array(timeSpan.nullable())
-  .length(7, 'Give all seven days, from Sunday.');
+export const weekHours = field.listUpTo(
+  7,
+  z.array(timeSpan.nullable()).min(7, sevenDays),
+  sevenDays,
+);
 export type WeekHours = z.infer<typeof weekHours>;
 
 const workday = { from: '08:00', to: '17:00' };

@@ -44,10 +44,12 @@ export const shopFields = {
       error: 'PM must start later than AM does.',
       path: ['PM', 'from'],
     }),
-  jobTypes: z
-    .array(field.name)
-    .min(1, 'Keep at least one job type.')
-    .max(50, 'Keep at most 50 job types.')
+  jobTypes: field
+    .listUpTo(
+      50,
+      z.array(field.name).min(1, 'Keep at least one job type.'),
+      'Keep at most 50 job types.',
+    )
     .overwrite(distinct),
   guaranteeDays: field.count.max(3650),
   bookingSlug: field
@@ -59,7 +61,7 @@ export const shopFields = {
     ),
   bookingOpen: z.boolean(),
   afterHoursMessage: field.line,
-  addOns: z.array(z.enum(addOnNames)).max(addOnNames.length),
+  addOns: field.listUpTo(addOnNames.length, z.array(z.enum(addOnNames))),
   termsDays: field.count.max(365),
   invoiceFooter: field.textUpTo(2000),
 };

@@ -23,10 +23,8 @@ import {
 } from './drafts';
 import { markLines, moveClaim, type ClaimResult } from './results';
 
-export const claimLineIds = z
-  .array(field.id)
-  .min(1, 'Choose at least one line.')
-  .max(mostLines)
+export const claimLineIds = field
+  .listUpTo(mostLines, z.array(field.id).min(1, 'Choose at least one line.'))
   .overwrite(distinct);
 
 function checkClaimable(

@@ -1,7 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import { codeOf } from '../operatorError';
 import { startLoop } from './loop';
 import type { Database } from './pool';
 
@@ -15,7 +14,7 @@ export interface TaskDefinition<Data extends object, Services> {
   retryDelaySeconds?: number;
   /** When a try is taken to have died with its process. Ten minutes unless given. */
   timeoutSeconds?: number;
-  /** Also run on this schedule, in UTC, with `{}` as the data. */
+  /** Also run at every start and on this schedule, in UTC, with `{}` as the data. */
   cron?: string;
   onGiveUp?(data: Data, services: Services, error: unknown): Promise<unknown>;
 }
@@ -51,17 +50,6 @@ export async function startRunner<Services>({
   type Job = PgBoss.JobWithMetadata<object>;
   const active = new Map<Job, Promise<void>>();
 
-  // An error's message can quote a customer's details, so only the debug log gets it.
-  function report(
-    level: 'warn' | 'error',
-    what: string,
-    task: Task,
-    err: unknown,
-  ) {
-    log[level]({ task: task.name, code: codeOf(err) }, what);
-    log.debug(err);
-  }
-
   async function attempt(task: Task, { data, retryCount }: Job) {
     const retriesLeft = (task.retryLimit ?? 5) - retryCount;
     try {
@@ -69,7 +57,7 @@ export async function startRunner<Services>({
       await task.run(data, services);
     } catch (err) {
       if (retriesLeft > 0) throw err;
-      report('error', 'Gave up on a task', task, err);
+      log.error({ err, task: task.name }, 'Gave up on a task');
       await task.onGiveUp?.(data, services, err);
     }
   }
@@ -79,7 +67,7 @@ export async function startRunner<Services>({
       .then(
         () => boss.deleteJob(task.name, job.id),
         err => {
-          report('warn', 'A task will be tried again', task, err);
+          log.warn({ err, task: task.name }, 'A task will be tried again');
           return boss.fail(task.name, job.id);
         },
       )

@@ -24,10 +24,11 @@ const doomed = defineTask<object, string[]>({
   onGiveUp: async (_, notes, error) =>
     notes.push(`gave up: ${(error as Error).message}`),
 });
+let nightlyRuns = 0;
 const nightly = defineTask({
   name: 'nightly',
   cron: '0 3 * * *',
-  run: async () => {},
+  run: async () => nightlyRuns++,
 });
 
 const heard: string[] = [];
@@ -124,7 +125,8 @@ test('a task whose last try died with its process is given up too', async () => 
   expect(heard).toEqual(['gave up: The last try was interrupted']);
 });
 
-test('a task with a schedule is put on it', async () => {
+test('a task with a schedule is put on it, and runs at the start too', async () => {
+  await eventually(() => expect(nightlyRuns).toBeGreaterThan(0));
   const { rows } = await database.pool.query(
     'SELECT name, cron FROM pgboss.schedule',
   );

@@ -55,8 +55,14 @@ export async function startTasks(
       names = definitions.map(task => task.name);
       await database.exclusively(() => ensureQueues(boss, names));
       for (const task of definitions) {
-        if (task.cron)
-          await boss.schedule(task.name, task.cron, {}, retryOptions(task));
+        if (!task.cron) continue;
+        await boss.schedule(task.name, task.cron, {}, retryOptions(task));
+        // A shop's own computer may be off at every time on the schedule.
+        await boss.send(
+          task.name,
+          {},
+          { ...retryOptions(task), singletonKey: 'start' },
+        );
       }
       runner = await startRunner({
         boss,

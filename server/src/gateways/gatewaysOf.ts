@@ -11,7 +11,6 @@ import {
 } from '@pilotlight/domain';
 import { selectRows } from '../db/tables';
 import { asShop } from '../db/transaction';
-import { loggable } from '../http/errors';
 import type { Services } from '../services';
 import { onBehalfOf } from '../store';
 import { accountingGateway } from './accounting';
@@ -42,7 +41,7 @@ function watchedExchange(
       .change(onBehalfOf(shopId), change => noteAnswer(change, service, latest))
       .catch(error =>
         log.warn(
-          { error: loggable(error), service },
+          { err: error, service },
           'Could not note a connection’s status',
         ),
       );

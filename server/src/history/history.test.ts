@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   addDays,
+  deleteCustomer,
   deleteLine,
   editCustomer,
   editDocument,
@@ -164,4 +165,15 @@ it('shows no id, ISO date, code name or bare cents, whatever the entity', async 
   const told = await story(full.owner);
   expect(told.length).toBeGreaterThan(30);
   expect(told.filter(line => unreadable.test(line))).toEqual([]);
+});
+
+it('tells who deleted a customer, and keeps only the name', async () => {
+  const shop = await signUpShop(full.server);
+  const { customerId } = (await shop.book()).ids;
+  await (
+    await shop.hire('office')
+  ).save(deleteCustomer.with({ id: customerId }));
+  expect(await story(shop.owner, { kind: 'customers' })).toEqual([
+    'Olive Park deleted Marisol Peña',
+  ]);
 });

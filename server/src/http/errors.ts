@@ -10,7 +10,6 @@ interface HttpError extends Error {
   status?: number;
   type?: string;
   limit?: number;
-  code?: string;
 }
 
 function malformedRequest({
@@ -44,19 +43,6 @@ function malformedRequest({
 export const noSuchAddress = () =>
   new Refusal(404, 'not_found', 'There is nothing at this address.');
 
-/** An error's message can quote a customer's details, so the log gets only its kind and place. */
-export function loggable(error: unknown) {
-  if (!(error instanceof Error)) return { type: typeof error };
-  const frames = error.stack
-    ?.split('\n')
-    .filter(line => line.startsWith('    at '));
-  return {
-    type: error.constructor.name,
-    code: (error as HttpError).code,
-    frames,
-  };
-}
-
 export const answerErrors =
   (log: Logger, kind?: 'page'): ErrorRequestHandler =>
   (error: HttpError, request, response, _next) => {
@@ -65,11 +51,7 @@ export const answerErrors =
         ? error
         : (refusalFrom(error) ?? malformedRequest(error));
     if (!refusal) {
-      log.error(
-        { error: loggable(error), route: request.route?.path },
-        'A request failed',
-      );
-      log.debug(error);
+      log.error({ err: error, route: request.route?.path }, 'A request failed');
       refusal = new Refusal(
         500,
         'server_error',

@@ -9,7 +9,7 @@ import {
   type KnownOfCaller,
 } from '@pilotlight/domain';
 import * as z from 'zod';
-import { asShop } from '../db/transaction';
+import { asServer } from '../db/transaction';
 import { gatewaysOf, parseJson } from '../gateways';
 import { publicRoute } from '../http/route';
 import type { Services } from '../services';
@@ -21,10 +21,11 @@ async function lookUpCaller(
   shopId: string,
   phone: string,
 ): Promise<KnownOfCaller> {
-  const { rows } = await asShop(services.database, shopId, sql =>
+  // Row security would keep the planner from using the index on phones.
+  const { rows } = await asServer(services.database, sql =>
     sql.query<{ id: string }>(
-      'select id from customers where $1 = any (phones) and not erased',
-      [phone],
+      'select id from customers where shop_id = $1 and phones @> array[$2] and not erased',
+      [shopId, phone],
     ),
   );
   return {

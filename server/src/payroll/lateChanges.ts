@@ -31,7 +31,7 @@ export async function noteLateChanges({ sql, shopId, changes }: Written) {
 
   const { rows } = await sql.query<{ day: string | null }>({
     name: 'last-paid-day',
-    text: 'select max(period_end) as day from payroll_runs where shop_id = $1',
+    text: `select max(period_end) as day from payroll_runs where shop_id = $1 and status = 'Final'`,
     values: [shopId],
   });
   const lastPaidDay = rows[0]?.day;
@@ -39,7 +39,8 @@ export async function noteLateChanges({ sql, shopId, changes }: Written) {
 
   if (days.length > 0) {
     await sql.query(
-      `insert into late_days select $1, day from unnest($3::date[]) as day where day <= $2
+      `insert into late_changes (shop_id, seq, id, day)
+       select $1, 0, md5(day::text)::uuid, day from unnest($3::date[]) as day where day <= $2
        on conflict do nothing`,
       [shopId, lastPaidDay, days],
     );
@@ -47,7 +48,8 @@ export async function noteLateChanges({ sql, shopId, changes }: Written) {
   if (jobIds.length + documentIds.length > 0) {
     // The two spare days cover every time zone. A payment that was moved can be older than its invoice.
     await sql.query(
-      `insert into late_jobs select $1, touched.id from (
+      `insert into late_changes (shop_id, seq, id, job_id)
+       select $1, 0, touched.id, touched.id from (
          select unnest($3::uuid[])
          union select (select job_id from documents where shop_id = $1 and id = wanted) from unnest($4::uuid[]) as wanted
        ) as touched (id)

@@ -154,7 +154,7 @@ it('never changes a final run, and pays a late shift once, at the rate and rule 
       payload: { id, status: 'Draft' },
     })),
   );
-  expect(tampering.map(result => result.status)).toEqual([403, 403]);
+  expect(tampering.map(result => result.status)).toEqual([400, 409]);
   expect(await preview(week(0))).toEqual(final);
 });
 

@@ -1,5 +1,5 @@
 import {
-  finalizePayroll,
+  closePayPeriod,
   payrollFileName,
   payrollOfRun,
   payrollTable,
@@ -13,7 +13,7 @@ import { sendCsv } from '../http/csv';
 import { route } from '../http/route';
 import type { Services } from '../services';
 import { Loader } from '../store';
-import { readPast, settlePast } from './past';
+import { readPast } from './past';
 
 /** Reads as the shop, because commission comes from invoices that the caller may not see. */
 const readPayroll = ({ database }: Services, shopId: string, period: Period) =>
@@ -55,14 +55,8 @@ export const addPayrollRun = route({
   access: 'runPayroll',
   body: periodInput.safeExtend({ grossCents: z.int().optional() }),
   async handle({ caller, body, services }) {
-    const { shopId } = caller;
-    const past = await asShop(services.database, shopId, sql =>
-      readPast(sql, shopId),
-    );
-    const run = await services.writer.change(
-      caller,
-      change => finalizePayroll(change, body, past),
-      sql => settlePast(sql, shopId, past),
+    const run = await services.writer.change(caller, change =>
+      closePayPeriod(change, body),
     );
     return payrollOfRun(run);
   },

@@ -95,7 +95,7 @@ export const decideOnHandIn = route({
 /** The items can quote customers' details, so they are not kept for long after the decision. */
 export const forgetDecidedHandIns = defineTask<object, Services>({
   name: 'forget-decided-hand-ins',
-  cron: '23 4 * * *',
+  cron: '23 */6 * * *',
   async run(_data, { database }) {
     await database.pool.query(
       `delete from hand_in_items i using hand_ins h

@@ -1,6 +1,6 @@
 import type { ServerFeature } from '../feature';
 import { answerEstimate, downloadFromLink, showLink } from './publicRoutes';
-import { downloadPdf, makeLink } from './routes';
+import { downloadPdf, makeLink, withdrawLink } from './routes';
 import { sendDocument } from './sendRoute';
 
 export { customerPage, framed, notice } from './customerPage';
@@ -11,6 +11,7 @@ export const sendingFeature: ServerFeature = {
   routes: [
     sendDocument,
     makeLink,
+    withdrawLink,
     downloadPdf,
     showLink,
     answerEstimate,

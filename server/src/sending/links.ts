@@ -22,7 +22,7 @@ const pathOf = (token: string) => `/pay/${token}`;
 
 export const linkParams = z.object({ token: z.string() });
 
-/** A document has one link for life. Check first that the caller may see it. */
+/** A document has one link, until the office withdraws it. Check first that the caller may see it. */
 export async function linkTo(
   { database, config }: Services,
   shopId: string,

@@ -1,5 +1,6 @@
 import {
   field,
+  forgetLinks,
   markSent,
   noteLink,
   type DocumentLink,
@@ -34,6 +35,25 @@ export const makeLink = route({
       paymentLinkUrl,
       staffUrl: originFor(services.config, request) + path,
     };
+  },
+});
+
+export const withdrawLink = route({
+  method: 'delete',
+  path: '/documents/:id/link',
+  summary: 'Stop a document’s link from working, for everyone who has it',
+  access: 'seeAllInvoices',
+  params: field.onlyId,
+  async handle({ caller, params: { id }, services }) {
+    await services.writer.change(
+      caller,
+      change => forgetLinks(change, id),
+      (sql, ids) =>
+        sql.query(
+          'delete from payment_links where shop_id = $1 and document_id = any ($2)',
+          [caller.shopId, ids],
+        ),
+    );
   },
 });
 

@@ -6,6 +6,7 @@ import {
   Document,
   editCustomer,
   editDocument,
+  invoiceIdFor,
   TextMessage,
 } from '@pilotlight/domain';
 import { succeeded } from '../../../test/support/account';
@@ -375,4 +376,26 @@ describe('a technician', () => {
     expect((await visit(`${server.url}/documents/${id}/pdf`)).status).toBe(401);
     expect(standIns.texts.received).toEqual([]);
   });
+});
+
+it('lets the office stop a link that a technician has copied, on an estimate and its invoice alike', async () => {
+  const shop = await signUpShop(server);
+  const tech = await shop.hire('tech');
+  const job = await shop.book({ techId: tech.id });
+  const { id } = await shop.bill({ jobId: job.id, kind: 'estimate' });
+  await tech.save(editDocument.with({ id, status: 'Accepted' }));
+  const invoiceId = invoiceIdFor(id);
+  const copied = [await linkOf(tech, id), await linkOf(tech, invoiceId)];
+
+  const withdraw = account =>
+    account.request('DELETE', `/documents/${invoiceId}/link`);
+  expect((await withdraw(tech)).status).toBe(403);
+  succeeded(await withdraw(shop.owner));
+  expect(
+    (await tech.rows()).all(Document).map(row => row.paymentLinkUrl),
+  ).toEqual([null, null]);
+  const pages = await Promise.all(
+    [...copied, await linkOf(shop.owner, invoiceId)].map(visit),
+  );
+  expect(pages.map(page => page.status)).toEqual([404, 404, 200]);
 });

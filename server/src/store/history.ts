@@ -28,6 +28,9 @@ function differenceOf({ entity, before, after }: RowChange) {
       }
     );
   }
+  if (before && entity.rememberedBy) {
+    return { before: pick(before, ['id', ...entity.rememberedBy]) };
+  }
   return (
     entity.audited && {
       before: before && declaredPart(entity, before),

@@ -1,5 +1,6 @@
 import {
   checked,
+  limits,
   outboxItemInput,
   Refusal,
   rulebook,
@@ -43,6 +44,8 @@ export class Verdict {
   readonly results: ItemResult[];
   readonly deeds: Deed[] = [];
   readonly faults: unknown[] = [];
+  /** One small item, such as a copy of a long invoice, can change hundreds of rows. */
+  private rowsLeft: number = limits.batchRows;
 
   constructor(
     items: readonly Item[],
@@ -64,6 +67,13 @@ export class Verdict {
     const { id = '', updatedAt = '' } = queued ?? {};
     if (this.appliedIds.has(id)) return undefined;
     if (action instanceof Refusal) return action;
+    if (this.rowsLeft <= 0) {
+      return new Refusal(
+        429,
+        'batch_full',
+        'This request has changed as many rows as one can. Send the rest again.',
+      );
+    }
     const occasion = {
       id,
       actor: this.author,
@@ -78,6 +88,7 @@ export class Verdict {
         occasion,
       );
       this.rows.absorb(changes);
+      this.rowsLeft -= changes.length;
       this.deeds.push({ changes, overruled, occasion });
       this.appliedIds.add(id);
       return undefined;

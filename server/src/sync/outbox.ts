@@ -5,7 +5,6 @@ import {
   type Overlay,
 } from '@pilotlight/domain';
 import type { Logger } from 'pino';
-import { loggable } from '../http/errors';
 import type { Services } from '../services';
 import {
   refusalFrom,
@@ -61,8 +60,7 @@ async function applyItems(
     judge(items),
   );
 
-  for (const fault of faults)
-    log.error({ error: loggable(fault) }, 'A rule failed');
+  for (const fault of faults) log.error({ err: fault }, 'A rule failed');
   await commit.sql.query({
     name: 'add-receipts',
     text: 'insert into receipts (shop_id, item_id) select $1, unnest($2::uuid[])',

@@ -14,7 +14,7 @@ export const tidyShop = defineTask<{ shopId: string }, Services>({
 
 export const tidyEveryShop = defineTask<object, Services>({
   name: 'tidy-every-shop',
-  // Several times a day, because a shop's own computer may be off at night.
+  // Several times a day, because a shop's own computer may be asleep at night.
   cron: '17 */6 * * *',
   run: (_data, { database, tasks }) =>
     asServer(database, async sql => {

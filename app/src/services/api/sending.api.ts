@@ -15,6 +15,8 @@ export const sendingApi = {
     ),
   link: (documentId: string) =>
     api.post<DocumentLink>(`/documents/${documentId}/link`),
+  withdrawLink: (documentId: string) =>
+    api.delete(`/documents/${documentId}/link`),
   markSent: (documentId: string) =>
     api.post(`/documents/${documentId}/link`, { sent: true }),
   downloadPdf: (document: Document) =>

@@ -92,7 +92,9 @@ export class Exchange {
   private async send(batch: OutboxItem[]) {
     const refusals = new Map<string, Problem>();
     try {
-      for (const { id, error } of (await this.api.push(batch)).results) {
+      for (const { id, status, error } of (await this.api.push(batch))
+        .results) {
+        if (status === 429) continue;
         if (id && error) refusals.set(id, error);
         else if (id) this.accepted.add(id);
       }

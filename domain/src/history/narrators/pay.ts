@@ -56,8 +56,8 @@ export const payNarrators: Narrator[] = [
     kind: 'pay',
     name: ({ periodStart: from, periodEnd: to }) =>
       `the payroll for ${formatPeriod({ from, to })}`,
-    deed: ({ action, name }) => action === 'added' && `finalized ${name}`,
-    untold: ['linesJson', 'terms'],
+    deed: ({ after, name }) => after.status === 'Final' && `finalized ${name}`,
+    untold: ['linesJson', 'terms', 'status', 'finalizedAt'],
     essentials: [],
   }),
 ];

@@ -66,11 +66,13 @@ export const workNarrators: Narrator[] = [
   narrate(Customer, {
     kind: 'customers',
     name: customer => customer.name,
-    deed({ after, name }) {
+    deed({ action, after, name }) {
+      if (action === 'removed') return `deleted ${name}`;
       if (after.erased) return 'erased a customer’s details';
       return after.archived ? `archived ${name}` : `changed ${name}’s details`;
     },
     untold: ['erased'],
+    essentials: [],
   }),
   narrate(Address, {
     kind: 'customers',

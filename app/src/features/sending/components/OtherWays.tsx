@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { sendingApi } from '../../../services/api/sending.api';
 import { copyText } from '../../../services/device/clipboard';
 import { openPage } from '../../../services/device/links';
+import { useCan } from '../../../services/session';
 import { useOnline } from '../../../services/sync';
 import {
   BigAmount,
   Card,
+  confirm,
   ListRow,
   notify,
   QrCode,
@@ -27,6 +29,7 @@ export function OtherWays({
 }) {
   const { id } = document;
   const online = useOnline();
+  const isOffice = useCan('seeAllInvoices');
   const [showsCode, setShowsCode] = useState(false);
   const url = link?.url ?? '';
   // The rows hold their place while the link is on its way.
@@ -42,6 +45,21 @@ export function OtherWays({
     if (!(await copyText(url))) return showCode();
     notify('Link copied');
     await noteHandedOver(id);
+  }
+
+  async function replaceLink() {
+    const isSure = await confirm({
+      title: 'Replace the link?',
+      message:
+        'The old one stops working for everyone who has it. Send the customer the new one.',
+      confirmLabel: 'Replace',
+      tone: 'danger',
+      icon: 'unlink-outline',
+    });
+    if (!isSure) return;
+    await sendingApi.withdrawLink(id);
+    await link?.retry();
+    notify('Link replaced');
   }
 
   return (
@@ -88,6 +106,14 @@ export function OtherWays({
             chevron={false}
             disabled={!link.staffUrl}
             onPress={() => openPage(link.staffUrl ?? '')}
+          />
+        )}
+        {online && isOffice && !!url && (
+          <ListRow
+            icon="unlink-outline"
+            title="Replace the link"
+            chevron={false}
+            onPress={replaceLink}
           />
         )}
       </Card>

@@ -99,8 +99,12 @@ export class TestDevice {
       },
       secureStore: {
         get: alive(() => this.keystore),
-        set: alive(token => void (this.keystore = token)),
-        clear: alive(() => void (this.keystore = null)),
+        set: alive(token => {
+          this.keystore = token;
+        }),
+        clear: alive(() => {
+          this.keystore = null;
+        }),
       },
       openTabChannel: (name, onMessage) => {
         const tab = { name, onMessage };
@@ -111,7 +115,9 @@ export class TestDevice {
               other =>
                 other !== tab && other.name === name && other.onMessage(),
             ),
-          close: () => void this.tabs.delete(tab),
+          close: () => {
+            this.tabs.delete(tab);
+          },
         };
       },
       name: () => 'Test device',

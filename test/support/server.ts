@@ -28,9 +28,9 @@ export function serverForThisFile(
   settings?: Record<string, string>,
 ): TestServer {
   const server = {} as TestServer;
-  beforeAll(
-    async () => void Object.assign(server, await startTestServer(settings)),
-  );
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(settings));
+  });
   afterAll(() => server.close());
   return server;
 }

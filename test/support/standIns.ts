@@ -14,7 +14,9 @@ export const connectStandIns = (
 /** For Jest: one set for the whole file, emptied and back to normal before each test. */
 export function standInsForThisFile(): StandIns {
   const standIns = {} as StandIns;
-  beforeAll(async () => void Object.assign(standIns, await startStandIns()));
+  beforeAll(async () => {
+    Object.assign(standIns, await startStandIns());
+  });
   beforeEach(() => standIns.reset());
   afterAll(() => standIns.close());
   return standIns;

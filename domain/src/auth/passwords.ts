@@ -5,7 +5,14 @@ export const anyPassword = z
   .min(1, 'Required.')
   .max(200, 'Use at most 200 characters.');
 
-export const newPassword = anyPassword.min(8, 'Use at least 8 characters.');
+const shortestPassword = 8;
+
+export const newPassword = anyPassword.min(
+  shortestPassword,
+  `Use at least ${shortestPassword} characters.`,
+);
+
+export const newPasswordHint = `At least ${shortestPassword} characters.`;
 
 export const setPasswordInput = z.object({ password: newPassword });
 

@@ -4,6 +4,7 @@ import {
   distinct,
   field,
   ownUnless,
+  sortedBy,
   type RowOf,
   type Rows,
 } from '../core';
@@ -59,6 +60,9 @@ export const Address = defineEntity({
   directory: true,
 });
 export type Address = RowOf<typeof Address>;
+
+export const addressesOf = (rows: Rows, customerId: string) =>
+  sortedBy(rows.where(Address, 'customerId', customerId), ({ line }) => line);
 
 export const applianceFields = {
   addressId: field.id,

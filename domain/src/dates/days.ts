@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { addMs, msPerDay, msPerMinute } from './durations';
+import { addMs, msPerDay, msPerMinute } from './instants';
 
 // A day is `YYYY-MM-DD` on the shop's own calendar. An instant is an ISO time in UTC.
 

@@ -1,4 +1,4 @@
 export * from './days';
-export * from './durations';
+export * from './instants';
 export * from './periods';
 export * from './words';

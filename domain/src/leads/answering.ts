@@ -1,7 +1,7 @@
 import { isConnected, isSwitchedOn } from '../addons';
 import { raiseAlert } from '../alerts';
 import { derivedId, field, type Change } from '../core';
-import { formatTimeOf, msPerHour } from '../dates';
+import { formatTimeOf, msPerHour, notAfter } from '../dates';
 import { formatPhone } from '../phones';
 import { isOpenAt, shopOf } from '../shop';
 import {
@@ -184,7 +184,7 @@ export function takePhoneEvent(
     conversationId: conversation.id,
     status: isCall ? 'missedCall' : 'received',
     body: isCall ? '' : withoutBilling(field.clipped(event.body, longestText)),
-    at: at < change.at ? at : change.at,
+    at: notAfter(change.at, at),
   });
   if (isCall) takeMissedCall(change, conversation, entry, at);
   else takeText(change, conversation, entry);

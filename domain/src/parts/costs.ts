@@ -9,6 +9,7 @@ import {
   whenChanged,
   type RowOf,
 } from '../core';
+import { notAfter } from '../dates';
 
 /** What each one cost on one purchase. With a quantity of zero it is only a quote. */
 export const PartCost = defineEntity({
@@ -79,7 +80,7 @@ export const addPartCost = defineRule({
   apply(change, { at, ...cost }) {
     change.insert(PartCost, {
       ...cost,
-      at: at && at < change.at ? at : change.at,
+      at: notAfter(change.at, at),
     });
   },
 });

@@ -22,7 +22,6 @@ import {
   PartMovement,
   partsMatching,
   Refusal,
-  rulebook,
   stockEffect,
   sumOf,
   trayOf,

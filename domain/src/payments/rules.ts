@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { can } from '../access';
 import { formatMoney } from '../amounts';
-import { defineRule, field, type Change } from '../core';
+import { defineRule, field, invalid, type Change } from '../core';
+import { notAfter } from '../dates';
 import {
   describeDocument,
   Document,
@@ -100,7 +101,7 @@ export const recordPayment = defineRule({
     const isUnwitting = input.recordedOffline && lostPermissionLately(change);
     if (!isUnwitting) demandAtTheTime(change, 'takePayments');
     const document = change.find(Document, input.documentId);
-    const at = input.at && input.at < change.at ? input.at : change.at;
+    const at = notAfter(change.at, input.at);
     const payment = change.insert(Payment, {
       ...input,
       documentId: document?.id ?? null,

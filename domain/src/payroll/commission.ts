@@ -23,7 +23,7 @@ export const isOnCommission = (wage: Wage | undefined) =>
   wage?.payType === 'salaryPlusCommission' ||
   (wage?.payType === 'hourly' && wage.earnsCommission);
 
-const dayDone = (rows: Rows, job: Job) =>
+const lastDayWorked = (rows: Rows, job: Job) =>
   rows
     .where(Visit, 'jobId', job.id)
     .filter(visit => visit.outcome === 'completed')
@@ -81,7 +81,7 @@ function commissionOn(calendar: PayCalendar, jobId: string): Reckoning[] {
   const due = laborMoves(calendar, bills).flatMap(move =>
     earnedBy(calendar, job, move),
   );
-  const doneOn = dayDone(rows, job);
+  const doneOn = lastDayWorked(rows, job);
   if (due.length + paid.length === 0) return [];
 
   const fresh = due

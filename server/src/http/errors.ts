@@ -58,7 +58,10 @@ export const answerErrors =
         'Something went wrong on the server. Try again.',
       );
     }
-    if (response.headersSent) return void response.destroy();
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
 
     if (refusal instanceof TooManyRequests)
       response.set('Retry-After', String(refusal.retryAfterSeconds));

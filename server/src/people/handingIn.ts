@@ -4,6 +4,7 @@ import {
   field,
   HandIn,
   mostItemsHandedIn,
+  notAfter,
   outboxItemInput,
   receiveHandIn,
   type OutboxItem,
@@ -56,7 +57,7 @@ export const handInQueue = publicRoute({
       .flatMap(item => outboxItemInput.safeParse(item).data ?? [])
       .map(item => ({
         ...item,
-        updatedAt: item.updatedAt < now ? item.updatedAt : now,
+        updatedAt: notAfter(now, item.updatedAt),
       }));
     const applied = await asShop(services.database, user.shopId, sql =>
       appliedAmong(sql, sent),

@@ -12,7 +12,7 @@ import { idsOf, membersOf, parentOf, rootsOf, type Selection } from './groups';
 import type { Loader } from './loader';
 
 /** Sends whole groups out again. With `withdraw`, devices that may no longer see them drop them. */
-async function reissue(
+async function resend(
   commit: Commit,
   roots: Selection,
   { withdraw = false } = {},
@@ -80,15 +80,15 @@ export async function wakeGroups(
       commit.sql,
       select(change => touchesShelf(loader, change)),
     )) {
-      await reissue(commit, roots);
-      await reissue(commit, await shelvedCompanions(commit, roots));
+      await resend(commit, roots);
+      await resend(commit, await shelvedCompanions(commit, roots));
     }
 
     const isRebonded = ({ before, after }: RowChange) =>
       !!after && bondOf(entity, before) !== bondOf(entity, after);
-    await reissue(commit, await shelvedCompanions(commit, select(isRebonded)));
+    await resend(commit, await shelvedCompanions(commit, select(isRebonded)));
     // A job that moves to another appliance leaves one history and joins another.
-    await reissue(
+    await resend(
       commit,
       select(change => !!change.before && isRebonded(change)),
       { withdraw: true },

@@ -1,6 +1,7 @@
 import {
   checked,
   limits,
+  notAfter,
   outboxItemInput,
   Refusal,
   rulebook,
@@ -77,7 +78,7 @@ export class Verdict {
     const occasion = {
       id,
       actor: this.author,
-      at: updatedAt < this.now ? updatedAt : this.now,
+      at: notAfter(this.now, updatedAt),
       arrivedAt: this.now,
       onServer: true,
     };

@@ -3,14 +3,12 @@ import {
   type AccountingReport,
   type Period,
 } from '@pilotlight/domain';
-import { api } from '.';
-import { saveDownload } from '../device/files';
+import { downloadAs } from './download';
 
 export const accountingApi = {
   download: (report: AccountingReport, period: Period) =>
-    api.authorized(
+    downloadAs(
       `/accounting/${report}?from=${period.from}&to=${period.to}`,
-      request =>
-        saveDownload({ ...request, name: accountingFileName(report, period) }),
+      accountingFileName(report, period),
     ),
 };

@@ -1,10 +1,6 @@
 import { exportFileName } from '@pilotlight/domain';
-import { api } from '.';
-import { saveDownload } from '../device/files';
+import { downloadAs } from './download';
 
 export const exportsApi = {
-  download: (today: string) =>
-    api.authorized('/export', request =>
-      saveDownload({ ...request, name: exportFileName(today) }),
-    ),
+  download: (today: string) => downloadAs('/export', exportFileName(today)),
 };

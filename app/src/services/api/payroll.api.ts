@@ -1,6 +1,6 @@
 import { payrollFileName, type Payroll, type Period } from '@pilotlight/domain';
 import { api } from '.';
-import { saveDownload } from '../device/files';
+import { downloadAs } from './download';
 
 export const payrollApi = {
   preview: ({ from, to }: Period, signal?: AbortSignal) =>
@@ -10,8 +10,8 @@ export const payrollApi = {
     api.post<Payroll>('/payroll/runs', { from, to, grossCents }),
 
   download: (period: Period) =>
-    api.authorized(
+    downloadAs(
       `/payroll/csv?from=${period.from}&to=${period.to}`,
-      request => saveDownload({ ...request, name: payrollFileName(period) }),
+      payrollFileName(period),
     ),
 };

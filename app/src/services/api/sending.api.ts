@@ -5,7 +5,7 @@ import {
   type SendRequest,
 } from '@pilotlight/domain';
 import { api } from '.';
-import { saveDownload } from '../device/files';
+import { downloadAs } from './download';
 
 export const sendingApi = {
   send: (documentId: string, request: SendRequest) =>
@@ -20,7 +20,5 @@ export const sendingApi = {
   markSent: (documentId: string) =>
     api.post(`/documents/${documentId}/link`, { sent: true }),
   downloadPdf: (document: Document) =>
-    api.authorized(`/documents/${document.id}/pdf`, request =>
-      saveDownload({ ...request, name: pdfFileName(document) }),
-    ),
+    downloadAs(`/documents/${document.id}/pdf`, pdfFileName(document)),
 };

@@ -32,10 +32,9 @@ export class Workspace {
   /** Call once the store is open. */
   async goLive() {
     const { store, loop, device } = this;
-    const tabs = device.openTabChannel(
-      `outbox/${store.person.id}`,
-      () => void store.rereadOutbox().then(() => loop.push()),
-    );
+    const tabs = device.openTabChannel(`outbox/${store.person.id}`, () => {
+      void store.rereadOutbox().then(() => loop.push());
+    });
     this.cleanUps.push(() => tabs.close());
     store.onOutboxWritten = () => {
       tabs.post();

@@ -1,4 +1,8 @@
-import { usualHours, type signUpInput } from '@pilotlight/domain';
+import {
+  newPasswordHint,
+  usualHours,
+  type signUpInput,
+} from '@pilotlight/domain';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import {
@@ -40,7 +44,7 @@ export function OwnerFields({ control }: Props) {
           name="password"
           label="Password"
           kind="newPassword"
-          hint="At least 8 characters."
+          hint={newPasswordHint}
         />
       </Card>
     </Section>

@@ -1,5 +1,6 @@
 import {
   invitationCodeInput,
+  newPasswordHint,
   setPasswordInput,
   type Invitee,
 } from '@pilotlight/domain';
@@ -96,7 +97,7 @@ function ChoosePassword({ code, name, email, shopName }: Invited) {
         name="password"
         label="Choose a password"
         kind="newPassword"
-        hint="At least 8 characters."
+        hint={newPasswordHint}
         onEnter={submit}
       />
       <SubmitButton form={form} label="Join" onPress={submit} />

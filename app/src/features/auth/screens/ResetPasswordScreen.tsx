@@ -1,5 +1,6 @@
 import {
   forgottenPasswordInput,
+  newPasswordHint,
   resetMinutes,
   resetPasswordInput,
 } from '@pilotlight/domain';
@@ -89,7 +90,7 @@ function EnterCode({ email }: { email: string }) {
         name="password"
         label="New password"
         kind="newPassword"
-        hint="At least 8 characters. Your other devices are signed out."
+        hint={`${newPasswordHint} Your other devices are signed out.`}
         onEnter={submit}
       />
       <SubmitButton form={form} label="Save and sign in" onPress={submit} />

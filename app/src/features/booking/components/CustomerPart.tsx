@@ -1,4 +1,4 @@
-import { Address, formatPhone, sortedBy } from '@pilotlight/domain';
+import { addressesOf, formatPhone } from '@pilotlight/domain';
 import { get } from 'react-hook-form';
 import { useRows } from '../../../services/sync';
 import {
@@ -88,11 +88,7 @@ function AddressChoice({
 }) {
   const { form, where, address, pickAddress } = booking;
   const addresses = useRows(
-    rows =>
-      sortedBy(
-        rows.where(Address, 'customerId', customerId),
-        ({ line }) => line,
-      ),
+    rows => addressesOf(rows, customerId),
     [customerId],
   );
   return (

@@ -1,4 +1,4 @@
-import { Address, sortedBy } from '@pilotlight/domain';
+import { Address, addressesOf } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRows } from '../../../services/sync';
 import { Card, ListRow, Section } from '../../../shared/components';
@@ -14,11 +14,7 @@ export function Addresses({ customerId, mayEdit }: Props) {
   const [sheet, setSheet] = useState<{ address?: Address }>();
   const add = mayEdit ? () => setSheet({}) : undefined;
   const addresses = useRows(
-    rows =>
-      sortedBy(
-        rows.where(Address, 'customerId', customerId),
-        ({ line }) => line,
-      ),
+    rows => addressesOf(rows, customerId),
     [customerId],
   );
 

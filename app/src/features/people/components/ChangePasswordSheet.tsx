@@ -1,4 +1,4 @@
-import { changePasswordInput } from '@pilotlight/domain';
+import { changePasswordInput, newPasswordHint } from '@pilotlight/domain';
 import { accountApi } from '../../../services/api/account.api';
 import {
   FormSheet,
@@ -41,7 +41,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
         name="password"
         label="New password"
         kind="newPassword"
-        hint="At least 8 characters. Your other devices are signed out."
+        hint={`${newPasswordHint} Your other devices are signed out.`}
         onEnter={submit}
       />
     </FormSheet>

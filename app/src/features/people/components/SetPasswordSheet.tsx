@@ -1,4 +1,9 @@
-import { firstName, setPasswordInput, type User } from '@pilotlight/domain';
+import {
+  firstName,
+  newPasswordHint,
+  setPasswordInput,
+  type User,
+} from '@pilotlight/domain';
 import { peopleApi } from '../../../services/api/people.api';
 import {
   FormSheet,
@@ -41,7 +46,7 @@ export function SetPasswordSheet({
         name="password"
         label="New password"
         kind="newPassword"
-        hint="At least 8 characters. Their devices are signed out, and send any unsent work once they sign in again."
+        hint={`${newPasswordHint} Their devices are signed out, and send any unsent work once they sign in again.`}
         onEnter={submit}
       />
     </FormSheet>

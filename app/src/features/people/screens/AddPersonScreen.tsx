@@ -2,6 +2,7 @@ import {
   firstName,
   invitationDays,
   newcomerForm,
+  newPasswordHint,
   roleHints,
   type Invitation,
   type User,
@@ -135,7 +136,7 @@ export default function AddPersonScreen({
             name="password"
             label="Password"
             kind="newPassword"
-            hint="At least 8 characters. They can change it later."
+            hint={`${newPasswordHint} They can change it later.`}
             onEnter={submit}
           />
         )}

@@ -1,20 +1,14 @@
-import {
-  claimFields,
-  editClaim,
-  field,
-  type WarrantyClaim,
-} from '@pilotlight/domain';
+import { editClaim, type WarrantyClaim } from '@pilotlight/domain';
 import { useState } from 'react';
-import * as z from 'zod';
+import { FormProvider } from 'react-hook-form';
 import {
   Card,
   FormSheet,
   Text,
-  TextField,
   useDraftForm,
 } from '../../../shared/components';
 import { saveChanges } from '../../../shared/utils/saveChanges';
-import { UsualProviders } from './UsualProviders';
+import { ProviderFields, providerInput } from './ProviderFields';
 
 interface Props {
   claim: WarrantyClaim;
@@ -23,11 +17,9 @@ interface Props {
   onClose: () => void;
 }
 
-const schema = z.object({ provider: field.name, claimNo: claimFields.claimNo });
-
 export function ClaimSheet({ claim, submits, onClose }: Props) {
   const [opened] = useState(claim);
-  const form = useDraftForm({ schema, defaultValues: opened });
+  const form = useDraftForm({ schema: providerInput, defaultValues: opened });
   const submit = form.submit(values =>
     saveChanges(
       editClaim,
@@ -50,24 +42,9 @@ export function ClaimSheet({ claim, submits, onClose }: Props) {
         </Text>
       )}
       <Card gap="lg">
-        <TextField
-          control={form.control}
-          name="provider"
-          label="Provider"
-          kind="name"
-        />
-        <UsualProviders
-          value={form.watch('provider')}
-          onChange={name => form.setValue('provider', name)}
-        />
-        <TextField
-          control={form.control}
-          name="claimNo"
-          label="Claim number"
-          kind="code"
-          optional
-          onEnter={submit}
-        />
+        <FormProvider {...form}>
+          <ProviderFields onEnter={submit} />
+        </FormProvider>
       </Card>
     </FormSheet>
   );

@@ -1,9 +1,7 @@
 import {
   claimableLines,
-  claimFields,
   claimLineIds,
   describeDocument,
-  field,
   formatMoney,
   lineCents,
   lineName,
@@ -13,7 +11,7 @@ import {
   type Document,
 } from '@pilotlight/domain';
 import { useState } from 'react';
-import * as z from 'zod';
+import { FormProvider } from 'react-hook-form';
 import { newId, save, useRows } from '../../../services/sync';
 import {
   AmountRow,
@@ -22,20 +20,17 @@ import {
   FormSheet,
   Labelled,
   Notice,
-  TextField,
   useDraftForm,
 } from '../../../shared/components';
 import { InvoicePicker } from './InvoicePicker';
-import { UsualProviders } from './UsualProviders';
+import { ProviderFields, providerInput } from './ProviderFields';
 
 interface Props {
   onAdded: (claimId: string) => void;
   onClose: () => void;
 }
 
-const schema = z.object({
-  provider: field.name,
-  claimNo: claimFields.claimNo,
+const schema = providerInput.extend({
   lineIds: claimLineIds,
 });
 
@@ -80,7 +75,7 @@ function ClaimForm({
       lineIds: (covered.length > 0 ? covered : claimable).map(line => line.id),
     },
   });
-  const { provider, lineIds } = form.watch();
+  const { lineIds } = form.watch();
   const billedIds = lineIds.filter(id => !covered.some(line => line.id === id));
   const isAlreadyPaid =
     worthOf(invoice, lines, billedIds) > Math.max(0, invoice.balanceCents);
@@ -102,23 +97,9 @@ function ClaimForm({
       onClose={onClose}
     >
       <Card gap="lg">
-        <TextField
-          control={form.control}
-          name="provider"
-          label="Provider"
-          kind="name"
-        />
-        <UsualProviders
-          value={provider}
-          onChange={name => form.setValue('provider', name)}
-        />
-        <TextField
-          control={form.control}
-          name="claimNo"
-          label="Claim number"
-          kind="code"
-          optional
-        />
+        <FormProvider {...form}>
+          <ProviderFields />
+        </FormProvider>
       </Card>
       <Card>
         <Labelled

@@ -5,6 +5,7 @@ import { queued, type Account } from '../../test/support/account';
 export class Ledger {
   private author: Account | undefined;
   private items: Intent[] = [];
+  private readonly renewedAt = new Map<Account, number>();
 
   async record(author: Account, at: string, intents: Intent[]) {
     if (
@@ -19,7 +20,10 @@ export class Ledger {
   async flush() {
     if (!this.author || this.items.length === 0) return;
     // Ten years of work take longer to send than a token lasts.
-    if (this.items.length > limits.batchItems / 2) await this.author.refresh();
+    if (Date.now() - (this.renewedAt.get(this.author) ?? 0) > 60_000) {
+      this.renewedAt.set(this.author, Date.now());
+      await this.author.refresh();
+    }
     await this.author.save(...this.items.splice(0));
   }
 }

@@ -118,6 +118,19 @@ describe('searching', () => {
   });
 });
 
+test('a search that stops early gives the start of the whole one, and misleads no later one', () => {
+  const { directory } = shopWithPeople();
+  for (const most of [1, 2, 3]) {
+    for (const query of ['', 'a', 'an', 'm', 's', 'st', '1', '16', 'o']) {
+      const whole = names(shopWithPeople().directory.search(query));
+      expect(names(directory.search(query, most))).toEqual(
+        whole.slice(0, most),
+      );
+      expect(names(directory.search(query))).toEqual(whole);
+    }
+  }
+});
+
 describe('following changes', () => {
   test('gives what a new directory would, after any edits', () => {
     const words = fc.constantFrom('Abe', 'Zoe', 'Oak', 'Peña');

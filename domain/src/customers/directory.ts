@@ -72,24 +72,12 @@ export class CustomerDirectory {
   }
 
   /** Those who have every word of the query: first in their name, then at the start of any word, then anywhere. */
-  search(query: string): Customer[] {
+  search(query: string, most = Infinity): Customer[] {
     this.file();
-    if (!query.trim()) return this.inOrder.map(entry => entry.customer);
-    const terms = searchTerms(query).sort(
-      (one, other) => other.length - one.length,
-    );
-    const starts = terms.map(term => ` ${term}`);
-    const named: Customer[] = [];
-    const close: Customer[] = [];
-    const loose: Customer[] = [];
-    for (const entry of this.containing(terms)) {
-      if (hasAll(entry.name, starts)) named.push(entry.customer);
-      else
-        (hasAll(this.textOf(entry), starts) ? close : loose).push(
-          entry.customer,
-        );
-    }
-    return named.concat(close, loose);
+    const found = query.trim()
+      ? this.ranked(searchTerms(query), most)
+      : this.inOrder;
+    return found.slice(0, most).map(entry => entry.customer);
   }
 
   /** Those who have each of these plain words, whole. */
@@ -127,14 +115,30 @@ export class CustomerDirectory {
       this.inOrder = merged(this.inOrder, added.sort(byName));
   }
 
-  /** Another keystroke can only narrow a search, so it looks through the last one's findings alone. */
-  private containing(terms: string[]): Entry[] {
+  private ranked(terms: string[], most: number): Entry[] {
+    terms.sort((one, other) => other.length - one.length);
+    const starts = terms.map(term => ` ${term}`);
+    // Another keystroke can only narrow a search, so it looks through the last one's findings alone.
     const last = this.lastSearch;
     const among =
       last && hasAll(terms.join(' '), last.terms) ? last.found : this.inOrder;
-    const found = among.filter(entry => hasAll(this.textOf(entry), terms));
-    this.lastSearch = { terms, found };
-    return found;
+
+    const found: Entry[] = [];
+    const named: Entry[] = [];
+    const close: Entry[] = [];
+    const loose: Entry[] = [];
+    for (const entry of among) {
+      if (named.length >= most) break;
+      if (close.length >= most && !hasAll(entry.name, starts)) continue;
+      const text = this.textOf(entry);
+      if (!hasAll(text, terms)) continue;
+      found.push(entry);
+      if (!hasAll(text, starts)) loose.push(entry);
+      else (hasAll(entry.name, starts) ? named : close).push(entry);
+    }
+    const isWhole = Math.max(named.length, close.length) < most;
+    if (isWhole) this.lastSearch = { terms, found };
+    return named.concat(close, loose);
   }
 
   private textOf(entry: Entry): string {

@@ -40,7 +40,7 @@ export function CustomerSearch({
   onAdd,
   exceptId,
 }: Props) {
-  const found = useCustomerSearch(query);
+  const { found, isAll } = useCustomerSearch(query);
   const mayAdd = useCan('dispatch') && !!onAdd;
   const typed = query.trim();
   const offered = found.filter(
@@ -87,7 +87,8 @@ export function CustomerSearch({
       )}
       {unseen > 0 && (
         <Text variant="caption" tone="muted" align="center">
-          Keep typing to search the other {formatCount(unseen)}.
+          Keep typing to search the{' '}
+          {isAll ? `other ${formatCount(unseen)}` : 'rest'}.
         </Text>
       )}
     </Stack>

@@ -34,7 +34,15 @@ export function useDirectory() {
   return current;
 }
 
-export function useCustomerSearch(query: string) {
+/** Nobody reads further than this, and a search that may stop here is several times quicker. */
+const mostFound = 500;
+
+export function useCustomerSearch(query: string, wantsAll = false) {
   const current = useDirectory();
-  return useMemo(() => current.directory.search(query), [current, query]);
+  const most = wantsAll ? Infinity : mostFound;
+  const found = useMemo(
+    () => current.directory.search(query, most),
+    [current, query, most],
+  );
+  return { found, isAll: found.length < most };
 }

@@ -7,6 +7,7 @@ import {
   IconButton,
   ListScreen,
   SplitView,
+  Text,
   useSplitSelection,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -23,7 +24,10 @@ export default function CustomersScreen({
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<'active' | 'archived'>('active');
   const [adding, setAdding] = useState(false);
-  const found = useCustomerSearch(query);
+  const { found, isAll } = useCustomerSearch(
+    query,
+    shelf === 'archived' || !query.trim(),
+  );
   const shelves = useMemo(
     () => ({
       active: found.filter(({ archived }) => !archived),
@@ -60,12 +64,12 @@ export default function CustomersScreen({
           {
             value: 'active',
             label: 'Active',
-            count: shelves.active.length,
+            count: isAll ? shelves.active.length : undefined,
           },
           {
             value: 'archived',
             label: 'Archived',
-            count: shelves.archived.length,
+            count: isAll ? shelves.archived.length : undefined,
           },
         ],
       }}
@@ -79,7 +83,16 @@ export default function CustomersScreen({
           <CustomerRow customer={customer} query={query} />
         </Card>
       )}
-      listFooter={add && !!query.trim() && <Button variant="quiet" {...add} />}
+      listFooter={
+        <>
+          {!isAll && (
+            <Text variant="caption" tone="muted" align="center">
+              More customers match. Keep typing to find them.
+            </Text>
+          )}
+          {add && !!query.trim() && <Button variant="quiet" {...add} />}
+        </>
+      }
       empty={{
         icon: 'people-outline',
         title: 'No customers yet',

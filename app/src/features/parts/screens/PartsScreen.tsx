@@ -31,12 +31,9 @@ const shelves: Record<Shelf, (part: Part) => boolean> = {
   Archived: part => part.archived,
 };
 
-const pageSize = 30;
-
 export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<Shelf>('All');
-  const [shown, setShown] = useState(pageSize);
   const [adding, setAdding] = useState(false);
   const { selectedId, open } = useSplitSelection(partId =>
     navigation.navigate('Part', { partId }),
@@ -45,11 +42,6 @@ export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   const parts = found.filter(shelves[shelf]);
   const waiting = useRows(rows => openBackorders(rows).length, []);
   const ready = useRows(rows => jobsReadyToBook(rows).length, []);
-
-  function search(text: string) {
-    setQuery(text);
-    setShown(pageSize);
-  }
 
   function show(part: Part) {
     setAdding(false);
@@ -67,7 +59,7 @@ export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
           onPress={() => setAdding(true)}
         />
       }
-      search={{ ...searchWords, value: query, onChange: search }}
+      search={{ ...searchWords, value: query, onChange: setQuery }}
       filter={{
         label: 'Show',
         value: shelf,
@@ -97,8 +89,7 @@ export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
           </Card>
         )
       }
-      items={parts.slice(0, shown)}
-      onEndReached={() => setShown(Math.min(shown, parts.length) + pageSize)}
+      items={parts}
       renderItem={part => (
         <Card rows selected={part.id === selectedId}>
           <PartRow warns part={part} onPress={() => open(part.id)} />

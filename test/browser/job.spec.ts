@@ -132,7 +132,7 @@ test(
 );
 
 test(
-  'a job needs parts, is booked again, and is finished into its invoice',
+  'a job needs an unlisted part, keeps the note left in its box, is booked again, and is finished into its invoice',
   phone,
   async ({ shop, open }) => {
     const { tech, id, path } = await aJob(shop);
@@ -141,10 +141,25 @@ test(
     await press(page, 'Edit appliance');
     await fill(dialog(page), { Serial: 'CX900' });
     await press(dialog(page), 'Save appliance');
+    await fill(page, { 'New note': 'Pump is seized' });
+    await press(page, 'New estimate');
+    await press(page, 'Add part');
+    await dialog(page).getByRole('searchbox').fill('Drain pump W105');
+    await press(dialog(page), 'Not on the list');
+    await fill(dialog(page), { Price: '78.50' });
+    await press(dialog(page), 'Add to estimate');
+    await expect(dialog(page)).toBeHidden();
+    await press(page, 'Back');
     await press(page, 'Needs parts');
+    await press(dialog(page), 'Wait for parts');
+    await expect(button(page, 'Go to My Day')).toBeVisible();
 
     const office = await open(await shop.hire('office'), path);
     await expect(section(office, 'Appliance')).toContainText('CX900');
+    await expect(section(office, 'Notes')).toContainText('Pump is seized');
+    await expect(summary(office)).toContainText(
+      'Parts needed: Drain pump W105',
+    );
     await press(office, 'Book return visit');
     await tap(
       office

@@ -412,6 +412,22 @@ describe('suggested slots', () => {
     ]);
   });
 
+  it('send back whoever was there before, unless that is a long wait', () => {
+    const job = book({ techId: ben });
+    save(editJob.with({ id: job.id, status: 'NeedsParts' }));
+    const names = search => suggest(search).map(slot => slot.techName);
+    expect(names({ job: row(job) })).toEqual(['Ben', 'Ben', 'Ben']);
+    expect(suggest({ knownTo: ben })[0]).toMatchObject({
+      techName: 'Ben',
+      reason: expect.stringMatching(/^Was there before/),
+    });
+
+    for (const date of [monday, tuesday, wednesday]) {
+      off(ben, date);
+    }
+    expect(names({ job: row(job) })[0]).toBe('Ana');
+  });
+
   it('skip closed days, and the afternoon of a half day', () => {
     changeShop({
       hoursJson: JSON.stringify([

@@ -8,8 +8,10 @@ import {
 } from '../jobs';
 import type { Point } from '../route';
 import { shopOf } from '../shop';
+import { factLine } from '../words';
 import { bookingsOn, techDaysOf, type Lane, type TechDay } from './capacity';
 import { addedMiles, costOfLane } from './detour';
+import { awaitsRebooking } from './moves';
 import {
   isSameLane,
   isSameWindow,
@@ -24,6 +26,8 @@ export interface SlotSearch {
   point: Point | null;
   /** The job, when it is being moved. Its own lane is never suggested. */
   job?: Job;
+  /** Who has been there before, as for a recall. For a return visit it is the job's own technician. */
+  knownTo?: string | null;
 }
 
 export interface SuggestedSlot extends DayWindow {
@@ -40,6 +44,8 @@ const mostDaysAhead = 60;
 const leadTimeMs = msPerHour;
 /** The extra driving that is worth it to come one window sooner. */
 const waitMiles = 2;
+/** The extra driving that is worth it to send back the person who found the fault. */
+const samePersonMiles = 10;
 
 function reasonFor({ room, capacity }: Lane, miles: number | null): string {
   const free = `${room} of ${capacity} free`;
@@ -53,7 +59,7 @@ function bestLane(
   rows: Rows,
   days: TechDay[],
   window: ArrivalWindow,
-  { point, job }: SlotSearch,
+  { point, job, knownTo }: SlotSearch,
 ) {
   const options = days
     .filter(
@@ -61,7 +67,9 @@ function bestLane(
     )
     .map(day => {
       const miles = addedMiles(rows, day, window, point);
-      return { lane: day[window], miles, cost: costOfLane(day[window], miles) };
+      const lane = day[window];
+      const handover = knownTo && knownTo !== lane.techId ? samePersonMiles : 0;
+      return { lane, miles, cost: costOfLane(lane, miles) + handover };
     });
   return sortedBy(options, option => option.cost)[0];
 }
@@ -72,11 +80,14 @@ function bestLane(
  */
 export function suggestSlots(rows: Rows, search: SlotSearch): SuggestedSlot[] {
   const { now, job } = search;
+  const knownTo = job?.status === 'NeedsParts' ? job.techId : search.knownTo;
   const shop = shopOf(rows);
   const today = localDay(now, shop.timezone);
   const soonest = addMs(now, leadTimeMs);
   const expected =
-    job && !isFinished(job) && job.date >= today ? job : undefined;
+    job && !isFinished(job) && !awaitsRebooking(job) && job.date >= today
+      ? job
+      : undefined;
   const found: { lane: Lane; miles: number | null; cost: number }[] = [];
   let wait = 0;
 
@@ -89,7 +100,7 @@ export function suggestSlots(rows: Rows, search: SlotSearch): SuggestedSlot[] {
       const when = { date, window };
       if (!isWindowOpen(shop, when) || isWindowPast(shop, when, soonest))
         continue;
-      const best = bestLane(rows, days, window, search);
+      const best = bestLane(rows, days, window, { ...search, knownTo });
       const isExpected = expected && isSameWindow(expected, when);
       if (best)
         found.push({ ...best, cost: isExpected ? -1 : best.cost + wait });
@@ -105,6 +116,9 @@ export function suggestSlots(rows: Rows, search: SlotSearch): SuggestedSlot[] {
       date: lane.date,
       window: lane.window,
       addedMiles: miles,
-      reason: reasonFor(lane, miles),
+      reason: factLine(
+        lane.techId === knownTo && 'Was there before',
+        reasonFor(lane, miles),
+      ),
     }));
 }

@@ -73,6 +73,7 @@ export const Document = defineEntity({
     depositCents: field.cents.nullable(),
     note: field.text,
     issuedOn: field.day.nullable(),
+    /** Null on an issued invoice that falls due when its job is done. */
     dueOn: field.day.nullable(),
     paymentLinkUrl: z.string().nullable(),
     sentAt: field.instant.nullable(),

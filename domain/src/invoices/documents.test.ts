@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Books, cash, charge } from '../../../test/support/books';
 import { addCustomer } from '../customers';
+import { editJob } from '../jobs';
+import { coverNote } from '../sending';
 import { editShop, shopOf } from '../shop';
 import {
   amountAskedFor,
@@ -8,6 +10,7 @@ import {
   documentMatcher,
   documentToCarryOn,
   invoiceIdFor,
+  isOverdue,
   startDocument,
 } from '.';
 
@@ -23,6 +26,37 @@ test('a draft owes nothing until it is sent or paid, and then falls due by the s
     dueOn: '2027-02-10',
   });
   expect(books.owedCents).toBe(15_400);
+});
+
+test('an accepted repair is not overdue while it waits for parts, and falls due once it is done', () => {
+  const books = new Books();
+  const estimate = books.invoice(undefined, { kind: 'estimate' });
+  const id = invoiceIdFor(estimate.id);
+  const mark = status =>
+    books.add(editJob.with({ id: books.job.id, status }), books.tech);
+  books.edit(estimate.id, { status: 'Accepted' });
+  books.add(cash(id, 5000));
+  mark('NeedsParts');
+  expect(books.owedCents).toBe(10_400);
+  expect(isOverdue(books.document(id), '2027-01-25')).toBe(false);
+
+  books.now = '2027-01-25T18:00:00.000Z';
+  mark('Completed');
+  expect(books.document(id).dueOn).toBe('2027-01-25');
+  expect(isOverdue(books.document(id), '2027-01-26')).toBe(true);
+});
+
+test('a landlord’s message says which home the bill is for', () => {
+  const books = new Books();
+  const customerId = books.add(
+    addCustomer.with({ id: randomUUID(), name: 'Oakline Rentals', phones: [] }),
+  );
+  const lead = ({ id }) =>
+    coverNote(books.rows, books.document(id), { url: null }).lead;
+  expect(lead(books.invoice(undefined, { customerId }))).toContain(
+    '418 Alder St',
+  );
+  expect(lead(books.invoice())).not.toContain('Alder');
 });
 
 test('$154 with $50 paid stays partly paid when sent again, and asks for $104', () => {

@@ -6,7 +6,11 @@ import { LineItem } from './lineItem';
 import { addLine, deleteLine, editLine } from './lineRules';
 import { DocumentCounter } from './numbering';
 import { addPriceItem, editPriceItem, PriceItem } from './priceList';
-import { documentsAreKept, jobsKnowTheirBilling } from './reactions';
+import {
+  documentsAreKept,
+  finishedWorkFallsDue,
+  jobsKnowTheirBilling,
+} from './reactions';
 import { creditsNeedReview, resolveReview, Review } from './review';
 import { editTaxRate, replaceTaxRate, TaxRate } from './taxRates';
 
@@ -47,6 +51,7 @@ export const invoicesFeature: Feature = {
   reactions: [
     documentsAreKept,
     jobsKnowTheirBilling,
+    finishedWorkFallsDue,
     creditsNeedReview,
     ...creditedServiceCallsStayBilled,
   ],

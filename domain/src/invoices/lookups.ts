@@ -1,5 +1,5 @@
 import { percentOf } from '../amounts';
-import { sortedBy, sumOf, type Rows } from '../core';
+import { distinct, sortedBy, sumOf, type Rows } from '../core';
 import { Customer } from '../customers';
 import { isGoods } from './categories';
 import { Document, documentTitle, isOwed } from './document';
@@ -78,6 +78,26 @@ export const blankDraftAmong = (
     other =>
       other.kind === kind && other.status === 'Draft' && other.totalCents === 0,
   );
+
+/** Parts written by hand on a job's unsettled bills. Stock knows nothing of them, so no backorder does. */
+export function partsToOrder(rows: Rows, jobId: string): string[] {
+  return distinct(
+    rows
+      .where(Document, 'jobId', jobId)
+      .filter(
+        document => isUnsettledInvoice(document) || awaitsAnswer(document),
+      )
+      .flatMap(document => linesOf(rows, document.id))
+      .filter(
+        line =>
+          line.kind === 'charge' &&
+          line.category === 'part' &&
+          !line.partId &&
+          line.description,
+      )
+      .map(line => line.description),
+  );
+}
 
 /** The deposits that shops usually ask for: the goods that must be ordered, or half the bill. */
 export function likelyDeposits(document: Document, lines: readonly LineItem[]) {

@@ -1,7 +1,8 @@
 import { conflict, whenChanged } from '../core';
 import { Customer } from '../customers';
-import { Job } from '../jobs';
+import { isFinished, Job } from '../jobs';
 import { Document, isIssuedInvoice } from './document';
+import { dueByTerms } from './standing';
 
 export const documentsAreKept = whenChanged(
   Customer,
@@ -33,5 +34,25 @@ export const jobsKnowTheirBilling = whenChanged(
     change.patch(Job, after.jobId, {
       billing: isInvoiced ? 'invoiced' : 'drafted',
     });
+  },
+);
+
+export const finishedWorkFallsDue = whenChanged(
+  Job,
+  (change, before, after) => {
+    if (
+      !before ||
+      isFinished(before) ||
+      !after ||
+      !isFinished(after) ||
+      after.billing !== 'invoiced'
+    ) {
+      return;
+    }
+    for (const invoice of change.where(Document, 'jobId', after.id)) {
+      if (isIssuedInvoice(invoice) && !invoice.dueOn) {
+        change.patch(Document, invoice.id, { dueOn: dueByTerms(change) });
+      }
+    }
   },
 );

@@ -1,6 +1,7 @@
 import { formatMoney } from '../amounts';
 import { invalid, limits, type Change } from '../core';
 import { addDays } from '../dates';
+import { isFinished, Job } from '../jobs';
 import { shopDay, shopOf } from '../shop';
 import { followDiscount } from './discounts';
 import { Document, type DocumentStatus } from './document';
@@ -54,6 +55,19 @@ export function retotal(change: Change, documentId: string): Document {
   return restate(change, documentId, { totalCents, taxCents });
 }
 
+/** The due date by the shop's terms, counted from this change. */
+export const dueByTerms = (change: Change) =>
+  addDays(shopDay(change, change.at), shopOf(change).termsDays);
+
+/** Work agreed in advance is not late while it is still to be done. */
+function isBilledAhead(
+  change: Change,
+  { jobId, estimateId, depositCents }: Document,
+) {
+  const job = estimateId || depositCents ? change.find(Job, jobId) : undefined;
+  return !!job && !isFinished(job);
+}
+
 /** Takes a draft out into the world: an invoice opens, and an estimate counts as sent. */
 export function issue(change: Change, documentId: string): Document {
   const document = change.get(Document, documentId);
@@ -61,7 +75,9 @@ export function issue(change: Change, documentId: string): Document {
   const issuedOn = shopDay(change, change.at);
   if (document.kind === 'estimate')
     return restate(change, documentId, { status: 'Sent', issuedOn });
-  const dueOn = document.dueOn ?? addDays(issuedOn, shopOf(change).termsDays);
+  const dueOn =
+    document.dueOn ??
+    (isBilledAhead(change, document) ? null : dueByTerms(change));
   return restate(change, documentId, { status: 'Open', issuedOn, dueOn });
 }
 

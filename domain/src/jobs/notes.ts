@@ -4,7 +4,9 @@ import {
   defineRule,
   field,
   ownUnless,
+  sortedBy,
   type RowOf,
+  type Rows,
 } from '../core';
 import { demandWorkOn, leftCrewLately } from './crew';
 import { Job } from './job';
@@ -29,6 +31,22 @@ export const JobNote = defineEntity({
   reach: ownUnless('seeAllJobs'),
 });
 export type JobNote = RowOf<typeof JobNote>;
+
+/** Oldest first. */
+export const notesOf = (rows: Rows, jobId: string) =>
+  sortedBy(rows.where(JobNote, 'jobId', jobId), note => note.at);
+
+const partsLead = 'Parts needed: ';
+
+export const partsNeededNote = (parts: string) => partsLead + parts;
+
+/** While a job waits for parts, the latest note that names them. */
+export function partsAwaited(rows: Rows, job: Job): string | undefined {
+  if (job.status !== 'NeedsParts') return undefined;
+  return notesOf(rows, job.id)
+    .filter(note => note.text.startsWith(partsLead))
+    .pop()?.text;
+}
 
 export const addJobNote = defineRule({
   entity: JobNote,

@@ -141,8 +141,9 @@ export function documentContent(
       `Dated ${formatDate(document.issuedOn ?? shopDay(rows, document.createdAt))}`,
       kind === 'invoice' &&
         document.balanceCents > 0 &&
-        dueOn &&
-        `Due ${formatDate(dueOn)}`,
+        (dueOn
+          ? `Due ${formatDate(dueOn)}`
+          : status !== 'Draft' && 'Due on completion'),
     ),
     headline: headlineSum(document),
     particulars: particularsOf(rows, document),

@@ -1,12 +1,14 @@
 import { isConnected } from '../addons';
 import { formatMoney } from '../amounts';
 import type { Rows } from '../core';
+import { Address } from '../customers';
 import {
   amountAskedFor,
   documentKindLabels,
   documentTitle,
   type Document,
 } from '../invoices';
+import { Job } from '../jobs';
 import { html } from '../markup';
 import { shopOf } from '../shop';
 import type { DocumentContent } from './content';
@@ -24,8 +26,20 @@ export interface CoverNote {
   trace: string;
 }
 
-function estimateWording(estimate: Document) {
-  const priced = `${documentTitle(estimate)} comes to ${formatMoney(estimate.totalCents)}`;
+/** Someone who pays for others, such as a landlord, must be told which home it is for. */
+function titleFor(rows: Rows, document: Document) {
+  const job = rows.find(Job, document.jobId);
+  const site =
+    job &&
+    job.customerId !== document.customerId &&
+    rows.find(Address, job.addressId);
+  return site
+    ? `${documentTitle(document)} (${site.line})`
+    : documentTitle(document);
+}
+
+function estimateWording(estimate: Document, title: string) {
+  const priced = `${title} comes to ${formatMoney(estimate.totalCents)}`;
   if (estimate.status === 'Accepted')
     return {
       lead: `${priced}, and has been accepted.`,
@@ -43,10 +57,10 @@ function estimateWording(estimate: Document) {
 
 function invoiceWording(
   invoice: Document,
+  title: string,
   asReceipt: boolean,
   takesCards: boolean,
 ) {
-  const title = documentTitle(invoice);
   const { paidCents, balanceCents } = invoice;
   if (balanceCents <= 0)
     return {
@@ -80,13 +94,19 @@ export function coverNote(
   const isEstimate = document.kind === 'estimate';
   const asReceipt =
     document.paidCents > 0 && (receipt || document.balanceCents <= 0);
+  const title = titleFor(rows, document);
   const { lead, label } = isEstimate
-    ? estimateWording(document)
-    : invoiceWording(document, asReceipt, isConnected(rows, 'cardProcessor'));
-  const title = documentTitle(document);
+    ? estimateWording(document, title)
+    : invoiceWording(
+        document,
+        title,
+        asReceipt,
+        isConnected(rows, 'cardProcessor'),
+      );
+  const plainTitle = documentTitle(document);
   const noun = documentKindLabels[document.kind];
   return {
-    subject: `${asReceipt ? `Receipt for ${title.toLowerCase()}` : title} from ${name}`,
+    subject: `${asReceipt ? `Receipt for ${plainTitle.toLowerCase()}` : plainTitle} from ${name}`,
     lead,
     link: url ? { label, url } : null,
     text: url ? `${name}: ${lead} ${label}: ${url}` : `${name}: ${lead}`,

@@ -1,6 +1,6 @@
 import { centsIn, formatMoney, shareOf } from '../amounts';
 import { derivedId, invalid, type Change } from '../core';
-import { addDays } from '../dates';
+
 import {
   appendLine,
   Document,
@@ -12,8 +12,9 @@ import {
   spread,
   totalsOf,
   type PricedLine,
+  dueByTerms,
 } from '../invoices';
-import { shopDay, shopOf } from '../shop';
+import { shopDay } from '../shop';
 import { claimedLines, WarrantyClaim, type ClaimStatus } from './claim';
 import { redraftClaims } from './drafts';
 
@@ -110,7 +111,7 @@ function settleUnpaid(change: Change, claim: WarrantyClaim) {
   // A customer who owed nothing until now is not overdue.
   if (retotal(change, id).balanceCents > 0 && balanceCents <= 0) {
     change.patch(Document, id, {
-      dueOn: addDays(shopDay(change, change.at), shopOf(change).termsDays),
+      dueOn: dueByTerms(change),
     });
   }
 }

@@ -23,7 +23,9 @@ export function timingOf(
   const { dueOn, issuedOn, createdAt } = document;
   const late = daysOverdue(document, today);
   if (late > 0) return countOf(late, 'day overdue', 'days overdue');
-  if (dueOn && isOwed(document)) return `Due ${shortDay(dueOn, today)}`;
+  if (isOwed(document)) {
+    return dueOn ? `Due ${shortDay(dueOn, today)}` : 'Due on completion';
+  }
   return issuedOn
     ? `Issued ${shortDay(issuedOn, today)}`
     : `Started ${shortDay(localDay(createdAt, timezone), today)}`;

@@ -1,6 +1,7 @@
 import {
   bookingIntents,
   formatAppointment,
+  Job,
   pointOf,
   proposedAppointment,
   User,
@@ -38,10 +39,15 @@ export function useAppointment({
     () => (Number.isNaN(lat) ? null : pointOf({ lat, lng })),
     [lat, lng],
   );
+  const recallOfJobId = useWatch({
+    control: form.control,
+    name: 'recallOfJobId',
+  });
+  const knownTo = useRow(Job, recallOfJobId)?.techId;
   // It does not follow the board: once it has been read out to a caller, it must not shift under the thumb.
   const proposed = useMemo(
-    () => proposedAppointment(currentRows(), { now: now(), point }),
-    [point],
+    () => proposedAppointment(currentRows(), { now: now(), point, knownTo }),
+    [point, knownTo],
   );
   const appointment =
     useWatch({ control: form.control, name: 'appointment' }) ?? proposed;
@@ -78,5 +84,5 @@ export function useAppointment({
       await submit();
   }
 
-  return { appointment, point, summary, book };
+  return { appointment, point, knownTo, summary, book };
 }

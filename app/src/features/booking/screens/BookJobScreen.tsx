@@ -34,7 +34,8 @@ export default function BookJobScreen({
 function Booking({ params }: { params: Routes['BookJob'] }) {
   const wide = useIsWide();
   const booking = useBookingForm(params);
-  const { appointment, point, summary, book } = useAppointment(booking);
+  const { appointment, point, knownTo, summary, book } =
+    useAppointment(booking);
   const { form, step, setStep, who, where, customer, address, isSearching } =
     booking;
   const name = who.kind === 'new' ? who.name : customer?.name;
@@ -56,6 +57,7 @@ function Booking({ params }: { params: Routes['BookJob'] }) {
       <AppointmentPicker
         value={appointment}
         point={point}
+        knownTo={knownTo}
         onChange={chosen => booking.answer({ appointment: chosen })}
       />
     ),

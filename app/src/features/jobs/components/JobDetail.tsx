@@ -14,6 +14,7 @@ import {
   Screen,
   Stack,
 } from '../../../shared/components';
+import { useWayToMyDay } from '../../../shared/navigation/useWayToMyDay';
 import { JobSuggestions } from '../../customers';
 import { HistoryLink } from '../../history';
 import { JobDocuments } from '../../invoices';
@@ -21,6 +22,7 @@ import { JobParts } from '../../parts';
 import { JobPhotos } from '../../photos';
 import { JobClaims } from '../../warranty';
 import { useJobSteps, type JobSheet } from '../hooks/useJobSteps';
+import { useNoteForm } from '../hooks/useNoteForm';
 import { JobAppliance } from './JobAppliance';
 import { JobNotes } from './JobNotes';
 import { JobSite } from './JobSite';
@@ -41,8 +43,13 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
   const facts = useRows(rows => jobFacts(rows, job), [job]);
   const appointment = formatAppointment(job, useShop(), useToday());
   const [sheet, setSheet] = useState<JobSheet | null>(null);
-  const steps = useJobSteps(job, setSheet);
-  const [next, other] = stepsForBar(steps);
+  const note = useNoteForm(job.id);
+  const steps = useJobSteps(job, setSheet).map(note.addedBefore);
+  const driveOn = useWayToMyDay(job);
+  const [next, other] = stepsForBar(
+    steps,
+    driveOn && note.addedBefore(driveOn),
+  );
 
   return (
     <Screen
@@ -79,7 +86,7 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
         </Stack>
         <Stack gap="lg">
           <PastVisits job={job} isWhole={hasWholeHistory} />
-          <JobNotes job={job} />
+          <JobNotes job={job} note={note} />
           <JobPhotos job={job} />
           <JobParts job={job} />
           <JobDocuments job={job} />

@@ -1,26 +1,17 @@
-import {
-  addJobNote,
-  JobNote,
-  jobNoteText,
-  mayWorkOn,
-  Visit,
-  type Job,
-} from '@pilotlight/domain';
-import * as z from 'zod';
+import { JobNote, mayWorkOn, Visit, type Job } from '@pilotlight/domain';
+import { useWatch } from 'react-hook-form';
 import { usePerson } from '../../../services/session';
-import { newId, save, useRows } from '../../../services/sync';
+import { useRows } from '../../../services/sync';
 import {
   Card,
   Section,
   SubmitButton,
   TextField,
-  useDraftForm,
 } from '../../../shared/components';
+import type { NoteForm } from '../hooks/useNoteForm';
 import { Timeline } from './Timeline';
 
-const schema = z.object({ text: jobNoteText });
-
-export function JobNotes({ job }: { job: Job }) {
+export function JobNotes({ job, note }: { job: Job; note: NoteForm }) {
   const mayAdd = mayWorkOn(usePerson(), job);
   const isBlank = useRows(
     rows =>
@@ -34,22 +25,14 @@ export function JobNotes({ job }: { job: Job }) {
     <Section title="Notes">
       <Card>
         <Timeline jobId={job.id} />
-        {mayAdd && <NoteForm jobId={job.id} />}
+        {mayAdd && <NewNote {...note} />}
       </Card>
     </Section>
   );
 }
 
-function NoteForm({ jobId }: { jobId: string }) {
-  const form = useDraftForm({
-    schema,
-    defaultValues: { text: '' },
-    draftKey: `note/${jobId}`,
-  });
-  const add = form.submit(async ({ text }) => {
-    await save(addJobNote.with({ id: newId(), jobId, text }));
-    form.discardDraft();
-  });
+function NewNote({ form, add }: NoteForm) {
+  const typed = useWatch({ control: form.control, name: 'text' });
   return (
     <>
       <TextField
@@ -60,7 +43,7 @@ function NoteForm({ jobId }: { jobId: string }) {
         kind="multiline"
         placeholder="What you found, and what you did"
       />
-      {!!form.watch('text').trim() && (
+      {!!typed.trim() && (
         <SubmitButton
           form={form}
           compact

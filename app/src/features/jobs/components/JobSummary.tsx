@@ -5,6 +5,7 @@ import {
   isPresent,
   Job,
   mayWorkOn,
+  partsAwaited,
   User,
 } from '@pilotlight/domain';
 import { useCan, usePerson } from '../../../services/session';
@@ -53,18 +54,19 @@ export function JobSummary({
 }) {
   const mayEdit = mayWorkOn(usePerson(), job);
   const dispatches = useCan('dispatch');
-  const { tech, helpers, payer } = useRows(
+  const { tech, helpers, payer, awaited } = useRows(
     rows => ({
       tech: rows.find(User, job.techId),
       helpers: job.helperIds
         .map(id => rows.find(User, id)?.name)
         .filter(isPresent),
       payer: rows.find(Customer, job.billToId),
+      awaited: partsAwaited(rows, job),
     }),
     [job],
   );
   const source = sourceLabels[job.source];
-  const holdUp = holdUpOf(job, dispatches);
+  const holdUp = awaited ?? holdUpOf(job, dispatches);
 
   return (
     <Card rows accessibilityLabel="Summary">

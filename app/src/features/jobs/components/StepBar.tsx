@@ -1,28 +1,38 @@
 import { Button, Row } from '../../../shared/components';
 import type { StepAction } from '../hooks/useJobSteps';
 
-/** Leaves to the menu what goes backwards, and the plainer of two ways to finish. */
-export function stepsForBar(steps: readonly StepAction[]) {
+type BarStep = Pick<StepAction, 'label' | 'onPress'> & Partial<StepAction>;
+
+/**
+ * Leaves to the menu what goes backwards, and the plainer of two ways to finish.
+ * Driving on comes after billing and booking, and before taking the job up again.
+ */
+export function stepsForBar(
+  steps: readonly StepAction[],
+  driveOn?: BarStep,
+): BarStep[] {
   const invoices = steps.some(({ step }) => step === 'finishAndInvoice');
-  return steps.filter(
+  const forward = steps.filter(
     ({ step }) =>
       !['reopen', 'unstart', 'cancel'].includes(step) &&
       !(invoices && step === 'finish'),
   );
+  if (!driveOn) return forward;
+  const isWork = ({ step }: StepAction) =>
+    ['start', 'resume', 'finish'].includes(step);
+  return [
+    ...forward.filter(step => !isWork(step)),
+    driveOn,
+    ...forward.filter(isWork),
+  ];
 }
 
-export function StepBar({
-  next,
-  other,
-}: {
-  next: StepAction;
-  other?: StepAction;
-}) {
+export function StepBar({ next, other }: { next: BarStep; other?: BarStep }) {
   return (
     <Row wrap>
       {other && (
         <Button
-          key={other.step}
+          key={other.label}
           compact
           variant="secondary"
           label={other.label}
@@ -30,7 +40,7 @@ export function StepBar({
         />
       )}
       <Button
-        key={next.step}
+        key={next.label}
         grow
         {...next}
         icon={other ? undefined : next.icon}

@@ -19,7 +19,14 @@ import { useJobInvoice } from '../../invoices';
 import { setOff } from '../onMyWay';
 
 export type JobSheet =
-  'more' | 'edit' | 'schedule' | 'move' | 'return' | 'helpers' | 'cancel';
+  | 'more'
+  | 'edit'
+  | 'schedule'
+  | 'move'
+  | 'return'
+  | 'helpers'
+  | 'parts'
+  | 'cancel';
 
 interface StepLook {
   label: string;
@@ -109,7 +116,7 @@ export function useJobSteps(
     needsParts: {
       label: 'Needs parts',
       icon: 'cube-outline',
-      onPress: mark('NeedsParts'),
+      onPress: () => openSheet('parts'),
     },
     finish: {
       label: 'Finish job',

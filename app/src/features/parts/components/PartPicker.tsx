@@ -4,6 +4,7 @@ import { useCan } from '../../../services/session';
 import {
   Button,
   LongCard,
+  Row,
   SearchBox,
   Sheet,
   Text,
@@ -16,17 +17,25 @@ interface Props {
   title: string;
   /** In place of closing. */
   onPick: (part: Part) => void;
+  /** Offers to bill what was searched for without listing it. In place of closing. */
+  onUnlisted?: (name: string) => void;
   onClose: () => void;
 }
 
 /** A sheet that finds a part, or adds one on the spot. */
-export function PartPicker({ title, onPick, onClose }: Props) {
+export function PartPicker({ title, onPick, onUnlisted, onClose }: Props) {
   const manages = useCan('manageParts');
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
   const parts = useParts(query).filter(part => !part.archived);
   if (adding) {
-    return <PartSheet onAdded={onPick} onClose={() => setAdding(false)} />;
+    return (
+      <PartSheet
+        name={query.trim()}
+        onAdded={onPick}
+        onClose={() => setAdding(false)}
+      />
+    );
   }
   return (
     <Sheet
@@ -34,13 +43,25 @@ export function PartPicker({ title, onPick, onClose }: Props) {
       title={title}
       onClose={onClose}
       footer={
-        manages && (
-          <Button
-            variant="secondary"
-            icon="add"
-            label="New part"
-            onPress={() => setAdding(true)}
-          />
+        (manages || onUnlisted) && (
+          <Row wrap>
+            {onUnlisted && (
+              <Button
+                grow
+                variant="secondary"
+                label="Not on the list"
+                onPress={() => onUnlisted(query.trim())}
+              />
+            )}
+            {manages && (
+              <Button
+                variant="secondary"
+                icon="add"
+                label="New part"
+                onPress={() => setAdding(true)}
+              />
+            )}
+          </Row>
         )
       }
     >
@@ -56,7 +77,9 @@ export function PartPicker({ title, onPick, onClose }: Props) {
           {query ? 'No part matches.' : 'No parts are listed yet.'}{' '}
           {manages
             ? 'Add the one you need with New part.'
-            : 'Ask the office to add the one you need.'}
+            : onUnlisted
+              ? 'You can still bill it: choose Not on the list.'
+              : 'Write it on the invoice, or ask for it with Needs parts.'}
         </Text>
       )}
     </Sheet>

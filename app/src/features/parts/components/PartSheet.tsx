@@ -25,6 +25,8 @@ import { saveChanges } from '../../../shared/utils/saveChanges';
 interface Props {
   /** Leave out to add one. */
   part?: Part;
+  /** What a new one starts as. */
+  name?: string;
   /** In place of closing. */
   onAdded?: (part: Part) => void;
   onClose: () => void;
@@ -47,12 +49,17 @@ function checkIsUnlisted(sku: string) {
   }
 }
 
-export function PartSheet({ part, onClose, onAdded = onClose }: Props) {
+export function PartSheet({
+  part,
+  name = '',
+  onClose,
+  onAdded = onClose,
+}: Props) {
   const [opened] = useState(part);
   const form = useDraftForm({
     schema,
     defaultValues: opened ?? {
-      name: '',
+      name,
       sku: '',
       category: 'part',
       onHand: 0,

@@ -19,6 +19,7 @@ interface Props {
   isEstimate?: boolean;
   submitLabel: string;
   onTake: (part: Part, qty: number) => Promise<unknown>;
+  onUnlisted?: (name: string) => void;
   onClose: () => void;
 }
 
@@ -34,6 +35,7 @@ export function TakePartSheet(props: Props) {
     <PartPicker
       title="Choose a part"
       onPick={({ id }) => setPartId(id)}
+      onUnlisted={props.onUnlisted}
       onClose={props.onClose}
     />
   );

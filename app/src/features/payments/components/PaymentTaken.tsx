@@ -1,5 +1,11 @@
-import { Document, formatMoney, paymentMethodLabels } from '@pilotlight/domain';
+import {
+  Document,
+  formatMoney,
+  Job,
+  paymentMethodLabels,
+} from '@pilotlight/domain';
 import { useState } from 'react';
+import { useRow } from '../../../services/sync';
 import {
   AmountRow,
   Button,
@@ -12,6 +18,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { useWayToMyDay } from '../../../shared/navigation/useWayToMyDay';
 import { SendSheet } from '../../sending';
 import { SyncBadge } from '../../sync';
 import type { Taken } from '../hooks/usePaymentForm';
@@ -35,6 +42,8 @@ export function PaymentTaken({
   const navigation = useAppNavigation();
   const [isSending, setIsSending] = useState(false);
   const { id, status, totalCents, paidCents, balanceCents } = invoice;
+  const driveOn = useWayToMyDay(useRow(Job, invoice.jobId));
+  const isLeaving = !!driveOn && balanceCents <= 0;
   const earlierCents = paidCents - taken.amountCents;
 
   return (
@@ -52,7 +61,13 @@ export function PaymentTaken({
               onPress={onTakeMore}
             />
           )}
-          <Button grow label="Done" onPress={() => navigation.goBack()} />
+          <Button
+            grow={!isLeaving}
+            variant={isLeaving ? 'secondary' : 'primary'}
+            label="Done"
+            onPress={() => navigation.goBack()}
+          />
+          {isLeaving && <Button grow {...driveOn} />}
         </Row>
       }
     >

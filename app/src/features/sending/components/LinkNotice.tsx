@@ -1,3 +1,4 @@
+import { useCan } from '../../../services/session';
 import { useOnline } from '../../../services/sync';
 import { messageOf, Notice, OfflineNotice } from '../../../shared/components';
 import type { Link } from '../hooks/useLink';
@@ -13,6 +14,7 @@ function offlineAdvice({ url, mayAskTwice }: Link): string {
 
 /** Why there is no link to give, or why the shop cannot send it. */
 export function LinkNotice({ link }: { link: Link }) {
+  const managesShop = useCan('manageShop');
   if (!useOnline()) {
     return <OfflineNotice title="No signal" message={offlineAdvice(link)} />;
   }
@@ -21,7 +23,7 @@ export function LinkNotice({ link }: { link: Link }) {
       <Notice
         tone="warning"
         title="No link for customers yet"
-        message="The shop’s server has no public address. Whoever runs it can set PUBLIC_URL. An email from the shop still carries the PDF."
+        message={`${managesShop ? 'The shop’s server has no public address. Whoever runs it can set PUBLIC_URL.' : 'The owner has not set up links yet.'} You can still send the amount, or hand over the PDF.`}
       />
     );
   }

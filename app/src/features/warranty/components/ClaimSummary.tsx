@@ -1,5 +1,11 @@
-import { formatDay, WarrantyClaim } from '@pilotlight/domain';
-import { useToday } from '../../../services/sync';
+import {
+  Appliance,
+  applianceName,
+  formatDay,
+  Job,
+  WarrantyClaim,
+} from '@pilotlight/domain';
+import { useRow, useToday } from '../../../services/sync';
 import {
   AmountRow,
   Card,
@@ -27,6 +33,7 @@ export function ClaimSummary({ claim }: { claim: WarrantyClaim }) {
     denialReason,
   } = claim;
   const today = useToday();
+  const appliance = useRow(Appliance, useRow(Job, claim.jobId)?.applianceId);
   return (
     <Card>
       <Row wrap>
@@ -45,6 +52,13 @@ export function ClaimSummary({ claim }: { claim: WarrantyClaim }) {
       )}
       <Divider />
       <KeyValue label="Claim number" value={claimNo || 'None yet'} />
+      {appliance && (
+        <>
+          <KeyValue label="Appliance" value={applianceName(appliance)} />
+          <KeyValue label="Model" value={appliance.model || 'Not recorded'} />
+          <KeyValue label="Serial" value={appliance.serial || 'Not recorded'} />
+        </>
+      )}
       {submittedOn && (
         <KeyValue label="Submitted" value={formatDay(submittedOn, today)} />
       )}

@@ -1,7 +1,7 @@
 import {
   Customer,
   editPerson,
-  pointOf,
+  PriceItem,
   usualCapacity,
 } from '@pilotlight/domain';
 import { CommonActions } from '@react-navigation/native';
@@ -38,6 +38,8 @@ export function FirstSteps({
   const { id } = usePerson();
   const shop = useShop();
   const hasCustomerList = useRows(rows => rows.all(Customer).length > 1, []);
+
+  const hasPrices = useRows(rows => rows.all(PriceItem).length > 0, []);
 
   async function takeJobs() {
     await save(
@@ -102,9 +104,17 @@ export function FirstSteps({
         {step({
           screen: 'ShopSettings',
           icon: 'location-outline',
-          title: 'Put your shop on the map',
-          subtitle: 'Routes start there, and suggested times weigh the drive.',
-          done: pointOf(shop) !== null,
+          title: 'Add your phone and address',
+          subtitle: 'Invoices show them, and routes start there.',
+          done: !!shop.phone && !!shop.shopAddress,
+        })}
+        {step({
+          screen: 'PriceList',
+          icon: 'pricetags-outline',
+          title: 'List your prices',
+          subtitle:
+            'Your service call and usual repairs, one tap from every invoice.',
+          done: hasPrices,
         })}
         {step({
           screen: 'Import',

@@ -21,6 +21,8 @@ export interface PickerProps {
   point?: Point | null;
   /** The job, when it is being moved. */
   job?: Job;
+  /** The technician to prefer, having been there before. */
+  knownTo?: string | null;
 }
 
 /** One tap gives a day, a window and a technician or none. */

@@ -23,9 +23,10 @@ interface Props {
   onChange: (appointment: Appointment) => unknown;
   point?: Point | null;
   job?: Job;
+  knownTo?: string | null;
 }
 
-export function Suggestions({ value, onChange, point, job }: Props) {
+export function Suggestions({ value, onChange, point, job, knownTo }: Props) {
   const shop = useShop();
   const today = useToday();
   const now = useNow();
@@ -35,9 +36,10 @@ export function Suggestions({ value, onChange, point, job }: Props) {
       suggestSlots(rows, {
         now,
         job,
+        knownTo,
         point: lat === undefined || lng === undefined ? null : { lat, lng },
       }),
-    [now, job, lat, lng],
+    [now, job, knownTo, lat, lng],
   );
   if (slots.length === 0) return null;
 

@@ -4,6 +4,7 @@ import {
   isFinished,
   Job,
   jobFacts,
+  partsAwaited,
   User,
   type Rows,
 } from '@pilotlight/domain';
@@ -39,6 +40,7 @@ function glanceAt(rows: Rows, job: Job, today: string) {
   const phone = customer?.phones[0];
   const facts: [IconName, string | undefined][] = [
     ['construct-outline', work],
+    ['cube-outline', partsAwaited(rows, job)],
     ['location-outline', address?.line],
     ['call-outline', phone && formatPhone(phone)],
     ['people-outline', helpers && `With ${helpers}`],

@@ -66,9 +66,9 @@ export function Details({ document }: { document: Document }) {
   const onClose = () => setSheet(null);
   const billTo = (payerId: string) =>
     save(editDocument.with({ id, customerId: payerId, ...mark }));
+  const undated = document.issuedOn ? 'On completion' : termsInWords(termsDays);
   const due =
-    kind === 'invoice' &&
-    `Due: ${dueOn ? formatDay(dueOn, today) : termsInWords(termsDays)}`;
+    kind === 'invoice' && `Due: ${dueOn ? formatDay(dueOn, today) : undated}`;
 
   return (
     <Section title="Details">

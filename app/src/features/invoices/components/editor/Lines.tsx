@@ -35,6 +35,7 @@ export function Lines({ document }: { document: Document }) {
   const refunds = useCan('refund');
   const [sheet, setSheet] = useState<LinesSheet | null>(null);
   const [edited, setEdited] = useState<LineItem | null>(null);
+  const [unlistedPart, setUnlistedPart] = useState<string | null>(null);
   const sheetProps = { document, onClose: () => setSheet(null) };
 
   async function change(line: LineItem) {
@@ -82,7 +83,18 @@ export function Lines({ document }: { document: Document }) {
           isEstimate={document.kind === 'estimate'}
           submitLabel={`Add to ${document.kind}`}
           onTake={billPart}
+          onUnlisted={name => {
+            setSheet(null);
+            setUnlistedPart(name);
+          }}
           onClose={sheetProps.onClose}
+        />
+      )}
+      {unlistedPart !== null && (
+        <LineSheet
+          document={document}
+          start={{ category: 'part', description: unlistedPart }}
+          onClose={() => setUnlistedPart(null)}
         />
       )}
       {sheet === 'prices' && <PricePicker {...sheetProps} />}

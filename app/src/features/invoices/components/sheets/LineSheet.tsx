@@ -33,12 +33,13 @@ interface Props {
   document: Document;
   /** Leave out for a new line. */
   line?: LineItem;
+  start?: Pick<LineItem, 'category' | 'description'>;
   onClose: () => void;
 }
 
 const schema = z.object(lineFields);
 
-export function LineSheet({ document, line, onClose }: Props) {
+export function LineSheet({ document, line, start, onClose }: Props) {
   const { mayReprice, mark } = useEditing(document);
   const form = useDraftForm({
     schema,
@@ -48,6 +49,7 @@ export function LineSheet({ document, line, onClose }: Props) {
       qty: 1,
       taxable: true,
       covered: false,
+      ...start,
     },
     draftKey: `line/${line?.id ?? document.id}`,
   });

@@ -1,13 +1,16 @@
 import {
   documentFields,
   editDocument,
+  notesOf,
   workHeadings,
   type Document,
 } from '@pilotlight/domain';
 import * as z from 'zod';
-import { save } from '../../../../services/sync';
+import { save, useRows } from '../../../../services/sync';
 import {
+  Card,
   DraftNotice,
+  ListRow,
   Sheet,
   SubmitButton,
   TextField,
@@ -17,6 +20,8 @@ import { useEditing } from '../../hooks/useEditing';
 
 const schema = z.object({ note: documentFields.note });
 
+const mostOffered = 3;
+
 export function NoteSheet({
   document,
   onClose,
@@ -24,13 +29,23 @@ export function NoteSheet({
   document: Document;
   onClose: () => void;
 }) {
-  const { id, kind, note } = document;
+  const { id, jobId, kind, note } = document;
   const { mark } = useEditing(document);
   const form = useDraftForm({
     schema,
     defaultValues: { note },
     draftKey: `documentNote/${id}`,
   });
+  const jobNotes = useRows(
+    rows => (jobId ? notesOf(rows, jobId) : []),
+    [jobId],
+  );
+  const typed = form.watch('note').trim();
+  const unused = jobNotes
+    .filter(({ text }) => !typed.includes(text))
+    .slice(-mostOffered);
+  const append = (text: string) =>
+    form.setValue('note', `${typed}\n${text}`.trim(), { shouldDirty: true });
   const submit = form.submit(values =>
     save(editDocument.with({ id, ...values, ...mark })).then(onClose),
   );
@@ -49,6 +64,20 @@ export function NoteSheet({
         label="Note to the customer"
         hint={`It appears on the ${kind}.`}
       />
+      {unused.length > 0 && (
+        <Card rows>
+          {unused.map(jobNote => (
+            <ListRow
+              key={jobNote.id}
+              icon="copy-outline"
+              title="Copy from the job’s notes"
+              subtitle={jobNote.text}
+              chevron={false}
+              onPress={() => append(jobNote.text)}
+            />
+          ))}
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import type { JobSheet, StepAction } from '../../hooks/useJobSteps';
 import { CancelSheet } from './CancelSheet';
 import { EditJobSheet } from './EditJobSheet';
 import { MoreSheet } from './MoreSheet';
+import { NeedsPartsSheet } from './NeedsPartsSheet';
 
 interface Props {
   job: Job;
@@ -29,6 +30,8 @@ export function JobSheets({ job, steps, sheet, onChange }: Props) {
       return <EditJobSheet {...shared} />;
     case 'helpers':
       return <HelpersSheet {...shared} />;
+    case 'parts':
+      return <NeedsPartsSheet {...shared} />;
     case 'cancel':
       return <CancelSheet {...shared} />;
     default:

@@ -13,12 +13,15 @@ import * as z from 'zod';
 import { printHtml } from '../../app/src/services/device/print';
 import {
   Button,
+  FormSheet,
   MoneyField,
   Sheet,
   Stack,
   SubmitButton,
   useDraftForm,
 } from '../../app/src/shared/components';
+// A sheet loads this on demand, and compiling it on a cold cache can outlast a test's wait.
+import '../../app/src/shared/components/layout/SlidingSheet';
 
 const press = (name: string) =>
   userEvent.press(screen.getByRole('button', { name }));
@@ -84,10 +87,28 @@ test('a draft outlives a refusal, but not a save', async () => {
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('');
 });
 
+function PriceSheet({ onClose }) {
+  const form = useDraftForm({
+    schema: z.object({ cents: field.cents }),
+    defaultValues: { cents: 100 },
+  });
+  return (
+    <FormSheet
+      title="Reprice"
+      form={form}
+      submitLabel="Save"
+      onSubmit={form.submit(onClose)}
+      onClose={onClose}
+    >
+      <MoneyField control={form.control} name="cents" label="Price" />
+    </FormSheet>
+  );
+}
+
 test('a sheet with typed text asks before it closes', async () => {
   const onClose = jest.fn();
-  render(<Sheet dirty title="Note" onClose={onClose} />);
-  await screen.findByRole('button', { name: 'Close' });
+  render(<PriceSheet onClose={onClose} />);
+  await userEvent.paste(await screen.findByLabelText('Price'), '89');
 
   await press('Close');
   await press('Keep editing');

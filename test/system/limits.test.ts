@@ -62,6 +62,9 @@ test('the manual states the sizes that the code has', () => {
   expect(stated).toMatchObject({
     'JSON body, signed in': megabytes(limits.bodyBytes),
     'Items in one `POST /outbox`': formatCount(limits.batchItems),
+    'Rows that one request changes; later items get 429': formatCount(
+      limits.batchRows,
+    ),
     "Items that a deactivated person's device hands in":
       formatCount(mostItemsHandedIn),
     'Name or label': `${formatCount(limits.nameLength)} characters`,

@@ -24,6 +24,8 @@ export async function fillPayroll({
   for (const { grossCents } of lines) {
     if (grossCents > 0) plants.note('gross pay', 'runPayroll', grossCents);
   }
+  // Too late for the final run.
+  await colleague.save(shift(addDays(day, -1), 1));
   for (const person of [tech, colleague])
     await person.save(shift(addDays(shop.today, -1), 8));
 }

@@ -1,9 +1,10 @@
 // The server half of `npm run dev`, started again whenever its source changes.
 import { readConfig } from '../server/src/config';
 import { startServer } from '../server/src/server';
-import { demoLogins, ensureDemoShop } from './demoShop';
+import { demoLogins, discardHalfBuiltDemo, ensureDemoShop } from './demoShop';
 import { startStandIns } from './standIns';
 
+discardHalfBuiltDemo();
 const standIns = await startStandIns({
   port: Number(process.env.STAND_INS_PORT),
 });

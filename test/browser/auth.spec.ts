@@ -111,7 +111,7 @@ test('any address opens with no signal', async ({ open, shop }) => {
   await goOffline(page);
   await page.reload();
   await press(page, 'Sync: Offline');
-  await expect(text(page, 'No connection')).toBeVisible();
+  await expect(text(page, 'No signal')).toBeVisible();
 
   await page.goto('no/such/screen');
   await expect(heading(page, 'Not found')).toBeVisible();

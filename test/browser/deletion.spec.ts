@@ -18,6 +18,7 @@ test(
     await shop.bill({ jobId: job.id, status: 'Open' });
     const page = await open(shop.owner, `customers/${job.ids.customerId}`);
 
+    await press(page, 'More actions');
     await press(page, /Erase their details/);
     await expect(
       text(dialog(page), /1 open job and owe \$154.00/),

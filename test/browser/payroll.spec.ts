@@ -87,7 +87,7 @@ test(
     await press(page, /7:00 AM – 6:00 PM/);
     await fill(page, { 'Unpaid break, in minutes': '60' });
     await press(page, 'Save');
-    await press(page, 'Add a shift');
+    await press(page, 'New shift');
     await press(page, /^Person/);
     await press(page, 'Terry Vance');
     await fill(page, {

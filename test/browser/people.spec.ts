@@ -30,7 +30,7 @@ test('an owner adds a technician on the spot, and sets their pay', async ({
 }) => {
   const login = newLogin();
   const page = await open(shop.owner, 'people');
-  await press(page, 'Add a person');
+  await press(page, 'New person');
   await fill(page, {
     Name: 'Nico Ames',
     Email: shop.owner.email,
@@ -65,7 +65,7 @@ test(
     await connectStandIns(shop, standIns, ['mail']);
     const { email, password } = newLogin();
     const page = await open(shop.owner, 'people');
-    await press(page, 'Add a person');
+    await press(page, 'New person');
     await fill(page, { Name: 'Nico Ames', Email: email });
     await choose(page, 'Invite them');
     await press(page, 'Add and invite');

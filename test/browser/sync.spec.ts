@@ -26,7 +26,7 @@ test('the header says when signal is lost, and stops when it returns', async ({
   const page = await open(shop.owner, 'more');
   await goOffline(page);
   await press(page, 'Sync: Offline');
-  await expect(text(page, 'No connection')).toBeVisible();
+  await expect(text(page, 'No signal')).toBeVisible();
   await expectAccessible(page);
 
   await goOnline(page);

@@ -7,6 +7,7 @@ import type { PayCalendar } from './calendar';
 import { runsWithLateHours } from './wages';
 
 const longestRunDays = 62;
+const mostNamed = 3;
 
 /** A reason why a period cannot be finalized, with the days on which to look for it. */
 export interface PayrollBlocker extends Period {
@@ -29,7 +30,9 @@ function timeBlockers(calendar: PayCalendar): PayrollBlocker[] {
     const [first, last] = [found[0], found.at(-1)];
     if (!first || !last) return [];
     const names = distinct(found.map(shift => personName(rows, shift.userId)));
-    const message = `${countOf(found.length, 'shift')} ${state}: ${names.join(', ')}.`;
+    const who =
+      names.length > mostNamed ? `${names.length} people` : names.join(', ');
+    const message = `${countOf(found.length, 'shift')} ${state}: ${who}.`;
     return [{ reason, message, from: first.day, to: last.day }];
   }
   return [

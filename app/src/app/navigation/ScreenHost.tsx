@@ -14,6 +14,7 @@ import { Crashed, NotFound, Refused } from './DeadEnds';
 import { signInRoute } from './reroute';
 import { mayOpen, screenNamed } from './screens';
 import { isTabOf } from './tabs';
+import { useTopBarExtras } from './useTopBarExtras';
 import { Visitor } from './Visitor';
 
 /** Stands around every screen: it checks permission, loads it, and catches its crash. */
@@ -23,18 +24,19 @@ export function ScreenHost(props: { route: RouteProp<ParamListBase> }) {
   const wide = useIsWide();
   const { name, params = {} } = props.route;
   const isTab = isTabOf(person, name);
+  const isInTopBar = useTopBarExtras().some(item => item.screen === name);
   const belowTopBar = !!person && wide;
   const showsSync = !!person && !wide && name !== 'Sync';
 
   const frame = useMemo(
     () => ({
       focused,
-      hasBack: !isTab,
+      hasBack: !isTab && !isInTopBar,
       aboveTabBar: isTab && !wide,
       belowTopBar,
       indicator: showsSync && <SyncIndicator />,
     }),
-    [focused, isTab, wide, belowTopBar, showsSync],
+    [focused, isTab, isInTopBar, wide, belowTopBar, showsSync],
   );
 
   // Sign-in stands in at the same address, so that a link is resumed afterwards.

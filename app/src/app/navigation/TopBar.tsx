@@ -16,7 +16,6 @@ import {
   Row,
   Text,
   Touchable,
-  useIsWide,
 } from '../../shared/components';
 import {
   Menu,
@@ -27,9 +26,7 @@ import {
 import { colors, radius, space, touchTarget } from '../../theme';
 import { openTab } from './reroute';
 import { bookingScreen, homeRoute, type Tab } from './tabs';
-
-const roomForExtrasFrom = 1280;
-const mostExtras = 3;
+import { useTopBarExtras } from './useTopBarExtras';
 
 export function TopBar({
   tabs,
@@ -42,9 +39,8 @@ export function TopBar({
   const { top } = useSafeAreaInsets();
   const menu = use(Menu);
   const canBook = useCanOpen()(bookingScreen);
-  const roomy = useIsWide(roomForExtrasFrom);
+  const extras = useTopBarExtras();
 
-  const extras = menu.filter(item => roomy && item.topBar).slice(0, mostExtras);
   const links = [...tabs.slice(0, -1), ...extras, ...tabs.slice(-1)];
   const current = state.routes
     .map(route =>

@@ -54,6 +54,7 @@ export { IconTile } from './ui/IconTile';
 export { KeyValue } from './ui/KeyValue';
 export { ListRow } from './ui/ListRow';
 export { LongCard } from './ui/LongCard';
+export { NewButton } from './ui/NewButton';
 export { Notice } from './ui/Notice';
 export { OfflineNotice } from './ui/OfflineNotice';
 export { optionsOf, type Option } from './ui/Option';

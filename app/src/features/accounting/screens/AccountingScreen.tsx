@@ -72,7 +72,7 @@ export default function AccountingScreen() {
   return (
     <Screen title="Accounting" width="narrow">
       {!online && (
-        <OfflineNotice message="These files come from the server, so they need a connection." />
+        <OfflineNotice message="These files come from the server, so they need signal." />
       )}
       <Card gap="lg">
         <ChoiceChips

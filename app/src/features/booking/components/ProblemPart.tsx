@@ -1,7 +1,6 @@
 import { commonProblems, Customer } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useRow, useShop } from '../../../services/sync';
 import {
   Button,
@@ -14,7 +13,6 @@ import {
   TextField,
   Toggle,
 } from '../../../shared/components';
-import { space } from '../../../theme';
 import { CustomerPicker } from '../../customers';
 import type { BookingForm } from '../hooks/useBookingForm';
 
@@ -48,7 +46,7 @@ export function ProblemPart({ booking }: { booking: BookingForm }) {
   return (
     <Section title="What is wrong">
       <Card>
-        <Row wrap gap="none" style={styles.chips}>
+        <Row wrap gap="xs">
           {commonProblems(
             what.kind === 'new' ? what.type : (appliance?.type ?? ''),
           ).map(phrase => (
@@ -132,7 +130,3 @@ function Payer({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: space.sm },
-});

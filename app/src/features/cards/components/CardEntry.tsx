@@ -67,7 +67,7 @@ export function CardEntry({
         <Notice tone="danger" title="Not charged" message={problem} />
       )}
       {!online && (
-        <OfflineNotice message="Cards need a connection. Wait for signal, or take cash or a check." />
+        <OfflineNotice message="Cards need signal. Wait for it, or take cash or a check." />
       )}
       {online && !token && (
         <ProcessorForm amountCents={amountCents} onToken={setToken} />

@@ -25,6 +25,7 @@ export function Addresses({ customerId, mayEdit }: Props) {
           <ListRow
             key={address.id}
             icon="location-outline"
+            wholeTitle
             title={address.line}
             subtitle={
               address.lat === null ? 'No map pin yet' : 'Pinned on the map'

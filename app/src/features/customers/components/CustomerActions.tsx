@@ -1,7 +1,13 @@
 import type { Customer } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../services/session';
-import { Card, confirm, ListRow, Section } from '../../../shared/components';
+import {
+  Card,
+  confirm,
+  IconButton,
+  ListRow,
+  Sheet,
+} from '../../../shared/components';
 import { EraseCustomerSheet } from '../../deletion';
 import { useCustomerRemoval } from '../hooks/useRemoval';
 import { CustomerPicker } from './CustomerPicker';
@@ -15,8 +21,8 @@ export function CustomerActions({
   onDeleted: () => void;
 }) {
   const { archive, remove } = useCustomerRemoval(customer);
-  const [merging, setMerging] = useState(false);
-  const [erasing, setErasing] = useState(false);
+  const [sheet, setSheet] = useState<'more' | 'merge' | 'erase' | null>(null);
+  const close = () => setSheet(null);
   const mayErase = useCan('manageShop');
 
   async function merge(kept: Customer) {
@@ -30,55 +36,65 @@ export function CustomerActions({
   }
 
   return (
-    <Section title="Manage">
-      <Card rows>
-        <ListRow
-          icon="git-merge-outline"
-          tone="neutral"
-          title="Merge into another customer"
-          onPress={() => setMerging(true)}
-        />
-        {!customer.archived && (
-          <ListRow
-            icon="archive-outline"
-            tone="neutral"
-            title="Archive customer"
-            chevron={false}
-            onPress={archive}
-          />
-        )}
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          title="Delete customer"
-          chevron={false}
-          onPress={async () => (await remove()) && onDeleted()}
-        />
-        {mayErase && (
-          <ListRow
-            icon="eye-off-outline"
-            tone="danger"
-            title="Erase their details"
-            subtitle="When a customer asks to be forgotten"
-            onPress={() => setErasing(true)}
-          />
-        )}
-      </Card>
-      {erasing && (
-        <EraseCustomerSheet
-          customer={customer}
-          onClose={() => setErasing(false)}
-        />
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More actions"
+        onPress={() => setSheet('more')}
+      />
+      {sheet === 'more' && (
+        <Sheet title="More actions" onClose={close}>
+          <Card rows>
+            <ListRow
+              icon="git-merge-outline"
+              title="Merge into another customer"
+              onPress={() => setSheet('merge')}
+            />
+            {!customer.archived && (
+              <ListRow
+                icon="archive-outline"
+                title="Archive customer"
+                chevron={false}
+                onPress={() => {
+                  close();
+                  return archive();
+                }}
+              />
+            )}
+            <ListRow
+              icon="trash-outline"
+              tone="danger"
+              title="Delete customer"
+              chevron={false}
+              onPress={async () => {
+                close();
+                if (await remove()) onDeleted();
+              }}
+            />
+            {mayErase && (
+              <ListRow
+                icon="eye-off-outline"
+                tone="danger"
+                title="Erase their details"
+                subtitle="When a customer asks to be forgotten"
+                onPress={() => setSheet('erase')}
+              />
+            )}
+          </Card>
+        </Sheet>
       )}
-      {merging && (
+      {sheet === 'erase' && (
+        <EraseCustomerSheet customer={customer} onClose={close} />
+      )}
+      {sheet === 'merge' && (
         <CustomerPicker
           existingOnly
           title="Which customer is kept?"
           exceptId={customer.id}
           onPick={merge}
-          onClose={() => setMerging(false)}
+          onClose={close}
         />
       )}
-    </Section>
+    </>
   );
 }

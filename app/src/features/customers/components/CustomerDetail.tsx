@@ -77,11 +77,14 @@ function Detail({
       width="wide"
       actions={
         edit && (
-          <IconButton
-            icon="create-outline"
-            label="Edit customer"
-            onPress={edit}
-          />
+          <>
+            <IconButton
+              icon="create-outline"
+              label="Edit customer"
+              onPress={edit}
+            />
+            <CustomerActions customer={customer} onDeleted={onDeleted} />
+          </>
         )
       }
       footer={
@@ -124,9 +127,6 @@ function Detail({
           <CustomerJobs customerId={customerId} older={older} />
           <CustomerDocuments customerId={customerId} />
           <HistoryLink recordId={customerId} />
-          {mayEdit && (
-            <CustomerActions customer={customer} onDeleted={onDeleted} />
-          )}
         </Stack>
       </Columns>
       {editing && (

@@ -7,7 +7,7 @@ export function Missing({ title }: { title: 'Customer' | 'Appliance' }) {
       <EmptyState
         icon="search-outline"
         tone="neutral"
-        title={`This ${title.toLowerCase()} is not here`}
+        title={`This ${title.toLowerCase()} could not be found`}
         message="The record was deleted, or is not on one of your jobs."
       />
     </Screen>

@@ -4,8 +4,8 @@ import { useCan } from '../../../services/session';
 import {
   Button,
   Card,
-  IconButton,
   ListScreen,
+  NewButton,
   SplitView,
   Text,
   useSplitSelection,
@@ -41,7 +41,7 @@ export default function CustomersScreen({
   const add = useCan('dispatch')
     ? {
         label: 'Add a customer',
-        icon: 'person-add-outline' as const,
+        icon: 'add' as const,
         onPress: () => setAdding(true),
       }
     : undefined;
@@ -54,7 +54,7 @@ export default function CustomersScreen({
   const list = (
     <ListScreen<Customer, typeof shelf>
       title="Customers"
-      actions={add && <IconButton filled {...add} label="New customer" />}
+      actions={add && <NewButton label="New customer" onPress={add.onPress} />}
       search={{ ...searchWords, value: query, onChange: setQuery }}
       filter={{
         label: 'Show',

@@ -14,7 +14,7 @@ export function Finality() {
   }).data?.backupDays;
   if (!online)
     return (
-      <OfflineNotice message="This is done on the server, so it needs a connection." />
+      <OfflineNotice message="This is done on the server, so it needs signal." />
     );
 
   return (

@@ -17,7 +17,7 @@ export default function ExportScreen() {
   return (
     <Screen title="Export" width="narrow" footer={<ExportButton />}>
       {!online && (
-        <OfflineNotice message="The export comes from the server, so it needs a connection." />
+        <OfflineNotice message="The export comes from the server, so it needs signal." />
       )}
       <Section
         title="In one zip file"

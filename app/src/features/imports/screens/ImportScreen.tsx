@@ -41,7 +41,7 @@ export default function ImportScreen({
   const expected = preview.data?.created ?? 0;
   const frame = { title: `Import ${kind}`, width: 'narrow' } as const;
   const offline = !online && (
-    <OfflineNotice message="Importing needs a connection." />
+    <OfflineNotice message="Importing needs signal." />
   );
 
   if (!file) {

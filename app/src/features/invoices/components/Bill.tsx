@@ -35,6 +35,7 @@ export function Bill({ document, actionFor }: Props) {
       {lines.map(line => (
         <ListRow
           key={line.id}
+          wholeTitle
           title={lineName(line)}
           subtitle={detailsOf(line, document)}
           value={line.covered ? undefined : formatMoney(lineCents(line))}

@@ -75,7 +75,7 @@ export default function InvoiceSettingsScreen() {
         hint="Estimates and invoices already started keep their rates."
       >
         <Card>
-          <Columns minWidth={150} gap="md">
+          <Columns minWidth={140} gap="md">
             {lineCategories.map(category => (
               <NumberField
                 key={category}

@@ -2,9 +2,9 @@ import { formatMoney, owedCents, type Document } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../services/session';
 import {
-  Button,
   Card,
   ListScreen,
+  NewButton,
   SelectSheet,
   SplitView,
   Text,
@@ -59,17 +59,7 @@ export default function InvoicesScreen() {
         list={
           <ListScreen
             title="Invoices"
-            actions={
-              begin && (
-                <Button
-                  compact
-                  variant="secondary"
-                  icon="add"
-                  label="New"
-                  onPress={begin}
-                />
-              )
-            }
+            actions={begin && <NewButton label="New" onPress={begin} />}
             search={search}
             filter={filter}
             items={documents}
@@ -88,6 +78,7 @@ export default function InvoicesScreen() {
               message: 'Write one from a job, or start one here.',
               action: begin && {
                 label: 'Write an invoice',
+                icon: 'add',
                 onPress: () => setStarting('invoice'),
               },
             }}

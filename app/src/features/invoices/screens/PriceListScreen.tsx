@@ -8,11 +8,11 @@ import {
 import { useState } from 'react';
 import { useRows } from '../../../services/sync';
 import {
-  Button,
   Card,
   Chip,
   ListRow,
   ListScreen,
+  NewButton,
   Row,
   Section,
 } from '../../../shared/components';
@@ -20,7 +20,6 @@ import {
   PriceItemSheet,
   type PriceDraft,
 } from '../components/sheets/PriceItemSheet';
-import { categoryIcons } from '../looks';
 
 const starters: PriceDraft[] = [
   { name: 'Service call', category: 'serviceCall' },
@@ -43,16 +42,7 @@ export default function PriceListScreen() {
       <ListScreen
         title="Price list"
         width="narrow"
-        actions={
-          <Button
-            compact
-            variant="secondary"
-            icon="add"
-            label="Add"
-            accessibilityLabel="Add price"
-            onPress={add}
-          />
-        }
+        actions={<NewButton label="New price" onPress={add} />}
         search={
           items.length > 0
             ? { label: 'Search prices', value: query, onChange: setQuery }
@@ -63,7 +53,6 @@ export default function PriceListScreen() {
         renderItem={item => (
           <Card rows>
             <ListRow
-              icon={categoryIcons[item.category]}
               title={item.name}
               subtitle={factLine(
                 item.pinned && 'One tap away',
@@ -79,7 +68,7 @@ export default function PriceListScreen() {
           title: 'No prices yet',
           message:
             'List your fees and flat-rate repairs once, and everyone charges the same.',
-          action: { label: 'Add the first price', onPress: add },
+          action: { label: 'Add the first price', icon: 'add', onPress: add },
         }}
         listFooter={
           unlisted.length > 0 &&

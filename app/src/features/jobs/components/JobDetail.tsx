@@ -78,14 +78,14 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
         <Notice tone="warning" title="This job is no longer yours" />
       )}
       <JobSuggestions job={job} />
-      <Columns minWidth={380}>
+      <Columns minWidth={360} gap="xl">
         <Stack gap="lg">
           <JobSummary job={job} onOpen={setSheet} />
           <JobSite job={job} facts={facts} />
           <JobAppliance job={job} appliance={facts.appliance} />
+          <PastVisits job={job} isWhole={hasWholeHistory} />
         </Stack>
         <Stack gap="lg">
-          <PastVisits job={job} isWhole={hasWholeHistory} />
           <JobNotes job={job} note={note} />
           <JobPhotos job={job} />
           <JobParts job={job} />

@@ -48,6 +48,7 @@ export function JobSite({ job, facts }: { job: Job; facts: JobFacts }) {
       <Card rows>
         <ListRow
           icon="location-outline"
+          wholeTitle
           title={address.line}
           subtitle={phone ? formatPhone(phone) : 'No phone number'}
         />

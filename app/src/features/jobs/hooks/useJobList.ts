@@ -19,7 +19,7 @@ const views = [
     holds: (job: Job) => job.status === 'NeedsParts',
     isPast: false,
   },
-  { label: 'To invoice', holds: awaitsInvoice, isPast: false },
+  { label: 'Not invoiced', holds: awaitsInvoice, isPast: false },
   { label: 'Finished', holds: isFinished, isPast: true },
 ] as const;
 
@@ -68,7 +68,7 @@ export function useJobList() {
     isSearching: !!searched.trim(),
     search: {
       label: 'Search jobs',
-      placeholder: 'Name, phone, street or appliance',
+      placeholder: 'Name, street or appliance',
       value: query,
       onChange: setQuery,
     },

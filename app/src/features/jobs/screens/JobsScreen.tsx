@@ -28,6 +28,7 @@ export default function JobsScreen() {
         message: 'Book a job, and it is listed until it is done.',
         action: {
           label: 'Book a job',
+          icon: 'add' as const,
           onPress: () => navigation.navigate('BookJob', {}),
         },
       }

@@ -9,8 +9,8 @@ import {
 import { useState } from 'react';
 import { useRows } from '../../../services/sync';
 import {
-  IconButton,
   ListScreen,
+  NewButton,
   SplitView,
   useSplitSelection,
 } from '../../../shared/components';
@@ -47,12 +47,7 @@ export default function LeadsScreen({ navigation }: ScreenProps<'Leads'>) {
           <ListScreen
             title="Leads"
             actions={
-              <IconButton
-                filled
-                icon="add"
-                label="New lead"
-                onPress={() => setAdding(true)}
-              />
+              <NewButton label="New lead" onPress={() => setAdding(true)} />
             }
             filter={{
               label: 'Status',
@@ -85,6 +80,7 @@ export default function LeadsScreen({ navigation }: ScreenProps<'Leads'>) {
                 'Missed calls appear here, with the problem and address that the caller texts back.',
               action: {
                 label: 'Add a lead',
+                icon: 'add',
                 variant: 'secondary',
                 onPress: () => setAdding(true),
               },

@@ -23,14 +23,14 @@ export function Outstanding() {
   const opened = [whole, ...ages].find(({ label }) => label === openLabel);
 
   return (
-    <Section title="Outstanding">
+    <Section title="Outstanding" hint="As of now">
       <Card rows>
         <ListRow
           icon="hourglass-outline"
           title={whole.label}
           subtitle={
             whole.cents > 0
-              ? `${counted(whole.invoices)}, as of now`
+              ? counted(whole.invoices)
               : 'No invoice is waiting to be paid'
           }
           value={formatMoney(whole.cents)}

@@ -9,6 +9,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useOnline, useToday } from '../../../services/sync';
 import {
+  Card,
   Columns,
   HeroHeader,
   LongCard,
@@ -84,7 +85,7 @@ export default function MoneyScreen() {
           action={{ label: 'Try again', onPress: retry }}
         />
       )}
-      <Columns minWidth={380}>
+      <Columns minWidth={360} gap="xl">
         <Stack gap="lg">
           <LooseEnds />
           <TakingsChart day={day} span={span} onSpan={setSpan} onDay={goTo} />
@@ -102,10 +103,12 @@ export default function MoneyScreen() {
                 renderItem={taking => <TakingRow taking={taking} />}
               />
               {takings.length === 0 && (
-                <Text tone="muted">
-                  None in this {span}. Each one appears here as soon as it is
-                  recorded.
-                </Text>
+                <Card>
+                  <Text tone="muted">
+                    None for this {span}. Each one appears here as soon as it is
+                    recorded.
+                  </Text>
+                </Card>
               )}
             </Section>
           )}

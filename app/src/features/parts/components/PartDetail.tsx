@@ -24,7 +24,7 @@ export function PartDetail({ partId }: { partId: string }) {
         <EmptyState
           icon="search-outline"
           tone="neutral"
-          title="This part is not here"
+          title="This part could not be found"
           message="Look for it in the Parts list."
         />
       </Screen>

@@ -21,7 +21,6 @@ interface Props {
 export function PartRow({ part, warns, onPress }: Props) {
   return (
     <ListRow
-      icon={part.category === 'part' ? 'cog-outline' : 'cube-outline'}
       title={part.name}
       subtitle={`${part.sku} · ${stockWords(part)}`}
       value={

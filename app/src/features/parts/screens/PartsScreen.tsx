@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useRows } from '../../../services/sync';
 import {
   Card,
-  IconButton,
   ListRow,
   ListScreen,
+  NewButton,
   SplitView,
   useSplitSelection,
 } from '../../../shared/components';
@@ -51,14 +51,7 @@ export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   const list = (
     <ListScreen<Part, Shelf>
       title="Parts"
-      actions={
-        <IconButton
-          filled
-          icon="add"
-          label="New part"
-          onPress={() => setAdding(true)}
-        />
-      }
+      actions={<NewButton label="New part" onPress={() => setAdding(true)} />}
       search={{ ...searchWords, value: query, onChange: setQuery }}
       filter={{
         label: 'Show',

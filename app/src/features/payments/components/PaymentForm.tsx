@@ -126,7 +126,7 @@ export function PaymentForm({
         unavailable={online ? null : 'card'}
       />
       {!online && (
-        <OfflineNotice message="Cards need a connection. Take cash or a check, and it syncs when you have signal." />
+        <OfflineNotice message="Cards need signal. Take cash or a check, and it syncs later." />
       )}
       {usable === 'card' && (
         <CardWayChoice

@@ -86,7 +86,7 @@ export function RefundSheet({
           label="Amount"
           hint={
             payment.processorRef
-              ? 'It goes back to the same card. This needs a connection.'
+              ? 'It goes back to the same card. This needs signal.'
               : howToRepay[payment.method]
           }
         />

@@ -33,7 +33,8 @@ export function PersonDetail({ userId }: { userId: string }) {
       <Screen title="Person">
         <EmptyState
           icon="person-outline"
-          title="Nobody at this address"
+          tone="neutral"
+          title="This person could not be found"
           message="The link may be old or mistyped."
         />
       </Screen>
@@ -76,16 +77,18 @@ export function PersonDetail({ userId }: { userId: string }) {
         <Stack gap="lg">
           <ProfileCard user={user} />
           <Pay user={user} />
-          {user.active && <Summary user={user} />}
+          {user.active && user.role !== 'owner' && (
+            <PermissionSwitches user={user} />
+          )}
         </Stack>
-        {user.active && user.role !== 'owner' && (
-          <PermissionSwitches user={user} />
-        )}
+        <Stack gap="lg">
+          {user.active && <Summary user={user} />}
+          {user.email !== null && (
+            <Devices userId={userId} isDeactivated={!user.active} />
+          )}
+          <PersonActions user={user} />
+        </Stack>
       </Columns>
-      {user.email !== null && (
-        <Devices userId={userId} isDeactivated={!user.active} />
-      )}
-      <PersonActions user={user} />
       {editing && (
         <EditPersonSheet user={user} onClose={() => setEditing(false)} />
       )}

@@ -2,9 +2,9 @@ import { sortedBy, User } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useRows } from '../../../services/sync';
 import {
-  Button,
   Card,
   ListScreen,
+  NewButton,
   SplitView,
   useSplitSelection,
 } from '../../../shared/components';
@@ -39,6 +39,12 @@ export default function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   const list = (
     <ListScreen
       title="People"
+      actions={
+        <NewButton
+          label="New person"
+          onPress={() => navigation.navigate('AddPerson')}
+        />
+      }
       search={
         people.length >= searchFrom
           ? { label: 'Search people', value: query, onChange: setQuery }
@@ -64,13 +70,6 @@ export default function PeopleScreen({ navigation }: ScreenProps<'People'>) {
         </Card>
       )}
       empty={{ icon: 'people-outline', title: 'Nobody here yet' }}
-      footer={
-        <Button
-          icon="person-add-outline"
-          label="Add a person"
-          onPress={() => navigation.navigate('AddPerson')}
-        />
-      }
     />
   );
 

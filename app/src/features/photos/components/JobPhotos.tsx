@@ -2,13 +2,7 @@ import { mayWorkOn, type Job } from '@pilotlight/domain';
 import { pickPhotos, takePhoto } from '../../../services/device/photos';
 import { useDenial } from '../../../services/device/useDenial';
 import { usePerson } from '../../../services/session';
-import {
-  Button,
-  Card,
-  DenialNotice,
-  Row,
-  Section,
-} from '../../../shared/components';
+import { Button, DenialNotice, Row, Section } from '../../../shared/components';
 import { usePhotoActions } from '../hooks/usePhotoActions';
 import { PhotoGrid } from './PhotoGrid';
 import { RefusedPhotos } from './RefusedPhotos';
@@ -27,30 +21,28 @@ export function JobPhotos({ job }: { job: Job }) {
   } as const;
   return (
     <Section title="Photos">
-      <Card>
-        <PhotoGrid job={job} />
-        <RefusedPhotos jobId={job.id} />
-        {mayAdd && (
-          <>
-            <DenialNotice title="Photos are turned off" reason={denial} />
-            <Row wrap>
-              <Button
-                {...look}
-                icon="camera-outline"
-                label="Take photo"
-                onPress={async () => attach(job.id, await takePhoto())}
-              />
-              <Button
-                {...look}
-                icon="images-outline"
-                label="Choose"
-                accessibilityLabel="Choose photos"
-                onPress={async () => attach(job.id, await pickPhotos())}
-              />
-            </Row>
-          </>
-        )}
-      </Card>
+      <PhotoGrid job={job} />
+      <RefusedPhotos jobId={job.id} />
+      {mayAdd && (
+        <>
+          <DenialNotice title="Photos are turned off" reason={denial} />
+          <Row wrap>
+            <Button
+              {...look}
+              icon="camera-outline"
+              label="Take photo"
+              onPress={async () => attach(job.id, await takePhoto())}
+            />
+            <Button
+              {...look}
+              icon="images-outline"
+              label="Choose"
+              accessibilityLabel="Choose photos"
+              onPress={async () => attach(job.id, await pickPhotos())}
+            />
+          </Row>
+        </>
+      )}
     </Section>
   );
 }

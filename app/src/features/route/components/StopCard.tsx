@@ -3,6 +3,7 @@ import { save, useRow } from '../../../services/sync';
 import {
   Badge,
   Card,
+  Icon,
   JobStatusBadge,
   ListRow,
   Row,
@@ -60,9 +61,19 @@ export function StopCard({ stop, number, onOpen }: Props) {
       <Card rows accessibilityLabel={label}>
         <ListRow {...row}>
           <Text numberOfLines={2}>{facts.work}</Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
+          <Text variant="caption" tone="muted">
             {facts.address?.line}
           </Text>
+          {!!job.notes && (
+            <Row gap="xs" align="flex-start">
+              <Icon name="bookmark-outline" size={16} />
+              <Stack grow>
+                <Text variant="caption" numberOfLines={2}>
+                  {job.notes}
+                </Text>
+              </Stack>
+            </Row>
+          )}
           <Row wrap gap="xs">
             {job.status !== 'Scheduled' && (
               <JobStatusBadge status={job.status} />

@@ -120,7 +120,7 @@ export function SendSheet({ document, receipt = false, onClose }: Props) {
               <Text>“{lead}”</Text>
               <Text variant="caption" tone="muted">
                 {[
-                  enclosures && `With ${enclosures}.`,
+                  enclosures && `The message includes ${enclosures}.`,
                   document.sentAt &&
                     `Last sent: ${formatInstant(document.sentAt)}.`,
                 ]

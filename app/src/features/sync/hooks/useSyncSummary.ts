@@ -45,7 +45,7 @@ export function useSyncSummary(): Summary {
       tone: pending > 0 ? 'warning' : 'neutral',
       icon: 'cloud-offline-outline',
       brief: pending > 0 ? `Offline · ${pending}` : 'Offline',
-      title: 'No connection',
+      title: 'No signal',
       message:
         'Keep working. Everything is saved on this device, and sent when signal returns.',
     };

@@ -58,7 +58,7 @@ export function ShiftRow({ shift, now, onEdit }: Props) {
           ? 'Today'
           : formatDate(day, 'ddd, MMM D')
       }
-      subtitle={breakMinutes ? `${times} · ${breakMinutes} min break` : times}
+      subtitle={breakMinutes ? `${times}\n${breakMinutes} min break` : times}
       value={formatWorked(shift.countedMs)}
       onPress={mayEdit ? () => onEdit(shift) : undefined}
     >

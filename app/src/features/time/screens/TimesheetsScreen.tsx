@@ -16,9 +16,10 @@ import { useToday } from '../../../services/sync';
 import {
   Button,
   Card,
+  Columns,
   DayStepper,
   EmptyState,
-  IconButton,
+  NewButton,
   Notice,
   Screen,
   Section,
@@ -51,8 +52,8 @@ export default function TimesheetsScreen({
   return (
     <Screen
       title="Timesheets"
-      width="narrow"
-      actions={isOwner && <IconButton filled {...add} />}
+      width="wide"
+      actions={isOwner && <NewButton label="New shift" onPress={add.onPress} />}
       pinned={
         <DayStepper
           day={isInPeriod(today, week) ? today : day}
@@ -92,46 +93,50 @@ export default function TimesheetsScreen({
           icon="cloud-offline-outline"
           tone="neutral"
           title="This week is not on this device"
-          message={`Shifts from over ${workingSetDays} days ago come from the server. Try again when you have a connection.`}
+          message={`Shifts from over ${workingSetDays} days ago come from the server. Try again when you have signal.`}
         />
       )}
       {(status === 'loading' || status === 'more') && <Skeleton />}
       {isWhole && sheets.length === 0 && (
         <EmptyState
           icon="time-outline"
-          title="No shifts in this week"
+          title="No shifts this week"
           message="They appear here as people clock in."
           action={isOwner ? add : undefined}
         />
       )}
-      {isWhole &&
-        sheets.map(({ userId, name, shifts }) => (
-          <Section
-            key={userId}
-            title={name}
-            hint={`${formatWorked(sumOf(shifts, shift => shift.countedMs))} in ${countOf(shifts.length, 'shift')}`}
-            action={
-              isOwner && shifts.some(awaitsApproval)
-                ? {
-                    label: 'Approve',
-                    accessibilityLabel: `Approve ${name}’s week`,
-                    onPress: () => approveShifts(shifts.filter(awaitsApproval)),
-                  }
-                : undefined
-            }
-          >
-            <Card rows>
-              {shifts.map(shift => (
-                <ShiftRow
-                  key={shift.id}
-                  shift={shift}
-                  now={now}
-                  onEdit={() => setEditing({ shift })}
-                />
-              ))}
-            </Card>
-          </Section>
-        ))}
+      {isWhole && (
+        <Columns>
+          {sheets.map(({ userId, name, shifts }) => (
+            <Section
+              key={userId}
+              title={name}
+              hint={`${formatWorked(sumOf(shifts, shift => shift.countedMs))} in ${countOf(shifts.length, 'shift')}`}
+              action={
+                isOwner && shifts.some(awaitsApproval)
+                  ? {
+                      label: 'Approve',
+                      accessibilityLabel: `Approve ${name}’s week`,
+                      onPress: () =>
+                        approveShifts(shifts.filter(awaitsApproval)),
+                    }
+                  : undefined
+              }
+            >
+              <Card rows>
+                {shifts.map(shift => (
+                  <ShiftRow
+                    key={shift.id}
+                    shift={shift}
+                    now={now}
+                    onEdit={() => setEditing({ shift })}
+                  />
+                ))}
+              </Card>
+            </Section>
+          ))}
+        </Columns>
+      )}
       {editing && (
         <ShiftSheet shift={editing.shift} onClose={() => setEditing(null)} />
       )}

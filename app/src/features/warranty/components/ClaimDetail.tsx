@@ -50,7 +50,7 @@ export function ClaimDetail({
         <EmptyState
           icon="search-outline"
           tone="neutral"
-          title="This claim is not here"
+          title="This claim could not be found"
           message={
             status === 'unavailable'
               ? 'Older claims open once there is signal.'

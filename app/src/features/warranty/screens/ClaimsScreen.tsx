@@ -12,8 +12,8 @@ import { useState } from 'react';
 import { useOlderRecords, useRows } from '../../../services/sync';
 import {
   Card,
-  IconButton,
   ListScreen,
+  NewButton,
   optionsOf,
   SplitView,
   useSplitSelection,
@@ -75,14 +75,7 @@ export default function ClaimsScreen({ navigation }: ScreenProps<'Claims'>) {
   const list = (
     <ListScreen<WarrantyClaim, Filter>
       title="Warranty claims"
-      actions={
-        <IconButton
-          filled
-          icon="add"
-          label="New claim"
-          onPress={() => setAdding(true)}
-        />
-      }
+      actions={<NewButton label="New claim" onPress={() => setAdding(true)} />}
       search={{
         label: 'Search claims',
         placeholder: 'Provider, number or customer',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../theme';
 import type { Action } from '../../hooks/useAction';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Row, Stack } from './Stack';
@@ -21,15 +22,28 @@ interface Props {
   children?: ReactNode;
 }
 
+// Three sums in the thousands share a small phone's row only in smaller type.
+const roomyFrom = 420;
+const longFigure = '$1,000.00'.length;
+
 /** The figures of a blue header. Give it to a `Screen` as `hero`. */
 export function HeroHeader({ headline, figures, children }: Props) {
+  const roomy = useIsWide(roomyFrom);
+  const crowded =
+    !roomy &&
+    figures.length > 2 &&
+    figures.some(({ value }) => String(value).length >= longFigure);
   return (
     <Stack style={styles.hero}>
       {children}
-      {headline && <FigureTile {...headline} large />}
+      {headline && <FigureTile {...headline} size="display" />}
       <Row wrap align="stretch">
         {figures.map(figure => (
-          <FigureTile key={figure.label} {...figure} />
+          <FigureTile
+            key={figure.label}
+            {...figure}
+            size={crowded ? 'strong' : 'heading'}
+          />
         ))}
       </Row>
     </Stack>
@@ -40,17 +54,17 @@ function FigureTile({
   label,
   value,
   onPress,
-  large,
-}: Figure & { large?: boolean }) {
+  size,
+}: Figure & { size: 'display' | 'heading' | 'strong' }) {
   const tile = {
     'aria-label': `${label}: ${value}`,
-    style: !large && styles.tile,
+    style: size !== 'display' && styles.tile,
     children: (
       <>
         <Text variant="caption" tone="onBrandMuted">
           {label}
         </Text>
-        <Text variant={large ? 'display' : 'heading'} tone="onBrand" numeric>
+        <Text variant={size} tone="onBrand" numeric>
           {value}
         </Text>
       </>
@@ -69,8 +83,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 76,
     gap: space.xxs,
-    paddingHorizontal: space.md,
-    paddingVertical: 10,
+    padding: 10,
     borderRadius: radius.lg,
     backgroundColor: colors.onBrandPanel,
   },

@@ -51,7 +51,7 @@ export function ScreenHeader({
           variant="title"
           style={large && styles.large}
           tone={onBrand ? 'onBrand' : 'default'}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
         >
           {title}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { DateTimeInput } from '../../../services/device/DateTimeInput';
 import { space, touchTarget } from '../../../theme';
 import { Row } from '../layout/Stack';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { OnBrand } from './OnBrand';
@@ -39,11 +40,12 @@ export function DayStepper({
   max,
   period = { name: 'day', label: dayWithDate(day, today), step: addDays },
 }: Props) {
+  const wide = useIsWide();
   const onBrand = use(OnBrand);
   const linkTone = onBrand ? 'onBrand' : 'brand';
   const next = period.step(day, 1);
   return (
-    <Row gap="xs" style={styles.stepper}>
+    <Row gap="xs" style={wide && styles.narrow}>
       <IconButton
         filled
         icon="chevron-back"
@@ -62,7 +64,8 @@ export function DayStepper({
           <Text
             variant="strong"
             tone={onBrand ? 'onBrand' : 'default'}
-            numberOfLines={1}
+            align="center"
+            numberOfLines={2}
           >
             {period.label}
           </Text>
@@ -92,7 +95,7 @@ export function DayStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { width: 420, maxWidth: '100%' },
+  narrow: { width: 420, maxWidth: '100%' },
   picker: { flex: 1 },
   target: {
     minHeight: touchTarget,

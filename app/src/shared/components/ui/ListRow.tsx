@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** Never cuts the title short, as for an address, whose end is the apartment. */
+  wholeTitle?: boolean;
   subtitle?: string | null;
   icon?: IconName;
   tone?: Tone;
@@ -30,6 +32,7 @@ interface Props {
 
 export function ListRow({
   title,
+  wholeTitle,
   subtitle,
   icon,
   tone,
@@ -47,7 +50,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={wholeTitle ? undefined : 2}>
           {title}
         </Text>
         {!!subtitle && (

@@ -82,7 +82,7 @@ export function MonthView({ days, today, onOpen }: CalendarViewProps) {
 
 function SmallCounts({ day }: { day: CalendarDay }) {
   const load = loadToShow(day);
-  if (!load) return null;
+  if (!load || load.AM.booked + load.PM.booked === 0) return null;
   return arrivalWindows.map(window => {
     const { booked } = load[window];
     const over = isOverbooked(day, load[window]);

@@ -69,9 +69,11 @@ export function LaneGrid({ date, ...choice }: Props) {
                 round
               />
             )}
-            <Text variant="label" numberOfLines={2}>
-              {day?.user.name ?? 'Unassigned'}
-            </Text>
+            <Stack grow>
+              <Text variant="label" numberOfLines={2}>
+                {day?.user.name ?? 'Unassigned'}
+              </Text>
+            </Stack>
           </Row>
           {arrivalWindows.map(window => (
             <Cell

@@ -8,6 +8,7 @@ import { useCan } from '../../../../services/session';
 import { save, useRows } from '../../../../services/sync';
 import {
   Button,
+  Columns,
   Notice,
   Row,
   Section,
@@ -26,6 +27,7 @@ interface Props {
 }
 
 const mostOffered = 6;
+const look = { compact: true, grow: true, variant: 'secondary' } as const;
 
 /** Every way to add to a bill, with the usual lines one tap away. */
 export function AddLines({ document, onOpen }: Props) {
@@ -39,6 +41,7 @@ export function AddLines({ document, onOpen }: Props) {
     [document],
   );
   const lines = useRows(rows => linesOf(rows, id), [id]);
+  const mayDiscount = mayReprice && !discount && totalCents > 0;
   const isSettled = status === 'Paid';
   const usual = items
     .filter(
@@ -48,40 +51,42 @@ export function AddLines({ document, onOpen }: Props) {
 
   return (
     <Section title={`Add to this ${kind}`}>
-      <Row wrap>
-        <Button
-          compact
-          variant="secondary"
-          icon="add"
-          label="Line"
-          accessibilityLabel="Add line"
-          onPress={() => onOpen('line')}
-        />
-        <Button
-          compact
-          variant="secondary"
-          icon="add"
-          label="Part"
-          accessibilityLabel="Add part"
-          onPress={() => onOpen('part')}
-        />
-        {items.length > 0 && (
+      <Columns minWidth={200} gap="sm">
+        <Row>
           <Button
-            compact
-            variant="secondary"
-            label="Price list"
-            onPress={() => onOpen('prices')}
+            {...look}
+            icon="add"
+            label="Line"
+            accessibilityLabel="Add line"
+            onPress={() => onOpen('line')}
           />
-        )}
-        {mayReprice && !discount && totalCents > 0 && (
           <Button
-            compact
-            variant="secondary"
-            label="Discount"
-            onPress={() => onOpen('discount')}
+            {...look}
+            icon="add"
+            label="Part"
+            accessibilityLabel="Add part"
+            onPress={() => onOpen('part')}
           />
+        </Row>
+        {(items.length > 0 || mayDiscount) && (
+          <Row>
+            {items.length > 0 && (
+              <Button
+                {...look}
+                label="Price list"
+                onPress={() => onOpen('prices')}
+              />
+            )}
+            {mayDiscount && (
+              <Button
+                {...look}
+                label="Discount"
+                onPress={() => onOpen('discount')}
+              />
+            )}
+          </Row>
         )}
-      </Row>
+      </Columns>
       {!isSettled && (credit || usual.length > 0) && (
         <Stack gap="xs">
           {credit && (

@@ -55,7 +55,7 @@ export function DocumentEditor({ document }: { document: Document }) {
         )
       }
     >
-      <Columns minWidth={380}>
+      <Columns minWidth={360} gap="xl">
         <Stack gap="lg">
           <DocumentSummary document={document} />
           <DocumentNotices document={document} />

@@ -179,6 +179,22 @@ test(
   },
 );
 
+test(
+  'a recall is finished at no charge, and leads on to My Day',
+  phone,
+  async ({ shop, open }) => {
+    const { tech, id } = await aJob(shop, { isRecall: true, date: shop.today });
+    const page = await open(tech);
+    await press(page, 'Start');
+    await press(page, 'Finish, no charge');
+    await press(page, 'Go to My Day');
+    await expect(heading(page, 'My Day')).toBeVisible();
+    await expect
+      .poll(async () => (await shop.owner.rows()).find(Job, id))
+      .toMatchObject({ status: 'Completed', noCharge: true });
+  },
+);
+
 test('the office edits a job, reports nobody home and cancels it with a reason', async ({
   shop,
   open,

@@ -1,6 +1,8 @@
 import type { Actor } from '../access';
 import { conflict } from '../core';
+import { formatClock, formatLongDate } from '../dates';
 import { dialableNumber } from '../phones';
+import type { Shop } from '../shop';
 import { firstName } from '../words';
 import { isOnCrew, notYourJob } from './crew';
 import { isFinished, type Job } from './job';
@@ -13,6 +15,11 @@ export function demandOwnOpenJob(actor: Actor, job: Job) {
   if (!isOnCrew(job, actor.id)) throw notYourJob();
   if (isFinished(job))
     throw conflict('This job is already finished or canceled.');
+}
+
+export function confirmationText(job: Job, shop: Shop): string {
+  const { from, to } = shop.windows[job.window];
+  return `${shop.name}: your visit is booked for ${formatLongDate(job.date)}. We will arrive between ${formatClock(from)} and ${formatClock(to)}.`;
 }
 
 export function onMyWayText({

@@ -158,6 +158,15 @@ test('the next step depends on the status and on who looks', () => {
 
   expect(next(tech, {})).toBe('onMyWay');
   expect(next(other, {})).toBeUndefined();
+  expect(next(shop.owner, {})).toBe('move');
+  const recall = { status: 'InProgress', isRecall: true };
+  expect(next(tech, recall)).toBe('finishAtNoCharge');
+  expect(next(tech, { ...recall, billing: 'drafted' })).toBe(
+    'finishAndInvoice',
+  );
+  const unbilled = { ...job(), status: 'Completed' as const };
+  expect(jobStepsFor(shop.owner, unbilled)).toContain('noCharge');
+  expect(jobStepsFor(tech, unbilled)).not.toContain('noCharge');
   expect(next(tech, { status: 'InProgress' })).toBe('finishAndInvoice');
   expect(next(tech, { status: 'InProgress', noCharge: true })).toBe('finish');
   expect(next({ ...tech, permissions: [] }, { status: 'InProgress' })).toBe(

@@ -4,18 +4,22 @@ import type { StepAction } from '../hooks/useJobSteps';
 type BarStep = Pick<StepAction, 'label' | 'onPress'> & Partial<StepAction>;
 
 /**
- * Leaves to the menu what goes backwards, and the plainer of two ways to finish.
+ * Leaves to the menu what goes backwards, and all but the likeliest way to finish.
  * Driving on comes after billing and booking, and before taking the job up again.
  */
 export function stepsForBar(
   steps: readonly StepAction[],
   driveOn?: BarStep,
 ): BarStep[] {
-  const invoices = steps.some(({ step }) => step === 'finishAndInvoice');
+  const otherEndings = steps
+    .filter(({ step }) =>
+      ['finishAtNoCharge', 'finishAndInvoice', 'finish'].includes(step),
+    )
+    .slice(1);
   const forward = steps.filter(
-    ({ step }) =>
-      !['reopen', 'unstart', 'cancel'].includes(step) &&
-      !(invoices && step === 'finish'),
+    action =>
+      !['reopen', 'unstart', 'cancel'].includes(action.step) &&
+      !otherEndings.includes(action),
   );
   if (!driveOn) return forward;
   const isWork = ({ step }: StepAction) =>

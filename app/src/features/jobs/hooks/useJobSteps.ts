@@ -1,14 +1,19 @@
 import {
   bookedStatus,
+  confirmationText,
+  Customer,
   editJob,
   jobStepsFor,
   reportNobodyHome,
+  shopOf,
+  textableNumber,
   type Job,
   type JobStatus,
   type JobStep,
 } from '@pilotlight/domain';
+import { composeText } from '../../../services/device/links';
 import { usePerson } from '../../../services/session';
-import { newId, save } from '../../../services/sync';
+import { currentRows, newId, save } from '../../../services/sync';
 import {
   confirm,
   notify,
@@ -48,6 +53,16 @@ const mayReportNobodyHome = () =>
     icon: 'home-outline',
   });
 
+async function textConfirmation(job: Job) {
+  const rows = currentRows();
+  const customer = rows.find(Customer, job.customerId);
+  const phone = customer && textableNumber(customer);
+  if (!phone) throw new Error('There is no number to text.');
+  if (!(await composeText(phone, confirmationText(job, shopOf(rows))))) {
+    throw new Error('This device has no app for texts.');
+  }
+}
+
 /** What this person can do with the job, the likeliest first. */
 export function useJobSteps(
   job: Job,
@@ -61,6 +76,15 @@ export function useJobSteps(
     await mark(status)();
     notify(report, { label: 'Undo', onPress: mark(job.status) });
   };
+
+  async function finishAtNoCharge() {
+    await save(editJob.with({ id, status: 'Completed', noCharge: true }));
+    notify('Finished at no charge', {
+      label: 'Undo',
+      onPress: () =>
+        save(editJob.with({ id, status: job.status, noCharge: false })),
+    });
+  }
 
   const looks: Record<JobStep, StepLook> = {
     schedule: {
@@ -77,6 +101,11 @@ export function useJobSteps(
       label: 'Reschedule',
       icon: 'calendar-outline',
       onPress: () => openSheet('move'),
+    },
+    confirm: {
+      label: 'Confirm by text',
+      icon: 'chatbubble-outline',
+      onPress: () => textConfirmation(job),
     },
     bookReturn: {
       label: 'Book return visit',
@@ -122,6 +151,16 @@ export function useJobSteps(
       label: 'Finish job',
       icon: 'checkmark',
       onPress: markWithUndo('Completed', 'Job finished'),
+    },
+    finishAtNoCharge: {
+      label: 'Finish, no charge',
+      icon: 'checkmark',
+      onPress: finishAtNoCharge,
+    },
+    noCharge: {
+      label: 'No charge',
+      icon: 'gift-outline',
+      onPress: finishAtNoCharge,
     },
     finishAndInvoice: {
       label: 'Finish and invoice',

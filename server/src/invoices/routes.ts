@@ -14,10 +14,14 @@ const conditions: Record<z.output<typeof filter>, string> = {
   void: `status = 'Void'`,
 };
 
+// Most names are plain ASCII, and take a third of the time this way.
+const foldedName = `lower(case
+  when octet_length(name) = length(name) then replace(name, '''', '')
+  else regexp_replace(normalize(name, nfd), '[\\u0300-\\u036f''’]', '', 'g') end)`;
+
 const matchesSearch = `(
   (number = $1 and number > 0) or total_cents = $2 or customer_id = any (array(
-    select id from customers
-    where lower(regexp_replace(normalize(name, nfd), '[\\u0300-\\u036f''’]', '', 'g')) like all ($3))))`;
+    select id from customers where ${foldedName} like all ($3))))`;
 
 const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 

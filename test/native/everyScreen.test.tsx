@@ -10,6 +10,9 @@ import { followLink, openApp } from './support/app';
 import { bareText } from './support/bareText';
 import { serverForThisFile } from './support/server';
 
+// With a cold cache, the first visit compiles the whole app.
+jest.setTimeout(600_000);
+
 const server = serverForThisFile();
 let tour: Tour;
 

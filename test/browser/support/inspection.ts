@@ -27,7 +27,11 @@ export function watchLoading(page: Page) {
             requests: Array.from(open, request => request.url()),
           };
         },
-        { intervals: [25], message: `${page.url()} finishes loading` },
+        {
+          intervals: [25],
+          timeout: 90_000,
+          message: `${page.url()} finishes loading`,
+        },
       )
       .toEqual({ spinners: 0, requests: [] });
 }

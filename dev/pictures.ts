@@ -1,13 +1,14 @@
 // `npm run pictures` retakes the README's pictures from the demo shop that `npm run dev` is serving.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { palette } from '@pilotlight/domain';
+import { Alert, palette, readAlert } from '@pilotlight/domain';
 import { chromium, type Page, type ViewportSize } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { ensureChromium } from '../scripts/lib/chromium.mjs';
 import { button, fill, text } from '../test/browser/support/actions';
+import { Account } from '../test/support/account';
 import { demoLogins } from './demoShop';
 
-const app = `http://127.0.0.1:${process.env.PORT ?? 3100}/app`;
+const server = `http://127.0.0.1:${process.env.PORT ?? 3100}`;
 const folder = new URL('../docs/images/', import.meta.url);
 const phone = { width: 390, height: 844 };
 const desktop = { width: 1440, height: 900 };
@@ -16,6 +17,19 @@ const browser = await chromium.launch({
   executablePath: await ensureChromium(),
 });
 
+/** An unread alert would cover part of each picture. */
+async function readAlerts() {
+  const account = await Account.signIn(
+    server,
+    `dana@${demoLogins.domain}`,
+    demoLogins.password,
+  );
+  const alerts = (await account.rows()).all(Alert);
+  await account.save(
+    ...alerts.map(({ id }) => readAlert.with({ id, read: true })),
+  );
+}
+
 async function signIn(name: string, viewport: ViewportSize) {
   const page = await browser.newPage({
     viewport,
@@ -23,7 +37,8 @@ async function signIn(name: string, viewport: ViewportSize) {
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
   });
-  await page.goto(`${app}/`);
+  page.setDefaultTimeout(120_000);
+  await page.goto(`${server}/app/`);
   await fill(page, {
     Email: `${name}@${demoLogins.domain}`,
     Password: demoLogins.password,
@@ -66,19 +81,12 @@ function keep(name: string, picture: Buffer) {
   );
 }
 
+await readAlerts();
 const owner = await signIn('dana', desktop);
-await button(owner, 'More').click();
-await button(owner, /^Alerts/).click();
-await text(owner, /^After-hours call/)
-  .first()
-  .waitFor();
-for (const markRead of await button(owner, 'Mark all read').all())
-  await markRead.click();
-await button(owner, 'Dispatch').click();
 keep('desktop.png', await photograph(owner, /Ana Ruiz/));
 
 await owner.setViewportSize(phone);
-await owner.goto(`${app}/dispatch`);
+
 const dispatch = await photograph(owner, /Ana Ruiz/);
 await button(owner, 'Money').click();
 const money = await photograph(owner, /Owed to you/);

@@ -2,7 +2,13 @@ import { parseAmount, type ParsedAmount } from '../../amounts';
 import type { Part } from '../../catalog';
 import { field, limits } from '../../core';
 import { oneLine } from '../../words';
-import { cellsIn, plainFigures, quoted, saysNothing, withoutExponent } from '../cells';
+import {
+  cellsIn,
+  plainFigures,
+  quoted,
+  saysNothing,
+  withoutExponent,
+} from '../cells';
 import type { Column, Reading } from '../importer';
 import { partVocabulary, type PartRole } from './columns';
 

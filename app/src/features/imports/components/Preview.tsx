@@ -1,5 +1,11 @@
 import { formatCount, type ImportKind } from '@pilotlight/domain';
-import { Card, ListRow, Notice, Section, Text } from '../../../shared/components';
+import {
+  Card,
+  ListRow,
+  Notice,
+  Section,
+  Text,
+} from '../../../shared/components';
 import { counted, lists } from '../lists';
 import { ColumnChoices, columnName, type ChoiceProps } from './ColumnChoices';
 import { Problems } from './Problems';

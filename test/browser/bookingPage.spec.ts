@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TestShop } from '../support/shop';
 import {
   button,
+  dialog,
   expect,
   expectAccessible,
   fill,
@@ -58,7 +59,7 @@ test.describe('on a phone', { tag: '@phone' }, () => {
     await expect(jobCard(tray(office), name)).toBeVisible();
   });
 
-  test('a known customer books online with their position, and one tap merges them', async ({
+  test('a known customer books online with their position, and staff merge them', async ({
     shop,
     open,
   }) => {
@@ -77,6 +78,7 @@ test.describe('on a phone', { tag: '@phone' }, () => {
     const office = await open(await shop.hire('office'));
     await tap(jobCard(tray(office), 'Mari Pena'));
     await press(office, 'Merge into Marisol Peña');
+    await press(dialog(office), 'Merge');
     await press(office, 'Mark as recall');
     await expect
       .poll(async () =>

@@ -94,7 +94,7 @@ export const percent = z
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-/** Cuts a list short before its entries are checked, so that one which is far too long is refused as quickly as any. */
+/** Cuts a list short before its entries are checked, so that one which is far too long is refused at once. */
 export const listUpTo = <Entry extends z.ZodType>(
   most: number,
   list: z.ZodArray<Entry>,

@@ -56,12 +56,20 @@ export async function issueAccessToken(
 
 /** Refuses a token whose device was signed out, or whose person's access has changed since. */
 export async function confirmAccess({ database }: Services, caller: Caller) {
+  // The rights are compared too, because after a restore a version can be given out a second time.
   const { rows } = await database.pool.query<{ isStale: boolean }>({
     name: 'confirm-access',
     text: `select s.last_seen_at < now() - interval '1 minute' as "isStale"
            from sessions s join users u on (u.shop_id, u.id) = (s.shop_id, s.user_id)
-           where s.shop_id = $1 and s.id = $2 and u.access_version = $3 and u.active`,
-    values: [caller.shopId, caller.sessionId, caller.accessVersion],
+           where s.shop_id = $1 and s.id = $2 and u.access_version = $3 and u.active
+             and u.role = $4 and u.permissions = $5`,
+    values: [
+      caller.shopId,
+      caller.sessionId,
+      caller.accessVersion,
+      caller.role,
+      caller.permissions,
+    ],
   });
   if (!rows[0]) throw accessChanged();
   if (rows[0].isStale) {

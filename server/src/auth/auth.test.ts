@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { call } from '../../../test/support/account';
 import { serverForThisFile } from '../../../test/support/server';
 import { signUpShop } from '../../../test/support/shop';
+import { snapshotShop } from '../../../test/system/simulation/snapshot';
 
 const server = serverForThisFile({ TRUST_PROXY: 'loopback' });
 
@@ -99,4 +100,15 @@ it('throttles a guesser without locking the owner out or telling which emails ex
   expect(throttled.status).toBe(429);
   expect(Number(throttled.headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await post('login', { email, password })).status).toBe(200);
+});
+
+it('refuses a token from the time that a restore lost, even when its version comes round again', async () => {
+  const shop = await signUpShop(server);
+  const tech = await shop.hire('tech');
+  const restore = await snapshotShop(server.services.database, shop.id);
+  await shop.owner.patch(`/users/${tech.id}`, { role: 'office' });
+  await tech.refresh();
+  await restore();
+  await shop.owner.patch(`/users/${tech.id}`, { permissions: [] });
+  expect((await tech.get('/payments')).status).toBe(401);
 });

@@ -7,6 +7,7 @@ import {
   type SignUpInput,
   type User,
 } from '@pilotlight/domain';
+import isEqual from 'fast-deep-equal';
 import { authApi } from '../api/auth.api';
 import type { ApiClient } from '../api/client';
 import { readJson, removeUnder, writeJson } from '../storage/keyValue';
@@ -183,7 +184,7 @@ export class Session {
   }
 
   private adoptRights({ store }: Workspace, user: User) {
-    if (user.accessVersion === this.state.get().person?.accessVersion) return;
+    if (isEqual(user, this.state.get().person)) return;
     const { device } = this;
     // Sync withdraws the rows, but a draft or a download can hold the same figures.
     const forgetting =

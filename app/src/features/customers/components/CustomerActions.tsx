@@ -1,17 +1,11 @@
 import type { Customer } from '@pilotlight/domain';
 import { useState } from 'react';
 import { useCan } from '../../../services/session';
-import {
-  Card,
-  confirm,
-  IconButton,
-  ListRow,
-  Sheet,
-} from '../../../shared/components';
+import { Card, IconButton, ListRow, Sheet } from '../../../shared/components';
 import { EraseCustomerSheet } from '../../deletion';
 import { useCustomerRemoval } from '../hooks/useRemoval';
 import { CustomerPicker } from './CustomerPicker';
-import { mergeInto } from './SameCustomerNotice';
+import { confirmMerge } from './confirmMerge';
 
 export function CustomerActions({
   customer,
@@ -24,16 +18,6 @@ export function CustomerActions({
   const [sheet, setSheet] = useState<'more' | 'merge' | 'erase' | null>(null);
   const close = () => setSheet(null);
   const mayErase = useCan('manageShop');
-
-  async function merge(kept: Customer) {
-    const sure = await confirm({
-      title: `Merge into ${kept.name}?`,
-      message: `${customer.name}’s numbers, addresses, appliances, jobs and invoices move over. This cannot be undone.`,
-      confirmLabel: 'Merge',
-      icon: 'git-merge-outline',
-    });
-    if (sure) await mergeInto(customer, kept);
-  }
 
   return (
     <>
@@ -91,7 +75,7 @@ export function CustomerActions({
           existingOnly
           title="Which customer is kept?"
           exceptId={customer.id}
-          onPick={merge}
+          onPick={kept => confirmMerge(customer, kept)}
           onClose={close}
         />
       )}

@@ -1,30 +1,11 @@
-import {
-  Customer,
-  isSelfBooked,
-  settleDuplicate,
-  suggestedMatches,
-} from '@pilotlight/domain';
+import { Customer, isSelfBooked, suggestedMatches } from '@pilotlight/domain';
 import { Suspense } from 'react';
 import { useCan } from '../../../services/session';
 import { newId, save, useRows } from '../../../services/sync';
-import { Button, Notice, notify } from '../../../shared/components';
+import { Button, Notice } from '../../../shared/components';
 import { useDirectory } from '../hooks/useDirectory';
+import { answerIsSame, confirmMerge } from './confirmMerge';
 import { LookalikeCard, mostLookalikesShown } from './LookalikeCard';
-
-const answer = (customer: Customer, existing: Customer, same: boolean) =>
-  save(
-    settleDuplicate.with({
-      id: newId(),
-      duplicateId: customer.id,
-      existingId: existing.id,
-      same,
-    }),
-  );
-
-export async function mergeInto(customer: Customer, existing: Customer) {
-  await answer(customer, existing, true);
-  notify(`Merged into ${existing.name}`);
-}
 
 /** Asks staff whether someone who booked by themselves is a customer whom the shop already has. */
 export function SameCustomerNotice({ customerId }: { customerId: string }) {
@@ -67,7 +48,7 @@ function Matches({ customer }: { customer: Customer }) {
               compact
               label="Merge"
               accessibilityLabel={`Merge into ${existing.name}`}
-              onPress={() => mergeInto(customer, existing)}
+              onPress={() => confirmMerge(customer, existing)}
             />
             <Button
               grow
@@ -75,7 +56,7 @@ function Matches({ customer }: { customer: Customer }) {
               variant="secondary"
               label="Not the same"
               accessibilityLabel={`Not the same as ${existing.name}`}
-              onPress={() => answer(customer, existing, false)}
+              onPress={() => answerIsSame(customer, existing, false)}
             />
           </LookalikeCard>
         ))}

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import type { User } from '@pilotlight/domain';
+import pLimit from 'p-limit';
 import type { Sql } from '../db/transaction';
 import { cancelCodes } from './codes';
+
+/** Each hash takes 19 MB, and one of the four threads that compression and files also need. */
+const inTurn = pLimit(1);
 
 let decoy: Promise<string> | undefined;
 
 /** Argon2id. Keyboards differ in how they compose accents, so the text is normalised first. */
 export const hashPassword = (password: string) =>
-  hash(password.normalize('NFKC'));
+  inTurn(() => hash(password.normalize('NFKC')));
 
 /** Takes as long when there is no hash, so that timing does not tell which emails exist. */
 export async function isPassword(
@@ -16,7 +20,8 @@ export async function isPassword(
   storedHash: string | null | undefined,
 ): Promise<boolean> {
   decoy ??= hashPassword(randomUUID());
-  return verify(storedHash ?? (await decoy), password.normalize('NFKC'));
+  const known = storedHash ?? (await decoy);
+  return inTurn(() => verify(known, password.normalize('NFKC')));
 }
 
 export async function storePassword(

@@ -1,7 +1,7 @@
 import { Customer, isSelfBooked, suggestedMatches } from '@pilotlight/domain';
 import { Suspense } from 'react';
 import { useCan } from '../../../services/session';
-import { newId, save, useRows } from '../../../services/sync';
+import { useRows } from '../../../services/sync';
 import { Button, Notice } from '../../../shared/components';
 import { useDirectory } from '../hooks/useDirectory';
 import { answerIsSame, confirmMerge } from './confirmMerge';

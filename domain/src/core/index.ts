@@ -4,6 +4,7 @@ export * as field from './field';
 export * from './ids';
 export * from './limits';
 export * from './lists';
+export * from './memoized';
 export type { Stamped } from './merge';
 export * from './overlay';
 export { inputFor } from './payload';

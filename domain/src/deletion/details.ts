@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import {
   distinct,
+  memoized,
   valueOf,
   type Entity,
   type FieldOf,
@@ -60,9 +61,7 @@ export const erasedWhole: readonly Entity[] = [
   TextMessage,
 ];
 
-const textBlanks = new Map<Entity, Record<string, unknown>>();
-
-function findTextBlanks(entity: Entity) {
+const textBlanksOf = memoized((entity: Entity) => {
   const blanks: Record<string, unknown> = {};
   for (const name of entity.fields) {
     const takes = (value: unknown) =>
@@ -72,15 +71,12 @@ function findTextBlanks(entity: Entity) {
     }
   }
   return blanks;
-}
+});
 
 /** What takes the place of each detail in one of a customer's records. */
 export function blanksFor(entity: Entity, row: Row): Record<string, unknown> {
-  if (!textBlanks.has(entity)) textBlanks.set(entity, findTextBlanks(entity));
-  return {
-    ...textBlanks.get(entity),
-    ...exceptions.get(entity)?.blanks?.(row),
-  };
+  const own = exceptions.get(entity)?.blanks?.(row);
+  return own ? { ...textBlanksOf(entity), ...own } : textBlanksOf(entity);
 }
 
 const owningFields = ['customerId', 'jobId', 'documentId'];
@@ -89,15 +85,15 @@ const owningFields = ['customerId', 'jobId', 'documentId'];
 export const namesOwner = (entity: Entity, field: string) =>
   owningFields.includes(field) || field === entity.travelsWith;
 
-export const ownerLinks = (entity: Entity): Link[] =>
-  entity.links.filter(([field]) => namesOwner(entity, field));
+export const ownerLinks = memoized((entity: Entity): Link[] =>
+  entity.links.filter(([field]) => namesOwner(entity, field)),
+);
 
-export function isCustomersRecord(entity: Entity): boolean {
-  return (
+export const isCustomersRecord: (entity: Entity) => boolean = memoized(
+  entity =>
     entity === Customer ||
-    ownerLinks(entity).some(([, owner]) => isCustomersRecord(owner))
-  );
-}
+    ownerLinks(entity).some(([, owner]) => isCustomersRecord(owner)),
+);
 
 export function belongsToErased(
   rows: Rows,

@@ -1,6 +1,7 @@
 import { productName, resetMinutes, User } from '@pilotlight/domain';
 import { selectRows } from '../db/tables';
 import { defineTask } from '../db/tasks';
+import { asServer } from '../db/transaction';
 import { gatewaysOf, isWorthRetrying } from '../gateways';
 import type { Services } from '../services';
 import { issueCode } from './codes';
@@ -13,23 +14,22 @@ export const mailResetCode = defineTask<{ email: string }, Services>({
   name: 'mail-reset-code',
   retryLimit: 3,
   async run({ email }, services) {
-    const { pool } = services.database;
-    const [user] = await selectRows(
-      pool,
-      User,
-      `where email = $1 and active and $2 > (
+    const { database, secrets } = services;
+    const [user] = await asServer(database, sql =>
+      selectRows(
+        sql,
+        User,
+        `where email = $1 and active and $2 > (
          select count(*) from sign_in_codes c
          where (c.shop_id, c.user_id) = (users.shop_id, users.id) and c.expires_at > now())`,
-      [email, mostLiveCodes],
+        [email, mostLiveCodes],
+      ),
     );
     const mail = user && (await gatewaysOf(services, user.shopId)).mail;
     if (!user || !mail) return;
 
-    const { code, codeHash } = await issueCode(
-      pool,
-      services.secrets,
-      user,
-      'reset',
+    const { code, codeHash } = await asServer(database, sql =>
+      issueCode(sql, secrets, user, 'reset'),
     );
     try {
       await mail.send({
@@ -42,9 +42,10 @@ export const mailResetCode = defineTask<{ email: string }, Services>({
         ].join('\n\n'),
       });
     } catch (error) {
-      await pool.query('delete from sign_in_codes where code_hash = $1', [
-        codeHash,
-      ]);
+      await database.pool.query(
+        'delete from sign_in_codes where code_hash = $1',
+        [codeHash],
+      );
       if (isWorthRetrying(error)) throw error;
     }
   },

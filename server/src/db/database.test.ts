@@ -5,6 +5,7 @@ import {
   type TestDatabase,
 } from '../../../test/support/database';
 import type { Database } from './database';
+import { asServer } from './transaction';
 
 let place: TestDatabase;
 let database: Database;
@@ -67,6 +68,25 @@ test('each of many callers gets its own answer, with errors among them', async (
   );
   expect(answers).toEqual(numbers.map(n => (n % 5 ? { n } : '22012')));
 });
+
+test.each([
+  ['ends', async () => {}],
+  ['reads on', sql => sql.prepared('SELECT id FROM samples')],
+])(
+  'a statement that nobody waits for fails a transaction that %s',
+  async (_, goOn) => {
+    const insert = (...ids: number[]) =>
+      asServer(database, async sql => {
+        for (const id of ids) sql.send('INSERT INTO samples VALUES ($1)', [id]);
+        await goOn(sql);
+      });
+    await expect(insert(1, 1, 2)).rejects.toMatchObject({ code: '23505' });
+    await insert(3);
+    expect(await first('SELECT json_agg(id) AS ids FROM samples')).toEqual({
+      ids: [3],
+    });
+  },
+);
 
 test('stores and returns 10 MB', async () => {
   const body = randomBytes(10 * 1024 * 1024);

@@ -30,7 +30,7 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 
 export function createPool(options: pg.PoolConfig, log: Logger) {
-  const pool = new pg.Pool({ types, ...options });
+  const pool = new pg.Pool({ types, pipeline: true, ...options });
   // Unheard, either event ends the process. A borrower learns of the loss from its next query.
   pool.on('error', () => {});
   pool.on('connect', client =>

@@ -1,4 +1,4 @@
-import { field, type Entity, type Row } from '@pilotlight/domain';
+import { field, memoized, type Entity, type Row } from '@pilotlight/domain';
 import * as z from 'zod';
 import type { Sql } from './transaction';
 
@@ -9,10 +9,12 @@ export const snakeCase = (name: string) =>
 
 export const columnOf = (name: string) => `"${snakeCase(name)}"`;
 
-export const tableOf = ({ name }: Entity) =>
-  `${snakeCase(name)
-    .replace(/s$/, 'se')
-    .replace(/(?<![aeiou])y$/, 'ie')}s`;
+export const tableOf = memoized(
+  ({ name }: Entity) =>
+    `${snakeCase(name)
+      .replace(/s$/, 'se')
+      .replace(/(?<![aeiou])y$/, 'ie')}s`,
+);
 
 export const isoInstant = (column: string) =>
   `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -38,6 +40,21 @@ export function columnsOf(entity: Entity, alias = tableOf(entity)): string {
       .join();
   selectLists.set(key, list);
   return list;
+}
+
+/**
+ * A FROM item named `r`, with the rows whose field holds one of the ids in $1. It makes one index
+ * probe for each id: given `= any ($1)`, the planner may read the whole shop instead.
+ */
+export function rowsWith(
+  entity: Entity,
+  idField: string,
+  columns = '*',
+  condition = 'true',
+) {
+  const table = tableOf(entity);
+  return `unnest($1::uuid[]) as wanted (value), lateral (
+    select ${columns} from ${table} where ${table}.${columnOf(idField)} = wanted.value and ${condition} offset 0) r`;
 }
 
 /** `clauses` is the SQL that follows `select … from table`. */

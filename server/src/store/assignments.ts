@@ -1,30 +1,65 @@
-import { changesOf, crewOf, Job, type RowChange } from '@pilotlight/domain';
+import {
+  changesOf,
+  crewOf,
+  Job,
+  type Row,
+  type RowChange,
+} from '@pilotlight/domain';
+import { rowsWith } from '../db/tables';
 import type { Commit } from './commit';
 
 // The row policies read `assignments` to tell which jobs are a technician's own.
 
 export const stillAssigned = Number.MAX_SAFE_INTEGER;
 
-/** Ends these jobs' assignments, and starts new ones for those that are in the working set. */
-export async function reassign(
-  { sql, seq }: Commit,
-  jobIds: readonly string[],
-) {
+function unassign({ sql, seq }: Commit, jobIds: readonly string[]) {
   if (jobIds.length === 0) return;
-  await sql.query(
+  sql.send(
     'delete from assignments where job_id = any ($1) and from_seq = $2',
     [jobIds, seq],
   );
-  await sql.query(
+  sql.send(
     'update assignments set to_seq = $2 where job_id = any ($1) and to_seq > $2',
     [jobIds, seq],
   );
-  await sql.query(
-    `insert into assignments (shop_id, user_id, from_seq, job_id, customer_id, bill_to_id, appliance_id)
-     select shop_id, member, $2, id, customer_id, bill_to_id, appliance_id
-     from jobs, unnest(tech_id || helper_ids) as member
-     where id = any ($1) and seq <> 0 and member is not null`,
-    [jobIds, seq],
+}
+
+function assign(
+  { sql, seq }: Commit,
+  jobIds: readonly string[],
+  isPast = false,
+) {
+  if (jobIds.length === 0) return;
+  sql.send(
+    `insert into assignments (shop_id, user_id, from_seq, job_id, customer_id, bill_to_id, appliance_id, is_past)
+     select shop_id, member, $2, id, customer_id, bill_to_id, appliance_id, $3
+     from ${rowsWith(Job, 'id')}, unnest(tech_id || helper_ids) as member
+     where seq <> 0 and member is not null`,
+    [jobIds, seq, isPast],
+  );
+}
+
+/** Ends these jobs' assignments, and starts new ones for those that are in the working set. */
+export function reassign(
+  commit: Commit,
+  jobIds: readonly string[],
+  { isPast = false } = {},
+) {
+  unassign(commit, jobIds);
+  assign(commit, jobIds, isPast);
+}
+
+/** For settled jobs that stay only for a later job on the same appliance. */
+export async function markAsPast(commit: Commit, jobIds: readonly string[]) {
+  const { rows } = await commit.sql.query<Row>(
+    `select distinct job_id as id from assignments
+     where job_id = any ($1) and to_seq = ${stillAssigned} and not is_past`,
+    [jobIds],
+  );
+  reassign(
+    commit,
+    rows.map(({ id }) => id),
+    { isPast: true },
   );
 }
 
@@ -35,9 +70,16 @@ function accessGivenBy(job: Job | undefined): string {
     : '';
 }
 
-export const reassignedJobIds = (changes: readonly RowChange[]) =>
-  changesOf(Job, changes)
-    .filter(
-      ({ before, after }) => accessGivenBy(before) !== accessGivenBy(after),
-    )
-    .map(change => change.id);
+export function followCrews(commit: Commit, changes: readonly RowChange[]) {
+  const moved = changesOf(Job, changes).filter(
+    ({ before, after }) => accessGivenBy(before) !== accessGivenBy(after),
+  );
+  unassign(
+    commit,
+    moved.filter(({ before }) => before).map(({ id }) => id),
+  );
+  assign(
+    commit,
+    moved.map(({ id }) => id),
+  );
+}

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import type { Entity } from '@pilotlight/domain';
-import type pg from 'pg';
 import type { Sql } from '../db/transaction';
 
 export interface Acknowledgement {
@@ -13,6 +12,7 @@ export interface Acknowledgement {
 export class Commit {
   private readonly changed = new Set<string>();
   private readonly removed = new Map<string, string[]>();
+  historyLength = 0;
   acknowledgement: Acknowledgement = {
     userId: null,
     itemIds: [],
@@ -27,12 +27,11 @@ export class Commit {
 
   static async begin(sql: Sql, shopId: string): Promise<Commit> {
     // Two statements, because the second must see what the lock's last holder wrote.
-    const results: unknown = await sql.query(
-      `select from shops for no key update;
-       select seq from commits order by seq desc limit 1`,
+    sql.send('select from shops for no key update');
+    const [head] = await sql.prepared<{ seq: number }>(
+      'select seq from commits order by seq desc limit 1',
     );
-    const [, head] = results as pg.QueryResult<{ seq: number }>[];
-    return new Commit(sql, shopId, (head?.rows[0]?.seq ?? 0) + 1);
+    return new Commit(sql, shopId, (head?.seq ?? 0) + 1);
   }
 
   noteChanged(entity: Entity) {
@@ -47,21 +46,20 @@ export class Commit {
   }
 
   /** Returns whether there is anything for devices to hear of. */
-  async finish(): Promise<boolean> {
+  finish(): boolean {
     const { userId, itemIds, latestItemAt } = this.acknowledgement;
     if (this.changed.size + this.removed.size + itemIds.length === 0)
       return false;
     for (const [entity, ids] of this.removed) {
-      await this.sql.query(
+      this.sql.send(
         'insert into removals (shop_id, seq, entity, ids) values ($1, $2, $3, $4)',
         [this.shopId, this.seq, entity, ids],
       );
     }
-    await this.sql.query({
-      name: 'add-commit',
-      text: `insert into commits (shop_id, seq, token, entities, user_id, item_ids, latest_item_at)
+    this.sql.send(
+      `insert into commits (shop_id, seq, token, entities, user_id, item_ids, latest_item_at)
              values ($1, $2, $3, $4, $5, $6, $7)`,
-      values: [
+      [
         this.shopId,
         this.seq,
         randomBytes(6).toString('base64url'),
@@ -70,7 +68,7 @@ export class Commit {
         itemIds,
         latestItemAt,
       ],
-    });
+    );
     return true;
   }
 }

@@ -43,47 +43,55 @@ function differenceOf({ entity, before, after }: RowChange) {
 const parentIdOf = ({ travelsWith, directory }: Entity, row: object = {}) =>
   valueOf(row, travelsWith ?? (directory ? 'customerId' : ''));
 
-function entriesOf({ changes, overruled, occasion }: Deed): object[] {
-  const entries: object[] = [];
-  const [user_id, at] = [occasion.actor.id, occasion.at];
+interface Entry {
+  entity: Entity;
+  id: string;
+  row: Row | undefined;
+  occasion: Occasion;
+  values: { before?: object; after?: object; overruled?: object };
+}
+
+function entriesOf({ changes, overruled, occasion }: Deed): Entry[] {
+  const entries: Entry[] = [];
   for (const change of changes) {
-    const difference = differenceOf(change);
-    if (!difference) continue;
     const { entity, id, before, after } = change;
-    const parent_id = parentIdOf(entity, after ?? before);
-    entries.push({
-      entity: entity.name,
-      row_id: id,
-      parent_id,
-      user_id,
-      at,
-      ...difference,
-    });
+    const values = differenceOf(change);
+    if (values)
+      entries.push({ entity, id, row: after ?? before, occasion, values });
   }
   if (overruled) {
-    entries.push({
-      entity: overruled.entity.name,
-      row_id: overruled.id,
-      parent_id: parentIdOf(overruled.entity, overruled.row),
-      user_id,
-      at,
-      overruled: overruled.values,
-    });
+    const values = { overruled: overruled.values };
+    entries.push({ ...overruled, occasion, values });
   }
   return entries;
 }
 
-export async function recordHistory(
-  { sql, shopId, seq }: Commit,
-  deeds: readonly Deed[],
-) {
+// Each column goes as lines of text, which PostgreSQL reads several times faster than JSON within JSON.
+// None of these values can hold a line break.
+const columns: [name: string, type: string, of: (entry: Entry) => unknown][] = [
+  ['entity', 'text', ({ entity }) => entity.name],
+  ['row_id', 'uuid', ({ id }) => id],
+  ['parent_id', 'uuid', ({ entity, row }) => parentIdOf(entity, row)],
+  ['user_id', 'uuid', ({ occasion }) => occasion.actor.id],
+  ['at', 'timestamptz', ({ occasion }) => occasion.at],
+  ['before', 'json', ({ values }) => JSON.stringify(values.before)],
+  ['after', 'json', ({ values }) => JSON.stringify(values.after)],
+  ['overruled', 'json', ({ values }) => JSON.stringify(values.overruled)],
+];
+
+const insertEntries = `insert into history (shop_id, seq, position, ${columns.map(([name]) => name)})
+  select $1, $2, $3 + position, ${columns.map(([name, type]) => `${name}::${type}`)}
+  from unnest(${columns.map((_, index) => `string_to_array($${index + 4}, chr(10), '')`)})
+    with ordinality as entry (${columns.map(([name]) => name)}, position)`;
+
+export function recordHistory(commit: Commit, deeds: readonly Deed[]) {
   const entries = deeds.flatMap(entriesOf);
   if (entries.length === 0) return;
-  await sql.query({
-    name: 'add-history',
-    text: `insert into history (shop_id, seq, position, entity, row_id, parent_id, user_id, at, before, after, overruled)
-           select $1, $2, ordinality, entity, row_id, parent_id, user_id, at, before, after, overruled
-           from json_populate_recordset(null::history, $3) with ordinality`,
-    values: [shopId, seq, JSON.stringify(entries)],
-  });
+  commit.sql.send(insertEntries, [
+    commit.shopId,
+    commit.seq,
+    commit.historyLength,
+    ...columns.map(([, , of]) => entries.map(of).join('\n')),
+  ]);
+  commit.historyLength += entries.length;
 }

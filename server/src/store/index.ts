@@ -3,10 +3,10 @@ import type { Author } from './writer';
 
 export { stillAssigned } from './assignments';
 export { refusalFrom } from './constraints';
-export { idsOf, membersOf, rootsOf, type Selection } from './groups';
+export { idsOf, membersOf, parentOf, rootsOf, type Selection } from './groups';
 export type { Deed } from './history';
 export { Loader } from './loader';
-export { forgetOldCommits, shelfCutoff, shelveSettled } from './shelving';
+export { forgetOldCommits, shelveSettled } from './shelving';
 export { Wakeups } from './wakeups';
 export {
   accessChanged,

@@ -6,8 +6,8 @@ import {
   type Row,
   type Rows,
 } from '@pilotlight/domain';
-import { columnOf, columnsOf, tableOf } from '../db/tables';
-import { valuesOf, type Sql } from '../db/transaction';
+import { columnOf, columnsOf, rowsWith, tableOf } from '../db/tables';
+import type { Sql } from '../db/transaction';
 
 const wholeTable = '*';
 
@@ -18,9 +18,13 @@ interface Lookup {
   wanted: string[];
 }
 
+interface Answer {
+  found: (Row & { seq: number })[] | null;
+}
+
 /**
  * Lets synchronous rules read from the database. A read of something not yet loaded finds
- * nothing and is noted. `settle` then loads all that was noted in one query. If any of it
+ * nothing and is noted. `settle` then loads all that was noted in one round trip. If any of it
  * exists, the rules run again, and only the run that missed nothing counts.
  */
 export class Loader implements Rows {
@@ -28,7 +32,11 @@ export class Loader implements Rows {
   private readonly shelved = new WeakSet<Row>();
   private readonly lookups = new Map<Entity, Map<string, Lookup>>();
 
-  constructor(private readonly sql: Sql) {}
+  /** Rows that the commit `underWay` has written are left out: this is the shop as it was before. */
+  constructor(
+    private readonly sql: Sql,
+    private readonly underWay?: number,
+  ) {}
 
   find<R extends Row>(entity: Entity<R>, id: string | null | undefined) {
     const row = this.rows.find(entity, id);
@@ -49,9 +57,8 @@ export class Loader implements Rows {
   }
 
   /** Whether this row, as loaded, had left the working set. */
-  isShelved(entity: Entity, id: unknown): boolean {
-    const row = typeof id === 'string' && this.rows.find(entity, id);
-    return !!row && this.shelved.has(row);
+  isShelved(row: Row): boolean {
+    return this.shelved.has(row);
   }
 
   async settle<T>(run: (rows: Overlay) => T): Promise<T> {
@@ -71,7 +78,7 @@ export class Loader implements Rows {
   }
 
   /** A row that is noted but not loaded counts too: if it exists, there will be another run. */
-  private isKnownAbsent(entity: Entity, id: string) {
+  isKnownAbsent(entity: Entity, id: string) {
     return (
       this.lookup(entity, 'id').asked.has(id) && !this.rows.find(entity, id)
     );
@@ -102,35 +109,40 @@ export class Loader implements Rows {
     );
   }
 
-  /** Returns whether it found any row that it did not have. */
-  private async load(): Promise<boolean> {
-    const lookups = this.pending();
-    const values: string[][] = [];
-    const queries = lookups.map(({ entity, field, wanted }) => {
-      const keys = wanted.splice(0);
-      const table = tableOf(entity);
-      const rows = `select ${columnsOf(entity)}, stamps, seq from ${table}`;
-      if (field === wholeTable) return `select json_agg(r) from (${rows}) r`;
-      // One index probe for each id. Given `= any (…)`, the planner may read the whole shop instead.
-      return field === 'id' || field.endsWith('Id')
-        ? `select json_agg(r) from unnest($${values.push(keys)}::uuid[]) as wanted (value),
-           lateral (${rows} where ${table}.${columnOf(field)} = wanted.value offset 0) r`
-        : `select json_agg(r) from (${rows} where ${columnOf(field)} = any ($${values.push(keys)})) r`;
-    });
-    const results = await valuesOf<(Row & { seq: number })[] | null>(
-      this.sql,
-      queries,
-      values,
+  /** Fetches all that was noted, and returns whether it found any row that it did not have. */
+  async load(): Promise<boolean> {
+    const counts = await Promise.all(
+      this.pending().map(lookup => this.fetch(lookup)),
     );
-    let isNew = false;
-    lookups.forEach(({ entity }, index) => {
-      for (const { seq, ...row } of results[index] ?? []) {
-        if (this.rows.find(entity, row.id)) continue;
-        this.rows.put(entity, row);
-        if (seq === 0) this.shelved.add(row);
-        isNew = true;
-      }
-    });
-    return isNew;
+    return counts.some(count => count > 0);
+  }
+
+  private async fetch(lookup: Lookup): Promise<number> {
+    const { entity } = lookup;
+    const [answer] = await this.ask(lookup);
+    let count = 0;
+    for (const { seq, ...row } of answer?.found ?? []) {
+      if (seq === this.underWay || this.rows.find(entity, row.id)) continue;
+      this.rows.put(entity, row);
+      if (seq === 0) this.shelved.add(row);
+      count++;
+    }
+    return count;
+  }
+
+  private async ask({ entity, field, wanted }: Lookup): Promise<Answer[]> {
+    const keys = [wanted.splice(0)];
+    const columns = `${columnsOf(entity)}, stamps, seq`;
+    const rows = `select ${columns} from ${tableOf(entity)}`;
+    const found = 'select json_agg(r) as found from';
+    if (field === wholeTable) return this.sql.prepared(`${found} (${rows}) r`);
+    if (field === 'id' || field.endsWith('Id'))
+      return this.sql.prepared(
+        `${found} ${rowsWith(entity, field, columns)}`,
+        keys,
+      );
+    // Planned each time, because the best way to these rows depends on the values.
+    const text = `${found} (${rows} where ${columnOf(field)} = any ($1)) r`;
+    return (await this.sql.query<Answer>(text, keys)).rows;
   }
 }

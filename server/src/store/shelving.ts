@@ -6,9 +6,16 @@ import {
   type Entity,
 } from '@pilotlight/domain';
 import { columnOf, tableOf } from '../db/tables';
-import { reassign } from './assignments';
+import { markAsPast, reassign } from './assignments';
 import type { Commit } from './commit';
-import { membersOf, type Selection } from './groups';
+import { idsOf, membersOf } from './groups';
+
+interface Root {
+  id: string;
+  /** Roots with the same bundle stay or leave together. */
+  bundle: string;
+  isSettled: boolean;
+}
 
 /** A device that has been away for longer than this starts afresh. */
 const catchUpDays = 90;
@@ -17,61 +24,55 @@ const catchUpDays = 90;
 export const shelfCutoff = () =>
   new Date(Date.now() - (workingSetDays + 2) * msPerDay);
 
-async function settledGroups(
-  { sql }: Commit,
-  root: Entity,
-  cutoff: Date,
-): Promise<Selection[]> {
-  const table = tableOf(root);
+/** The groups of the working set whose every row was settled before the cutoff. */
+async function settledGroups({ sql }: Commit, root: Entity, cutoff: Date) {
   const bond = root.keptTogetherBy
     ? `coalesce(${columnOf(root.keptTogetherBy)}, id)`
     : 'id';
-  const { rows: bundles } = await sql.query<{ ids: string[] }>(
-    `select json_agg(id) as ids from ${table}
-     where seq > 0 ${root.travelsWith ? `and ${columnOf(root.travelsWith)} is null` : ''}
-     group by ${bond} having bool_and(coalesce(settled_at < $1, false))`,
+  const { rows: roots } = await sql.query<Root>(
+    `select id, ${bond} as bundle, coalesce(settled_at < $1, false) as "isSettled" from ${tableOf(root)}
+     where seq > 0 ${root.travelsWith ? `and ${columnOf(root.travelsWith)} is null` : ''}`,
     [cutoff],
   );
-  if (bundles.length === 0) return [];
-
-  const groups = await membersOf(sql, {
-    entity: root,
-    ids: bundles.flatMap(bundle => bundle.ids),
-  });
-  const unsettled = new Set(
-    groups
-      .filter(({ entity }) => entity.settledOn)
-      .flatMap(({ members }) =>
-        members.filter(({ settledAt }) => !settledAt || settledAt >= cutoff),
-      )
-      .map(member => member.rootId),
+  const settled = new Set(
+    roots.filter(row => row.isSettled).map(row => row.id),
+  );
+  const groups = await membersOf(sql, { entity: root, ids: [...settled] });
+  for (const { members } of groups.filter(({ entity }) => entity.settledOn)) {
+    for (const { settledAt, rootId } of members)
+      if (!settledAt || settledAt >= cutoff) settled.delete(rootId);
+  }
+  const liveBundles = new Set(
+    roots.filter(({ id }) => !settled.has(id)).map(({ bundle }) => bundle),
   );
   const leaving = new Set(
-    bundles.flatMap(({ ids }) =>
-      ids.some(id => unsettled.has(id)) ? [] : ids,
-    ),
+    roots.filter(({ bundle }) => !liveBundles.has(bundle)).map(({ id }) => id),
   );
-  return groups
-    .map(({ entity, members }) => ({
-      entity,
-      ids: members
-        .filter(member => leaving.has(member.rootId))
-        .map(member => member.id),
-    }))
-    .filter(({ ids }) => ids.length > 0);
+  return {
+    leaving: groups.map(({ entity, members }) =>
+      idsOf({
+        entity,
+        members: members.filter(({ rootId }) => leaving.has(rootId)),
+      }),
+    ),
+    stayingIds: [...settled].filter(id => !leaving.has(id)),
+  };
 }
 
 /** Takes groups that were settled before the cutoff out of the working set, and so off every device. */
 export async function shelveSettled(commit: Commit, cutoff = shelfCutoff()) {
   for (const root of rulebook.entities.filter(entity => entity.settledOn)) {
-    for (const { entity, ids } of await settledGroups(commit, root, cutoff)) {
+    const { leaving, stayingIds } = await settledGroups(commit, root, cutoff);
+    for (const { entity, ids } of leaving) {
+      if (ids.length === 0) continue;
       await commit.sql.query(
         `update ${tableOf(entity)} set seq = 0 where id = any ($1)`,
         [ids],
       );
       commit.noteRemoved(entity, ids);
-      if (entity === Job) await reassign(commit, ids);
+      if (entity === Job) reassign(commit, ids);
     }
+    if (root === Job) await markAsPast(commit, stayingIds);
   }
 }
 

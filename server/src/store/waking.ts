@@ -3,19 +3,21 @@ import {
   Job,
   valueOf,
   type Entity,
+  type Row,
   type RowChange,
 } from '@pilotlight/domain';
-import { columnOf, tableOf } from '../db/tables';
+import { columnOf, rowsWith, tableOf } from '../db/tables';
 import { reassign } from './assignments';
 import type { Commit } from './commit';
 import { idsOf, membersOf, parentOf, rootsOf, type Selection } from './groups';
 import type { Loader } from './loader';
+import { shelfCutoff } from './shelving';
 
 /** Sends whole groups out again. With `withdraw`, devices that may no longer see them drop them. */
 async function resend(
   commit: Commit,
   roots: Selection,
-  { withdraw = false } = {},
+  { withdraw = false, isPast = false } = {},
 ) {
   if (roots.ids.length === 0) return;
   for (const { entity, ids } of (await membersOf(commit.sql, roots)).map(
@@ -27,42 +29,51 @@ async function resend(
     );
     commit.noteChanged(entity);
     if (withdraw) commit.noteRemoved(entity, ids);
-    if (entity === Job) await reassign(commit, ids);
+    if (entity === Job) reassign(commit, ids, { isPast });
   }
 }
 
-async function shelvedCompanions(
-  { sql }: Commit,
-  { entity, ids }: Selection,
-): Promise<Selection> {
-  if (!entity.keptTogetherBy || ids.length === 0) return { entity, ids: [] };
+async function wakeCompanions(commit: Commit, { entity, ids }: Selection) {
+  if (!entity.keptTogetherBy || ids.length === 0) return;
   const [table, bond] = [tableOf(entity), columnOf(entity.keptTogetherBy)];
-  const { rows } = await sql.query<{ id: string }>(
+  const { rows } = await commit.sql.query<Row>(
     `select id from ${table}
-     where seq = 0 and ${bond} = any (array(select ${bond} from ${table} where id = any ($1)))`,
+     where seq = 0 and ${bond} = any (array(select ${bond} from ${rowsWith(entity, 'id')}))`,
     [ids],
   );
-  return { entity, ids: rows.map(row => row.id) };
+  const companions = { entity, ids: rows.map(row => row.id) };
+  await resend(commit, companions, { isPast: true });
 }
 
-function touchesShelf(
+/** Whether the change is to a group that some device may have let go. */
+function touchesOldWork(
   loader: Loader,
-  { entity, id, after }: RowChange,
+  cutoff: string,
+  { entity, before, after }: RowChange,
 ): boolean {
+  const isOld = (kind: Entity, row: Row | undefined) =>
+    !!row &&
+    (loader.isShelved(row) || (kind.settledOn?.(row) ?? cutoff) < cutoff);
   const [field, parent] = parentOf(entity) ?? [];
+  const parentId = after && field && valueOf(after, field);
   return (
-    loader.isShelved(entity, id) ||
-    !!(
-      after &&
-      field &&
-      parent &&
-      loader.isShelved(parent, valueOf(after, field))
-    )
+    isOld(entity, before) ||
+    (!!parent &&
+      typeof parentId === 'string' &&
+      isOld(parent, loader.find(parent, parentId)))
   );
 }
 
 const bondOf = (entity: Entity, row: object | undefined) =>
   (row && entity.keptTogetherBy && valueOf(row, entity.keptTogetherBy)) || null;
+
+/** An appliance that is itself new has no earlier jobs. */
+const hasNewBond = (loader: Loader, { entity, after }: RowChange) =>
+  entity.links.some(
+    ([field, target]) =>
+      field === entity.keptTogetherBy &&
+      loader.isKnownAbsent(target, String(bondOf(entity, after))),
+  );
 
 /** Brings back to the working set every group that these changes touch or join. */
 export async function wakeGroups(
@@ -70,6 +81,7 @@ export async function wakeGroups(
   loader: Loader,
   changes: readonly RowChange[],
 ) {
+  const cutoff = shelfCutoff().toISOString();
   for (const [entity, group] of groupedBy(changes, change => change.entity)) {
     const select = (test: (change: RowChange) => boolean) => ({
       entity,
@@ -78,15 +90,18 @@ export async function wakeGroups(
 
     for (const roots of await rootsOf(
       commit.sql,
-      select(change => touchesShelf(loader, change)),
+      select(change => touchesOldWork(loader, cutoff, change)),
     )) {
       await resend(commit, roots);
-      await resend(commit, await shelvedCompanions(commit, roots));
+      await wakeCompanions(commit, roots);
     }
 
     const isRebonded = ({ before, after }: RowChange) =>
       !!after && bondOf(entity, before) !== bondOf(entity, after);
-    await resend(commit, await shelvedCompanions(commit, select(isRebonded)));
+    const joiners = select(
+      change => isRebonded(change) && !hasNewBond(loader, change),
+    );
+    await wakeCompanions(commit, joiners);
     // A job that moves to another appliance leaves one history and joins another.
     await resend(
       commit,

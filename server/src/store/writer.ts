@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import {
   Change,
+  Overlay,
   Refusal,
   rulebook,
   Shop,
   User,
   type Actor,
-  type Overlay,
   type RowChange,
 } from '@pilotlight/domain';
 import type { Database } from '../db/database';
 import { asShop, type Sql } from '../db/transaction';
-import { reassign, reassignedJobIds } from './assignments';
+import { followCrews } from './assignments';
 import { Commit } from './commit';
 import { recordHistory, type Deed } from './history';
 import { Loader } from './loader';
 import { persist } from './persist';
+import { shelfCutoff, shelveSettled } from './shelving';
 import type { Wakeups } from './wakeups';
 import { wakeGroups } from './waking';
 
@@ -38,36 +39,53 @@ export const accessChanged = () =>
 /** A transaction that holds the shop's lock. */
 export class Writing {
   readonly loader: Loader;
-  changes: readonly RowChange[] = [];
+  private readonly decided: Overlay;
+  private bringsOldWork = false;
 
   constructor(
     readonly commit: Commit,
     private readonly author: Author,
   ) {
-    this.loader = new Loader(commit.sql);
+    this.loader = new Loader(commit.sql, commit.seq);
     this.loader.all(Shop);
     this.loader.all(User);
+    this.decided = new Overlay(this.loader);
   }
 
-  /** Runs rules until they have every row that they ask for, and stores what they decided. */
+  /**
+   * Runs rules until they have every row that they ask for, and stores what they decided.
+   * It does not wait for that, so the next rules can run while the database writes.
+   */
   async decide<T extends { deeds: Deed[] }>(
     judge: (rows: Overlay) => T,
   ): Promise<T> {
-    const { commit, loader, author } = this;
-    const { verdict, changes } = await loader.settle(rows => {
+    const { commit, loader, author, decided } = this;
+    const { verdict, changes } = await loader.settle(before => {
       if (
         author.accessVersion &&
-        rows.find(User, author.id)?.accessVersion !== author.accessVersion
+        before.find(User, author.id)?.accessVersion !== author.accessVersion
       )
         throw accessChanged();
+      const rows = new Overlay(decided);
       return { verdict: judge(rows), changes: rows.changes() };
     });
-    await persist(commit, changes);
-    await recordHistory(commit, verdict.deeds);
-    await reassign(commit, reassignedJobIds(changes));
-    await wakeGroups(commit, loader, changes);
-    this.changes = changes;
+    persist(commit, changes);
+    recordHistory(commit, verdict.deeds);
+    followCrews(commit, changes);
+    decided.absorb(changes);
+    const cutoff = shelfCutoff().toISOString();
+    this.bringsOldWork ||= verdict.deeds.some(
+      deed => deed.occasion.at < cutoff,
+    );
     return verdict;
+  }
+
+  /** Follows the last decision, and gives what they changed in all. */
+  async conclude(): Promise<readonly RowChange[]> {
+    const changes = this.decided.changes();
+    await wakeGroups(this.commit, this.loader, changes);
+    if (this.bringsOldWork) await shelveSettled(this.commit);
+    return changes;
   }
 }
 
@@ -119,11 +137,11 @@ export class Writer {
     const outcome = await asShop(this.database, shopId, async sql => {
       const writing = new Writing(await Commit.begin(sql, shopId), author);
       const result = await work(writing);
-      hasNews = await writing.commit.finish();
-      await sql.query('set local role none');
+      const changes = await writing.conclude();
+      hasNews = writing.commit.finish();
+      sql.send('set local role none');
       await alongside?.(sql, result);
-      if (writing.changes.length > 0)
-        await this.afterWrite(sql, shopId, writing.changes);
+      if (changes.length > 0) await this.afterWrite(sql, shopId, changes);
       return result;
     });
     if (hasNews) this.wakeups.announce(shopId);

@@ -1,26 +1,30 @@
-import { distinct, groupedBy, rulebook, type Entity } from '@pilotlight/domain';
-import { tableOf } from '../db/tables';
-import { valuesOf, type Member, type Sql } from '../db/transaction';
+import {
+  distinct,
+  groupedBy,
+  rulebook,
+  type SyncPage,
+} from '@pilotlight/domain';
+import { rowsWith, tableOf } from '../db/tables';
+import type { Member, Sql } from '../db/transaction';
 import type { Selection } from '../store';
+import { throughOwnJobs } from './ownRows';
 
 const without = (ids: readonly string[], others: readonly string[]) => {
   const excluded = new Set(others);
   return ids.filter(id => !excluded.has(id));
 };
 
-function visibleIds(sql: Sql, entities: readonly Entity[]) {
-  return valuesOf<string[] | null>(
-    sql,
-    entities.map(
-      entity =>
-        `select json_agg(id) from ${tableOf(entity)} where ${entity.directory ? 'true' : 'seq > 0'}`,
-    ),
+async function idsFrom(sql: Sql, rows: string, values?: unknown[]) {
+  const [found] = await sql.prepared<{ ids: string[] | null }>(
+    `select json_agg(id) as ids from ${rows}`,
+    values,
   );
+  return found?.ids ?? [];
 }
 
 /**
- * The rows that a person has gained and lost by being put on jobs and taken off them. The row
- * policies themselves are asked, as of the earlier commit and as of now, so no entity needs code here.
+ * The rows that came with the jobs that a person was put on, and went with those that they were
+ * taken off. The row policies themselves are asked, as of then and now, so no entity needs code here.
  */
 export async function reassignedRows(
   sql: Sql,
@@ -28,14 +32,26 @@ export async function reassignedRows(
   sinceSeq: number,
 ) {
   const entities = rulebook.entities.filter(
-    entity => entity.reach(member) === 'some',
+    entity => entity.reach(member) === 'some' && throughOwnJobs(entity),
   );
-  await sql.query(`select set_config('pilotlight.as_of', $1, true)`, [
-    sinceSeq,
-  ]);
-  const then = await visibleIds(sql, entities);
-  await sql.query(`set local pilotlight.as_of = ''`);
-  const now = await visibleIds(sql, entities);
+  const narrowJobs = (changedSince: number | '', asOf: number | '') =>
+    sql.send(
+      `select set_config('pilotlight.changed_since', $1, true), set_config('pilotlight.as_of', $2, true)`,
+      [changedSince, asOf],
+    );
+  const visibleIds = (asOf: number | '') => {
+    narrowJobs(sinceSeq, asOf);
+    return Promise.all(
+      entities.map(entity =>
+        idsFrom(
+          sql,
+          `${tableOf(entity)} where ${throughOwnJobs(entity)} and seq <> 0`,
+        ),
+      ),
+    );
+  };
+  const [then, now] = await Promise.all([visibleIds(sinceSeq), visibleIds('')]);
+  narrowJobs('', '');
 
   const difference = (from: typeof now, less: typeof now): Selection[] =>
     entities
@@ -47,29 +63,35 @@ export async function reassignedRows(
   return { gained: difference(now, then), lost: difference(then, now) };
 }
 
-/** The rows that were deleted or shelved since a commit, and have not come back. */
+/** The rows that were deleted or shelved since a commit. */
 export async function removedRows(
   sql: Sql,
   member: Member,
   sinceSeq: number,
 ): Promise<Selection[]> {
-  const { rows } = await sql.query<{ entity: string; ids: string[] }>(
-    'select entity, to_json(ids) as ids from removals where seq > $1',
+  const removals = await sql.prepared<{ name: string; ids: string[] }>(
+    'select entity as name, to_json(ids) as ids from removals where seq > $1',
     [sinceSeq],
   );
-  const removed: Selection[] = [];
-  for (const [name, removals] of groupedBy(rows, row => row.entity)) {
+  return removals.flatMap(({ name, ids }) => {
     const entity = rulebook.entityNamed(name);
-    if (!entity || entity.reach(member) === 'none') continue;
-    const ids = distinct(removals.flatMap(removal => removal.ids));
-    const [present] = await valuesOf<string[] | null>(
-      sql,
-      [
-        `select json_agg(id) from ${tableOf(entity)} where id = any ($1) and seq <> 0`,
-      ],
-      [ids],
-    );
-    removed.push({ entity, ids: without(ids, present ?? []) });
-  }
+    return entity && entity.reach(member) !== 'none' ? { entity, ids } : [];
+  });
+}
+
+/** Leaves out the rows that have come back, or that the person still sees through another job. */
+export async function outOfSight(sql: Sql, gone: readonly Selection[]) {
+  const removed: SyncPage['removed'] = {};
+  await Promise.all(
+    Array.from(
+      groupedBy(gone, rows => rows.entity),
+      async ([entity, selections]) => {
+        const ids = distinct(selections.flatMap(rows => rows.ids));
+        const present = rowsWith(entity, 'id', 'id', 'seq <> 0');
+        const absent = without(ids, await idsFrom(sql, present, [ids]));
+        if (absent.length > 0) removed[entity.name] = absent;
+      },
+    ),
+  );
   return removed;
 }

@@ -1,6 +1,5 @@
 import {
   checked,
-  limits,
   notAfter,
   outboxItemInput,
   Refusal,
@@ -40,22 +39,29 @@ export const refused = ({ sentId }: Item, refusal: Refusal): ItemResult => ({
   error: refusal.toJSON(),
 });
 
-/** One run of the rules over a batch, in order. */
+/** How a request stands before the next of its items. */
+export interface Batch {
+  author: Author;
+  now: string;
+  appliedIds: Set<string>;
+  /** One small item, such as a copy of a long invoice, can change hundreds of rows. */
+  rowsLeft: number;
+}
+
+/** One run of the rules over some of a batch's items, in order. */
 export class Verdict {
   readonly results: ItemResult[];
   readonly deeds: Deed[] = [];
+  readonly appliedIds = new Set<string>();
   readonly faults: unknown[] = [];
-  /** One small item, such as a copy of a long invoice, can change hundreds of rows. */
-  private rowsLeft: number = limits.batchRows;
+  rowsLeft: number;
 
   constructor(
     items: readonly Item[],
     private readonly rows: Overlay,
-    private readonly author: Author,
-    private readonly now: string,
-    /** The items applied before, and then those applied now too. */
-    readonly appliedIds: Set<string>,
+    private readonly batch: Readonly<Batch>,
   ) {
+    this.rowsLeft = batch.rowsLeft;
     this.results = items.map(item => {
       const refusal = this.apply(item);
       return refusal
@@ -66,7 +72,8 @@ export class Verdict {
 
   private apply({ queued, action }: Item): Refusal | undefined {
     const { id = '', updatedAt = '' } = queued ?? {};
-    if (this.appliedIds.has(id)) return undefined;
+    const { author, now, appliedIds } = this.batch;
+    if (appliedIds.has(id) || this.appliedIds.has(id)) return undefined;
     if (action instanceof Refusal) return action;
     if (this.rowsLeft <= 0) {
       return new Refusal(
@@ -77,9 +84,9 @@ export class Verdict {
     }
     const occasion = {
       id,
-      actor: this.author,
-      at: notAfter(this.now, updatedAt),
-      arrivedAt: this.now,
+      actor: author,
+      at: notAfter(now, updatedAt),
+      arrivedAt: now,
       onServer: true,
     };
     try {

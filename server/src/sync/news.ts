@@ -1,4 +1,4 @@
-import { preparedFor, type Member, type Sql } from '../db/transaction';
+import type { Member, Sql } from '../db/transaction';
 import { stillAssigned } from '../store';
 import type { Cursor } from './cursor';
 
@@ -28,13 +28,13 @@ export async function readNews(
                select from assignments where to_seq > $1 and (from_seq > $1 or to_seq < ${stillAssigned})
              ) as "isReassigned"
            from commits order by seq desc limit 1`;
-  const { rows } = await sql.query<News>(preparedFor(member, text), [
+  const [news] = await sql.prepared<News>(text, [
     since,
     cursor?.token,
     cursor?.pass?.from || since,
     member.id,
   ]);
-  return rows[0];
+  return news;
 }
 
 /** For a reset: the receipts for all that the device may still have queued, or else the last hour's. */

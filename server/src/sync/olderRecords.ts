@@ -53,11 +53,8 @@ export async function sendOlderRecords(
         entity,
         ids: rows.slice(0, limit).map(row => row.id),
       })) {
-        for (const members of (await membersOf(sql, roots)).map(idsOf)) {
-          await records.add(sql, members.entity, 'where id = any ($1)', [
-            members.ids,
-          ]);
-        }
+        for (const members of (await membersOf(sql, roots)).map(idsOf))
+          await records.addById(sql, members);
       }
       return rows.length > limit;
     },

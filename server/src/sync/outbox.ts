@@ -1,22 +1,19 @@
-import {
-  Refusal,
-  valueOf,
-  type ItemResult,
-  type Overlay,
-} from '@pilotlight/domain';
+import { limits, Refusal, valueOf, type ItemResult } from '@pilotlight/domain';
 import type { Logger } from 'pino';
 import type { Services } from '../services';
-import {
-  refusalFrom,
-  shelfCutoff,
-  shelveSettled,
-  type Author,
-  type Loader,
-  type Writing,
-} from '../store';
-import { readItem, refused, Verdict, type Item } from './items';
+import { refusalFrom, type Author, type Loader, type Writing } from '../store';
+import { readItem, refused, Verdict, type Batch, type Item } from './items';
 
-const scouts = 25;
+/** The first part is short, because it is the one that finds the settings missing and runs again. */
+const firstPartItems = 25;
+const partItems = 125;
+
+/** A long batch goes in parts, so that the rules judge one while the database writes the last. */
+function* partsOf(items: Item[]) {
+  yield items.slice(0, firstPartItems);
+  for (let from = firstPartItems; from < items.length; from += partItems)
+    yield items.slice(from, from + partItems);
+}
 
 /** Asks up front for the rows that the items name, which saves the rules a run. */
 function foresee(loader: Loader, { action }: Item) {
@@ -37,49 +34,47 @@ async function applyItems(
 ): Promise<ItemResult[]> {
   const { commit, loader } = writing;
   const queued = items.flatMap(item => item.queued ?? []);
-  const { rows: receipts } = await commit.sql.query<{ id: string }>({
-    name: 'find-receipts',
-    text: 'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
-    values: [queued.map(item => item.id)],
-  });
-  const now = new Date().toISOString();
-  const judge = (batch: Item[]) => (rows: Overlay) =>
-    new Verdict(
-      batch,
-      rows,
-      author,
-      now,
-      new Set(receipts.map(({ id }) => id)),
-    );
-
   for (const item of items) foresee(loader, item);
-  // A few items find the settings that all will need, so that a long batch can often be run just once.
-  if (items.length > 4 * scouts)
-    await loader.settle(judge(items.slice(0, scouts)));
-  const { results, deeds, appliedIds, faults } = await writing.decide(
-    judge(items),
-  );
+  const [receipts] = await Promise.all([
+    commit.sql.prepared<{ id: string }>(
+      'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
+      [queued.map(item => item.id)],
+    ),
+    loader.load(),
+  ]);
+  const batch: Batch = {
+    author,
+    now: new Date().toISOString(),
+    appliedIds: new Set(receipts.map(({ id }) => id)),
+    rowsLeft: limits.batchRows,
+  };
 
-  for (const fault of faults) log.error({ err: fault }, 'A rule failed');
-  await commit.sql.query({
-    name: 'add-receipts',
-    text: 'insert into receipts (shop_id, item_id) select $1, unnest($2::uuid[])',
-    values: [author.shopId, deeds.map(deed => deed.occasion.id)],
-  });
+  const results: ItemResult[] = [];
+  for (const part of partsOf(items)) {
+    const verdict = await writing.decide(
+      rows => new Verdict(part, rows, batch),
+    );
+    commit.sql.send(
+      'insert into receipts (shop_id, item_id) select $1, unnest($2::uuid[])',
+      [author.shopId, [...verdict.appliedIds]],
+    );
+    for (const id of verdict.appliedIds) batch.appliedIds.add(id);
+    batch.rowsLeft = verdict.rowsLeft;
+    for (const fault of verdict.faults)
+      log.error({ err: fault }, 'A rule failed');
+    results.push(...verdict.results);
+  }
+
   // A replayed item is acknowledged again, so its receipt is sure to be in the device's next pull.
   const latestItemAt = queued.reduce(
     (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
-    now,
+    batch.now,
   );
   commit.acknowledgement = {
     userId: author.id,
-    itemIds: [...appliedIds],
+    itemIds: [...batch.appliedIds],
     latestItemAt,
   };
-
-  const cutoff = shelfCutoff().toISOString();
-  if (deeds.some(deed => deed.occasion.at < cutoff))
-    await shelveSettled(commit);
   return results;
 }
 

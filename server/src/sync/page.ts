@@ -1,6 +1,7 @@
 import { distinct, type Entity, type SyncPage } from '@pilotlight/domain';
-import { columnsOf, tableOf } from '../db/tables';
-import { preparedFor, type Member, type Sql } from '../db/transaction';
+import { columnsOf, rowsWith, tableOf } from '../db/tables';
+import type { Sql } from '../db/transaction';
+import type { Selection } from '../store';
 
 interface Batch {
   json: string | null;
@@ -19,20 +20,29 @@ export class RowsAsJson {
   }
 
   /** Adds the rows of `select … from table <clauses>`, and returns how many there were. */
-  async add(
+  add(sql: Sql, entity: Entity, clauses: string, values: unknown[]) {
+    const rows = `(select ${columnsOf(entity)} from ${tableOf(entity)} ${clauses}) r`;
+    return this.addFrom(sql, entity, rows, values);
+  }
+
+  addById(
+    sql: Sql,
+    { entity, ids }: Selection,
+    upToSeq = Number.MAX_SAFE_INTEGER,
+  ) {
+    const rows = rowsWith(entity, 'id', columnsOf(entity), 'seq + 0 <= $2');
+    return this.addFrom(sql, entity, rows, [ids, upToSeq]);
+  }
+
+  private async addFrom(
     sql: Sql,
     entity: Entity,
-    clauses: string,
+    rows: string,
     values: unknown[],
-    planFor?: Member,
   ): Promise<number> {
-    const text = `select string_agg(row_to_json(r)::text, ',') as json, count(*)
-                  from (select ${columnsOf(entity)} from ${tableOf(entity)} ${clauses}) r`;
-    const { rows } = await sql.query<Batch>(
-      planFor ? preparedFor(planFor, text) : { text },
-      values,
-    );
-    const { json, count = 0 } = rows[0] ?? {};
+    const text = `select string_agg(row_to_json(r)::text, ',') as json, count(*) from ${rows}`;
+    const [batch] = await sql.prepared<Batch>(text, values);
+    const { json, count = 0 } = batch ?? {};
     if (json)
       this.batches.set(entity.name, [
         ...(this.batches.get(entity.name) ?? []),

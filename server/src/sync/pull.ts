@@ -1,8 +1,8 @@
 import { rulebook, type Entity } from '@pilotlight/domain';
 import { tableOf } from '../db/tables';
 import type { Member, Sql } from '../db/transaction';
-import { accessChanged, type Selection } from '../store';
-import { reassignedRows, removedRows } from './comingsAndGoings';
+import { accessChanged } from '../store';
+import { outOfSight, reassignedRows, removedRows } from './comingsAndGoings';
 import {
   decodeCursor,
   encodeCursor,
@@ -13,6 +13,7 @@ import {
   type Pass,
 } from './cursor';
 import { readNews, readRecentReceipts, type News } from './news';
+import { throughOwnJobs } from './ownRows';
 import { RowsAsJson, type Page } from './page';
 
 /** Past this many, starting afresh is cheaper than listing what has gone. */
@@ -25,11 +26,13 @@ export interface PullRequest {
 }
 
 function rowsAfter(entity: Entity, member: Member, pass: Pass) {
+  const own =
+    pass.from === 0 &&
+    entity.reach(member) === 'some' &&
+    throughOwnJobs(entity);
   // `+ 0` keeps the planner off the index of all rows, when a technician's few are found sooner through their jobs.
-  const isFewOfMany =
-    pass.from === 0 && entity.directory && entity.reach(member) === 'some';
-  const seq = isFewOfMany ? 'seq + 0' : 'seq';
-  return `where ${seq} > 0 and (${seq}, id) > ($1, $2) and ${seq} <= $3 order by ${seq}, id`;
+  const seq = own ? 'seq + 0' : 'seq';
+  return `where ${own || 'true'} and ${seq} > 0 and (${seq}, id) > ($1, $2) and ${seq} <= $3 order by ${seq}, id`;
 }
 
 /** Adds up to `limit` rows of a pass, and returns where it stopped, if it did. */
@@ -49,13 +52,11 @@ async function walk(
         ? [pass.lastSeq, pass.lastId]
         : [pass.from, highestId];
     const nextRows = rowsAfter(entity, member, pass);
-    const count = await changes.add(
-      sql,
-      entity,
-      `${nextRows} limit $4`,
-      [...after, pass.to, room],
-      member,
-    );
+    const count = await changes.add(sql, entity, `${nextRows} limit $4`, [
+      ...after,
+      pass.to,
+      room,
+    ]);
     if (count === room) {
       const { rows } = await sql.query<Pick<Pass, 'lastSeq' | 'lastId'>>(
         `select seq as "lastSeq", id as "lastId" from ${tableOf(entity)} ${nextRows} offset $4 limit 1`,
@@ -76,23 +77,16 @@ async function reconcile(
   cursor: Cursor,
   news: News,
 ) {
-  const gone: Selection[] =
+  const gone =
     news.removedCount > 0 ? await removedRows(sql, member, cursor.head) : [];
   if (news.isReassigned) {
     const { gained, lost } = await reassignedRows(sql, member, cursor.head);
-    for (const { entity, ids } of gained)
-      await changes.add(sql, entity, 'where id = any ($1) and seq <= $2', [
-        ids,
-        cursor.head,
-      ]);
+    await Promise.all(
+      gained.map(rows => changes.addById(sql, rows, cursor.head)),
+    );
     gone.push(...lost);
   }
-  const removed: Page['removed'] = {};
-  for (const { entity, ids } of gone) {
-    if (ids.length > 0)
-      removed[entity.name] = (removed[entity.name] ?? []).concat(ids);
-  }
-  return removed;
+  return outOfSight(sql, gone);
 }
 
 /**

@@ -7,13 +7,18 @@ const terminateMessage = 'X'.charCodeAt(0);
 
 /** What pg takes for a socket. No port is opened, so no other program can connect. */
 class EngineSocket extends Duplex {
-  constructor(private readonly engine: Promise<Engine>) {
+  private engine: Engine | undefined;
+
+  constructor(private readonly starting: Promise<Engine>) {
     super();
   }
 
   connect() {
-    this.engine.then(
-      () => this.emit('connect'),
+    this.starting.then(
+      engine => {
+        this.engine = engine;
+        this.emit('connect');
+      },
       error => this.destroy(error),
     );
   }
@@ -23,16 +28,16 @@ class EngineSocket extends Duplex {
   unref() {}
   override _read() {}
 
-  // pg corks the socket around a query's messages, so they cross to the engine together.
-  override _writev(writes: { chunk: Buffer }[], done: (error?: Error) => void) {
+  // pg corks the socket around a query's messages. Being done at once keeps each query in a write of its own.
+  override _writev(writes: { chunk: Buffer }[], done: () => void) {
     const request = Buffer.concat(writes.map(({ chunk }) => chunk));
-    if (request[0] === terminateMessage) return done();
-    this.engine
-      .then(engine => engine.exchange(request))
-      .then(reply => {
-        done();
-        this.push(reply);
-      }, done);
+    if (request[0] !== terminateMessage) {
+      this.engine?.exchange(request).then(
+        reply => this.push(reply),
+        error => this.destroy(error),
+      );
+    }
+    done();
   }
 
   override _final(done: () => void) {

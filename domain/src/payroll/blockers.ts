@@ -4,6 +4,7 @@ import { personName } from '../people';
 import { awaitsApproval, shiftsBetween, type TimeEntry } from '../time';
 import { countOf } from '../words';
 import type { PayCalendar } from './calendar';
+import type { PayLine } from './run';
 import { runsWithLateHours } from './wages';
 
 const longestRunDays = 62;
@@ -12,7 +13,12 @@ const mostNamed = 3;
 /** A reason why a period cannot be finalized, with the days on which to look for it. */
 export interface PayrollBlocker extends Period {
   reason:
-    'openShifts' | 'unapprovedShifts' | 'overlap' | 'tooLong' | 'notBegun';
+    | 'openShifts'
+    | 'unapprovedShifts'
+    | 'overlap'
+    | 'tooLong'
+    | 'notBegun'
+    | 'nothingToPay';
   message: string;
 }
 
@@ -52,6 +58,7 @@ function timeBlockers(calendar: PayCalendar): PayrollBlocker[] {
 export function blockersOf(
   calendar: PayCalendar,
   period: Period,
+  lines: readonly PayLine[],
   today: string,
 ): PayrollBlocker[] {
   const blockers = timeBlockers(calendar);
@@ -75,6 +82,13 @@ export function blockersOf(
     blockers.push({
       reason: 'notBegun',
       message: 'This period has not begun.',
+      ...period,
+    });
+  }
+  if (blockers.length === 0 && lines.every(line => line.grossCents === 0)) {
+    blockers.push({
+      reason: 'nothingToPay',
+      message: 'Nobody has any pay for these days.',
       ...period,
     });
   }

@@ -11,7 +11,7 @@ import {
 import { daysOfPeriod, formatDate, startOfWeek } from '../dates';
 import { Document, documentNumber } from '../invoices';
 import { Job, Visit } from '../jobs';
-import type { Wage } from '../people';
+import { payOn, type Pay } from '../people';
 import type { PayCalendar } from './calendar';
 import { isRuleFor } from './commissionRule';
 import { laborMoves, type LaborMove } from './laborMoves';
@@ -19,9 +19,9 @@ import { billsOn, jobIdsPaidOn } from './paidLabor';
 import { PayPosting, type Earning, type Posting, type Reckoning } from './run';
 import { commissionShares } from './shares';
 
-export const isOnCommission = (wage: Wage | undefined) =>
-  wage?.payType === 'salaryPlusCommission' ||
-  (wage?.payType === 'hourly' && wage.earnsCommission);
+export const isOnCommission = (pay: Pay) =>
+  pay.payType === 'salaryPlusCommission' ||
+  (pay.payType === 'hourly' && pay.earnsCommission);
 
 const lastDayWorked = (rows: Rows, job: Job) =>
   rows
@@ -41,8 +41,10 @@ function earnedBy(
     .commission.find(isRuleFor(job.jobType));
   const leadId = job.techId;
   if (!rule || !leadId) return [];
-  const earns = (userId: string) =>
-    isOnCommission(calendar.wageOn(pricedOn, userId));
+  function earns(userId: string) {
+    const wage = calendar.wageOn(pricedOn, userId);
+    return wage && isOnCommission(payOn(wage, pricedOn));
+  }
   const helperIds = job.helperIds
     .filter(id => id !== leadId && earns(id))
     .sort();

@@ -141,7 +141,7 @@ describe('a salary', () => {
     const { shop, tech, between } = payOf(salary, shiftsFrom(monday, [8, 8]));
     shop.save(shop.owner, editPerson.with({ id: tech.id, active: false }));
     expect(between('2026-12-27', '2027-01-02').grossCents).toBe(100_000);
-    expect(between('2027-01-03', '2027-01-09').grossCents).toBe(42_857);
+    expect(between('2027-01-03', '2027-01-09').grossCents).toBe(40_000);
     expect(between('2027-01-10', '2027-01-16')).toBeUndefined();
   });
 });

@@ -7,7 +7,7 @@ import {
   weekdayOf,
   type Period,
 } from '../dates';
-import type { Wage } from '../people';
+import { payOn, type Pay, type Wage } from '../people';
 import { countShifts, longestShiftDays, shiftsBetween } from '../time';
 import type { OvertimeTerms } from './overtimeRule';
 
@@ -23,6 +23,11 @@ export const decimalHours = (ms: number) => Number((ms / msPerHour).toFixed(4));
 export const multiplierPct = ({ multiplier }: OvertimeTerms) =>
   BigInt(Math.round(multiplier * 100));
 
+const isExempt = (pay: Pay) => pay.payType !== 'hourly' && pay.overtimeExempt;
+
+const limitMs = (limit: number | null) =>
+  limit === null ? Infinity : Math.round(limit * msPerHour);
+
 /**
  * Splits a person's finished time. It reads from the start of the workweek, even when that lies
  * before the period. Hours past the daily limit do not count toward the weekly one.
@@ -33,10 +38,6 @@ export function hoursIn(
   wage: Wage,
   terms: OvertimeTerms,
 ): Hours {
-  const isExempt = wage.payType !== 'hourly' && wage.overtimeExempt;
-  const limitMs = (limit: number | null) =>
-    limit === null || isExempt ? Infinity : Math.round(limit * msPerHour);
-
   const from = startOfWeek(period.from, terms.weekStartsOn);
   // A shift from before the week can run into it, and overlap one of its own.
   const shifts = shiftsBetween(
@@ -55,8 +56,10 @@ export function hoursIn(
     if (weekdayOf(day) === terms.weekStartsOn)
       leftInWeekMs = limitMs(terms.weeklyHours);
     const dayMs = sumOf(byDay.get(day) ?? [], shift => shift.countedMs);
-    const regularMs = Math.min(dayMs, limitMs(terms.dailyHours), leftInWeekMs);
-    leftInWeekMs -= regularMs;
+    const regularMs = isExempt(payOn(wage, day))
+      ? dayMs
+      : Math.min(dayMs, limitMs(terms.dailyHours), leftInWeekMs);
+    leftInWeekMs = Math.max(0, leftInWeekMs - regularMs);
     if (day < period.from) continue;
     hours.regularMs += regularMs;
     hours.overtimeMs += dayMs - regularMs;

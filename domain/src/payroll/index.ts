@@ -14,6 +14,7 @@ import { LateChange, PayPosting, PayrollRun } from './run';
 import {
   deletePayrollRun,
   finalizePayrollRun,
+  payStartsAfterFinalRuns,
   startPayrollRun,
 } from './runRules';
 
@@ -39,4 +40,5 @@ export const payrollFeature: Feature = {
     finalizePayrollRun,
     deletePayrollRun,
   ],
+  reactions: [payStartsAfterFinalRuns],
 };

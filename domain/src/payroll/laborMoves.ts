@@ -1,7 +1,8 @@
 import { distinct, isPresent } from '../core';
-import { addDays } from '../dates';
+import { addDays, isInPeriod } from '../dates';
 import type { PayCalendar } from './calendar';
 import { laborPaidBy, type Bill } from './paidLabor';
+import { cutAtPayChanges } from './paySpans';
 
 /** How a job's paid labor rose or fell within one run's days. */
 export interface LaborMove {
@@ -31,7 +32,7 @@ function pricedAsPaid(
   ];
 }
 
-/** One move for each run in whose days money changed hands. Days that no run covers earn nothing. */
+/** One move for each run in whose days money changed hands, and another after a change of pay. Days that no run covers earn nothing. */
 export function laborMoves(
   calendar: PayCalendar,
   bills: readonly Bill[],
@@ -41,6 +42,12 @@ export function laborMoves(
     .sort();
   return distinct(days.map(day => calendar.stretchOn(day)))
     .filter(isPresent)
+    .flatMap(stretch =>
+      cutAtPayChanges(stretch, calendar.termsOn(stretch.from).wages).map(
+        span => ({ ...stretch, ...span }),
+      ),
+    )
+    .filter(span => days.some(day => isInPeriod(day, span)))
     .map(({ from, to, runId }) => ({
       laborBefore: laborPaidBy(bills, addDays(from, -1)),
       laborAfter: laborPaidBy(bills, to),

@@ -9,7 +9,7 @@ import {
   type Rows,
 } from '../core';
 import type { Period } from '../dates';
-import { User, type Wage } from '../people';
+import { payOn, User, wageForm, type Pay } from '../people';
 import { shopDay } from '../shop';
 import { blockersOf, type PayrollBlocker } from './blockers';
 import { PayCalendar, type PayrollPast } from './calendar';
@@ -29,9 +29,14 @@ export interface Payroll extends Period {
 export const grossPayOf = (lines: readonly PayLine[]) =>
   sumOf(lines, line => line.grossCents);
 
+/** Whether some of the person's hours earn nothing. */
+export const lacksRate = ({ regularHours, earnings }: PayLine) =>
+  regularHours > 0 &&
+  earnings.some(({ kind, cents }) => kind === 'regular' && cents === 0);
+
 function payLine(
   user: User,
-  wage: Wage,
+  wage: Pay,
   hours: Hours[],
   earnings: Earning[],
 ): PayLine {
@@ -53,11 +58,11 @@ function payLine(
   };
 }
 
-function reckon(calendar: PayCalendar) {
+function reckon(calendar: PayCalendar, period: Period) {
   const { rows, terms, unpaid } = calendar;
   const people = terms.wages.map(wage => ({
     wage,
-    worked: unpaid.map(days => wagesFor(calendar, days, wage)),
+    worked: unpaid.flatMap(days => wagesFor(calendar, days, wage)),
   }));
   const commissions = commissionsFor(calendar);
   const steps = [
@@ -79,7 +84,12 @@ function reckon(calendar: PayCalendar) {
     const user = rows.find(User, wage.id);
     const earned = earnings.get(wage.id);
     return user && (user.active || earned)
-      ? payLine(user, wage, worked, earned ?? [])
+      ? payLine(
+          user,
+          wageForm.parse(payOn(wage, period.to)),
+          worked,
+          earned ?? [],
+        )
       : [];
   });
   return {
@@ -116,12 +126,13 @@ export function previewPayroll(
   const run = rows.find(PayrollRun, same?.runId);
   if (run) return payrollOfRun(run);
   const calendar = new PayCalendar(rows, period, past);
+  const { lines } = reckon(calendar, period);
   return {
     ...period,
     status: 'Draft',
     finalizedAt: null,
-    lines: reckon(calendar).lines,
-    blockers: blockersOf(calendar, period, shopDay(rows, now)),
+    lines,
+    blockers: blockersOf(calendar, period, lines, shopDay(rows, now)),
   };
 }
 
@@ -137,14 +148,15 @@ export function finalizePayroll(
 ): PayrollRun {
   demand(change.actor, 'runPayroll');
   const calendar = new PayCalendar(change, period, past);
+  const { lines, postings } = reckon(calendar, period);
   const blockers = blockersOf(
     calendar,
     period,
+    lines,
     shopDay(change, change.arrivedAt),
   );
   if (blockers.length > 0)
     throw conflict(blockers.map(blocker => blocker.message).join(' '));
-  const { lines, postings } = reckon(calendar);
   if (grossCents !== undefined && grossCents !== grossPayOf(lines)) {
     throw conflict(
       'The figures have changed since you saw them. Check them, and finalize again.',

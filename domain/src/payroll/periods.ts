@@ -5,10 +5,10 @@ import {
   daysBetween,
   daysOfPeriod,
   monthAround,
-  periodLength,
   someSunday,
   startOfWeek,
   weekAround,
+  weekdayOf,
   type Period,
 } from '../dates';
 import type { OvertimeTerms } from './overtimeRule';
@@ -36,24 +36,25 @@ export function payPeriodAround(
     : { from: addDays(fifteenth, 1), to };
 }
 
-/** A year's salary divided by the shop's pay periods. Part of a period is paid by its days. */
+export const weekdaysIn = (period: Period) =>
+  daysOfPeriod(period).filter(day => weekdayOf(day) % 6 !== 0);
+
+/** A year's salary divided by the shop's pay periods. Part of a period is paid by its weekdays. */
 export function salaryFor(
   yearlyCents: number,
   span: Period,
   terms: OvertimeTerms,
 ): number {
   if (terms.payFrequency === 'weekly' || terms.payFrequency === 'biweekly') {
-    return shareOf(yearlyCents, periodLength(span), weeksInYear * 7);
+    return shareOf(yearlyCents, weekdaysIn(span).length, weeksInYear * 5);
   }
   const periodsInYear = terms.payFrequency === 'monthly' ? 12 : 24;
-  const starts = daysOfPeriod(span).map(
-    day => payPeriodAround(day, terms).from,
-  );
+  const starts = weekdaysIn(span).map(day => payPeriodAround(day, terms).from);
   return sumOf(distinct(starts), start =>
     shareOf(
       yearlyCents,
       starts.filter(other => other === start).length,
-      periodsInYear * periodLength(payPeriodAround(start, terms)),
+      periodsInYear * weekdaysIn(payPeriodAround(start, terms)).length,
     ),
   );
 }

@@ -7,7 +7,7 @@ import {
   type RowOf,
   type Rows,
 } from '../core';
-import { User, Wage } from '../people';
+import { User, Wage, type Pay } from '../people';
 import { CommissionRule } from './commissionRule';
 import { overtimeTerms, overtimeTermsOf } from './overtimeRule';
 
@@ -99,7 +99,8 @@ export interface Reckoning {
 export interface PayLine {
   userId: string;
   name: string;
-  wage: Wage;
+  /** As it stood on the period's last day. */
+  wage: Pay;
   regularHours: number;
   overtimeHours: number;
   /** Hourly pay for the regular hours, or salary. */

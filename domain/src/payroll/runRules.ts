@@ -5,10 +5,14 @@ import {
   defineRule,
   field,
   sortedBy,
+  invalid,
+  whenChanged,
   type Change,
+  type Rows,
 } from '../core';
 import { finalizePayroll } from './payroll';
-import { periodInput, type Period } from '../dates';
+import { formatDate, periodInput, type Period } from '../dates';
+import { Wage } from '../people';
 import { LateChange, PayrollRun, presentTerms, runStatus } from './run';
 
 /** Makes the run that follows all the final ones, and pays what has changed since those. */
@@ -87,3 +91,26 @@ export const deletePayrollRun = defineRule({
   input: field.onlyId,
   apply: (change, { id }) => change.remove(PayrollRun, draftRun(change, id).id),
 });
+
+export const lastPaidDay = (rows: Rows) =>
+  rows
+    .where(PayrollRun, 'status', 'Final')
+    .map(run => run.periodEnd)
+    .sort()
+    .at(-1);
+
+/** A final run is not priced again, so pay that started within it would never be paid in full. */
+export const payStartsAfterFinalRuns = whenChanged(
+  Wage,
+  (change, before, after) => {
+    const day = after?.payStartsOn;
+    if (!day || day === before?.payStartsOn) return;
+    const paidThrough = lastPaidDay(change);
+    if (paidThrough && day <= paidThrough) {
+      throw invalid(
+        `Payroll is final through ${formatDate(paidThrough)}. Choose a later day.`,
+        'payStartsOn',
+      );
+    }
+  },
+);

@@ -1,19 +1,20 @@
 import { centsIn, divideRounded, formatMoney, shareOf } from '../amounts';
+import { sumOf } from '../core';
 import {
   addDays,
   formatPeriod,
   msPerHour,
-  periodLength,
   periodsOverlap,
   type Period,
 } from '../dates';
-import { User, type Wage } from '../people';
+import { User, type Pay, type Wage } from '../people';
 import { longestShiftDays, shiftsBetween } from '../time';
 import { countOf } from '../words';
 import type { PayCalendar } from './calendar';
 import { decimalHours, hoursIn, multiplierPct, type Hours } from './hours';
 import type { OvertimeTerms } from './overtimeRule';
-import { salaryFor, weeksInYear } from './periods';
+import { paySpansOf, type PaySpan } from './paySpans';
+import { salaryFor, weekdaysIn, weeksInYear } from './periods';
 import { PayPosting, type Earning, type Posting, type Reckoning } from './run';
 
 const salariedWeekHours = 40;
@@ -21,7 +22,7 @@ const salariedWeekHours = 40;
 /** A salary already covers the regular hours. */
 function payForHours(
   { regularMs, overtimeMs }: Hours,
-  wage: Wage,
+  wage: Pay,
   terms: OvertimeTerms,
 ) {
   const isHourly = wage.payType === 'hourly';
@@ -51,69 +52,76 @@ const hoursPosting = (
 /** Someone who has left is paid up to their last shift. */
 function salaryIn(
   { rows, terms }: PayCalendar,
-  { from, to }: Period,
-  wage: Wage,
+  { from, to, pay }: PaySpan,
+  userId: string,
 ) {
-  const lastDay = rows.find(User, wage.id)?.active
+  const lastDay = rows.find(User, userId)?.active
     ? to
     : shiftsBetween(rows, from, addDays(to, 31))
-        .filter(shift => shift.userId === wage.id)
+        .filter(shift => shift.userId === userId)
         .at(-1)?.day;
   if (!lastDay) return undefined;
   const span = { from, to: lastDay < to ? lastDay : to };
-  const days = periodLength(span);
-  return {
-    label: 'Salary',
-    detail: `${countOf(days, 'day')} at ${formatMoney(wage.salaryCents)} a year`,
-    cents: salaryFor(wage.salaryCents, span, terms.overtime),
-  };
+  const weekdays = weekdaysIn(span).length;
+  return (
+    weekdays > 0 && {
+      label: 'Salary',
+      detail: `${countOf(weekdays, 'weekday')} at ${formatMoney(pay.salaryCents)} a year`,
+      cents: salaryFor(pay.salaryCents, span, terms.overtime),
+    }
+  );
 }
 
-/** A person's hourly pay or salary, and their overtime, for days that no run has paid. */
-export function wagesFor(
-  calendar: PayCalendar,
-  period: Period,
-  wage: Wage,
-): Reckoning & Hours {
+function wagesIn(calendar: PayCalendar, span: PaySpan, wage: Wage) {
   const { overtime } = calendar.terms;
-  const hours = hoursIn(calendar.rows, period, wage, overtime);
-  const pay = payForHours(hours, wage, overtime);
-  const isHourly = wage.payType === 'hourly';
+  const { pay } = span;
+  const hours = hoursIn(calendar.rows, span, wage, overtime);
+  const due = payForHours(hours, pay, overtime);
+  const isHourly = pay.payType === 'hourly';
   const rate = isHourly
-    ? formatMoney(wage.hourlyRateCents)
-    : `(${formatMoney(shareOf(wage.salaryCents, 1, weeksInYear))} a week ÷ ${salariedWeekHours})`;
+    ? formatMoney(pay.hourlyRateCents)
+    : `(${formatMoney(shareOf(pay.salaryCents, 1, weeksInYear))} a week ÷ ${salariedWeekHours})`;
   const regular = isHourly
     ? hours.regularMs > 0 && {
         label: 'Regular hours',
         detail: `${decimalHours(hours.regularMs)} h × ${rate}`,
-        cents: pay.regularCents,
+        cents: due.regularCents,
       }
-    : salaryIn(calendar, period, wage);
+    : salaryIn(calendar, span, wage.id);
 
-  const earnings: Earning[] = [];
-  if (regular)
-    earnings.push({
-      userId: wage.id,
-      kind: 'regular',
-      ...regular,
-      late: false,
-    });
+  const amounts: Omit<Earning, 'userId' | 'late'>[] = [];
+  if (regular) amounts.push({ kind: 'regular', ...regular });
   if (hours.overtimeMs > 0) {
-    earnings.push({
-      userId: wage.id,
+    amounts.push({
       kind: 'overtime',
       label: 'Overtime',
       detail: `${decimalHours(hours.overtimeMs)} h × ${rate} × ${overtime.multiplier}`,
-      cents: pay.overtimeCents,
-      late: false,
+      cents: due.overtimeCents,
     });
   }
-  return {
-    ...hours,
-    earnings,
-    postings: [hoursPosting(wage.id, period, pay.cents)],
-  };
+  return { hours, amounts, centsForHours: due.cents };
 }
+
+/** A person's hourly pay or salary, and their overtime, for days that no run has paid: once for each rate that they had. */
+export const wagesFor = (
+  calendar: PayCalendar,
+  period: Period,
+  wage: Wage,
+): (Reckoning & Hours)[] =>
+  paySpansOf(wage, period).map((span, _, spans) => {
+    const { hours, amounts, centsForHours } = wagesIn(calendar, span, wage);
+    const days = spans.length > 1 ? `, ${formatPeriod(span, period.to)}` : '';
+    return {
+      ...hours,
+      earnings: amounts.map(amount => ({
+        ...amount,
+        label: amount.label + days,
+        userId: wage.id,
+        late: false,
+      })),
+      postings: [hoursPosting(wage.id, period, centsForHours)],
+    };
+  });
 
 /** A changed shift bears on those that it runs into, and on the rest of their workweek. */
 export const runsWithLateHours = ({ past }: PayCalendar) => {
@@ -137,7 +145,12 @@ export function backPayFor(
   if (!wage) return [];
   const { overtime } = calendar.termsOn(run.from);
   const hours = hoursIn(rows, run, wage, overtime);
-  const dueCents = payForHours(hours, wage, overtime).cents;
+  const dueCents = sumOf(
+    paySpansOf(wage, run),
+    span =>
+      payForHours(hoursIn(rows, span, wage, overtime), span.pay, overtime)
+        .cents,
+  );
   const paidCents = centsIn(
     rows
       .where(PayPosting, 'day', run.from)

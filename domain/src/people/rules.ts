@@ -19,7 +19,7 @@ import {
 } from '../core';
 import { shopOf } from '../shop';
 import { User, userFields } from './user';
-import { Wage, wageFields } from './wage';
+import { payHistoryOf, Wage, wageFields, wageForm } from './wage';
 
 export const usualCapacity = 4;
 
@@ -52,6 +52,8 @@ export function addPerson(
     salaryCents: input.salaryCents ?? 0,
     overtimeExempt: input.overtimeExempt ?? false,
     earnsCommission: input.earnsCommission ?? false,
+    payStartsOn: input.payStartsOn ?? null,
+    earlierPay: [],
   });
   return change.insert(User, {
     id,
@@ -111,6 +113,7 @@ export const editPerson = defineRule({
 export const mayChangeWageOf = (actor: Actor, userId: string) =>
   actor.role === 'owner' || userId !== actor.id;
 
+/** With `payStartsOn` it replaces all pay from that day on. Without, it corrects the latest pay. */
 export const editWage = defineRule({
   entity: Wage,
   op: 'update',
@@ -120,6 +123,11 @@ export const editWage = defineRule({
     if (!mayChangeWageOf(change.actor, id)) {
       throw forbidden('Only an owner can change your own pay.');
     }
-    change.patch(Wage, id, values);
+    const wage = change.get(Wage, id);
+    const { payStartsOn = wage.payStartsOn } = values;
+    const earlierPay = payHistoryOf(wage)
+      .filter(pay => (pay.payStartsOn ?? '') < (payStartsOn ?? ''))
+      .map(pay => wageForm.parse(pay));
+    change.patch(Wage, id, { ...values, earlierPay });
   },
 });

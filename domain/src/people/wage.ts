@@ -19,23 +19,48 @@ export const wageFields = {
   overtimeExempt: z.boolean(),
   /** For hourly people. Salary plus commission always earns it. */
   earnsCommission: z.boolean(),
+  /** Null when it has always held. */
+  payStartsOn: field.day.nullable(),
 };
 
 export const wageForm = z.object(wageFields);
+export type Pay = z.output<typeof wageForm>;
 
-/** A person's pay, under the person's own id. It stands apart so that a row policy can guard it. */
+export const noPay: Pay = {
+  payType: 'hourly',
+  hourlyRateCents: 0,
+  salaryCents: 0,
+  overtimeExempt: false,
+  earnsCommission: false,
+  payStartsOn: null,
+};
+
+/** A person's latest pay, under the person's own id. It stands apart so that a row policy can guard it. */
 export const Wage = defineEntity({
   name: 'wage',
   noun: 'pay',
-  schema: z.object({ id: field.id, ...wageFields }),
+  schema: z.object({
+    id: field.id,
+    ...wageFields,
+    /** Oldest first. */
+    earlierPay: z.array(wageForm),
+  }),
   reach: onlyWith('runPayroll'),
+  movesAsOne: wageForm.keyof().options,
 });
 export type Wage = RowOf<typeof Wage>;
 
+export const payHistoryOf = (wage: Wage): Pay[] => [...wage.earlierPay, wage];
+
+export const payOn = (wage: Wage, day: string): Pay =>
+  payHistoryOf(wage)
+    .filter(pay => (pay.payStartsOn ?? '') <= day)
+    .at(-1) ?? noPay;
+
 /** For an hour, or for a year. */
-export const rateCentsOf = (wage: Wage) =>
+export const rateCentsOf = (wage: Pay) =>
   wage.payType === 'hourly' ? wage.hourlyRateCents : wage.salaryCents;
 
 /** `$28.00 an hour` */
-export const formatRate = (wage: Wage) =>
+export const formatRate = (wage: Pay) =>
   `${formatMoney(rateCentsOf(wage))} ${wage.payType === 'hourly' ? 'an hour' : 'a year'}`;

@@ -161,12 +161,12 @@ it('finalizes payroll through the outbox, and pays late hours once', async () =>
       status: index ? 'Final' : 'Draft',
     }),
   );
-  const hour = (from, approved) =>
+  const hour = (from, approved, day = days[0]) =>
     create('timeEntry', {
       userId,
       approved,
-      clockIn: `${days[0]}T${from}:00:00Z`,
-      clockOut: `${days[0]}T${from + 1}:00:00Z`,
+      clockIn: `${day}T${from}:00:00Z`,
+      clockOut: `${day}T${from + 1}:00:00Z`,
     });
   const worked = hour(15, false);
   const finalize = update('payrollRun', { ...first.payload, status: 'Final' });
@@ -178,7 +178,7 @@ it('finalizes payroll through the outbox, and pays late hours once', async () =>
     update('timeEntry', { id: worked.payload.id, approved: true }),
     finalize,
   );
-  await owner.save(hour(17, true), hour(19, true));
+  await owner.save(hour(17, true), hour(19, true), hour(15, true, days[2]));
   await owner.save(second, third);
   expect(await statuses(owner, { ...first, op: 'delete' })).toEqual([409]);
 
@@ -187,7 +187,7 @@ it('finalizes payroll through the outbox, and pays late hours once', async () =>
     JSON.parse(rows.find(PayrollRun, payload.id).linesJson).find(
       line => line.userId === userId,
     ).grossCents;
-  expect([first, second, third].map(paidBy)).toEqual([2000, 4000, 0]);
+  expect([first, second, third].map(paidBy)).toEqual([2000, 4000, 2000]);
 });
 
 it('hands back the rest of a batch that changes too many rows, and takes it next time', async () => {

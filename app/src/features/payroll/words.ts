@@ -2,18 +2,14 @@ import {
   formatMoney,
   formatRate,
   isOnCommission,
-  rateCentsOf,
+  type Pay,
   type PayLine,
-  type Wage,
 } from '@pilotlight/domain';
 
 export const hoursInWords = (hours: number) => `${Number(hours.toFixed(2))} h`;
 
-export const wageInWords = (wage: Wage) =>
+export const wageInWords = (wage: Pay) =>
   `${formatRate(wage)}${isOnCommission(wage) ? ', plus commission' : ''}`;
-
-export const lacksRate = (line: PayLine) =>
-  line.regularHours > 0 && rateCentsOf(line.wage) === 0;
 
 export const lineInWords = (line: PayLine) =>
   [

@@ -68,7 +68,8 @@ export const shopNarrators: Narrator[] = [
   narrate(Wage, {
     kind: 'pay',
     name: ({ id }, rows) => `${personName(rows, id)}’s pay`,
-    labels: { salaryCents: 'Yearly salary' },
+    untold: ['earlierPay'],
+    labels: { salaryCents: 'Yearly salary', payStartsOn: 'Starts on' },
     spell: ({ payType }) => ({ payType: payType && payTypeLabels[payType] }),
   }),
   narrate(HandIn, {

@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  lacksRate,
   mayChangeWageOf,
   Wage,
   type Payroll,
@@ -16,7 +17,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { PaySheet } from '../../people';
-import { lacksRate, lineInWords } from '../words';
+import { lineInWords } from '../words';
 import { PayLineSheet } from './PayLineSheet';
 
 interface Props {

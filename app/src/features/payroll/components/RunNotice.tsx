@@ -38,6 +38,7 @@ export function RunNotice({
     overlap: { label: 'Open that run', onPress: () => onPeriod({ from, to }) },
     tooLong: undefined,
     notBegun: undefined,
+    nothingToPay: undefined,
   };
   return (
     <Notice

@@ -2,6 +2,7 @@ import {
   formatMoney,
   formatPeriod,
   grossPayOf,
+  lacksRate,
   type Payroll,
   type Period,
 } from '@pilotlight/domain';
@@ -10,7 +11,6 @@ import { useQuery } from '@tanstack/react-query';
 import { payrollApi } from '../../../services/api/payroll.api';
 import { flushOutbox, useToday } from '../../../services/sync';
 import { confirm, notify } from '../../../shared/components';
-import { lacksRate } from '../words';
 
 export function usePayroll(period: Period) {
   const today = useToday();
@@ -31,7 +31,7 @@ export function usePayroll(period: Period) {
     const sentences = [
       `Gross pay is ${formatMoney(grossCents)}.`,
       unrated.length > 0 &&
-        `No pay is set for ${unrated.join(', ')}, so those hours earn nothing.`,
+        `Hours with no pay set earn nothing: ${unrated.join(', ')}.`,
       period.to >= today && 'The period is not over yet.',
       'A final run never changes. Anything that arrives later goes on the next one.',
     ];

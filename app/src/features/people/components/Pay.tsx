@@ -1,8 +1,12 @@
 import {
+  addDays,
+  formatDate,
   formatRate,
+  payHistoryOf,
   payTypeLabels,
   rateCentsOf,
   Wage,
+  type Pay as Terms,
   type User,
 } from '@pilotlight/domain';
 import { useState } from 'react';
@@ -11,11 +15,22 @@ import { Card, ListRow, Section } from '../../../shared/components';
 import { SyncBadge } from '../../sync';
 import { PaySheet } from './PaySheet';
 
-function termsOf({ payType, earnsCommission, overtimeExempt }: Wage) {
+function termsOf({ payType, earnsCommission, overtimeExempt }: Terms) {
   if (payType === 'hourly')
     return earnsCommission ? 'Hourly plus commission' : payTypeLabels.hourly;
   return `${payTypeLabels[payType]}, ${overtimeExempt ? 'exempt from' : 'with'} overtime`;
 }
+
+/** Latest first. */
+const earlierPayOf = (wage: Wage) =>
+  payHistoryOf(wage)
+    .flatMap((pay, index, history) => {
+      const next = history[index + 1]?.payStartsOn;
+      return next && rateCentsOf(pay) > 0
+        ? { pay, lastDay: addDays(next, -1) }
+        : [];
+    })
+    .reverse();
 
 export function Pay({ user }: { user: User }) {
   const wage = useRow(Wage, user.id);
@@ -28,10 +43,22 @@ export function Pay({ user }: { user: User }) {
           icon="wallet-outline"
           tone="success"
           title={rateCentsOf(wage) > 0 ? formatRate(wage) : 'No rate set'}
-          subtitle={termsOf(wage)}
+          subtitle={
+            termsOf(wage) +
+            (wage.payStartsOn ? `, from ${formatDate(wage.payStartsOn)}` : '')
+          }
           trailing={<SyncBadge entity={Wage} id={wage.id} />}
           onPress={() => setEditing(true)}
         />
+        {earlierPayOf(wage).map(({ pay, lastDay }) => (
+          <ListRow
+            key={lastDay}
+            icon="time-outline"
+            tone="neutral"
+            title={formatRate(pay)}
+            subtitle={`${termsOf(pay)}, through ${formatDate(lastDay)}`}
+          />
+        ))}
       </Card>
       {editing && (
         <PaySheet

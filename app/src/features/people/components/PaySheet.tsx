@@ -1,23 +1,37 @@
 import {
+  addDays,
   editWage,
+  formatRate,
+  isPresent,
+  lastPaidDay,
+  payHistoryOf,
+  payOn,
   payTypeLabels,
   payTypes,
+  rateCentsOf,
   wageForm,
   type Wage,
 } from '@pilotlight/domain';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { save, useRows, useToday } from '../../../services/sync';
 import {
   ChoiceField,
+  DateField,
   FormSheet,
   MoneyField,
   optionsOf,
   SwitchField,
   useDraftForm,
 } from '../../../shared/components';
-import { saveChanges } from '../../../shared/utils/saveChanges';
 
 const payOptions = optionsOf(payTypes, payTypeLabels);
+
+function whatCameBefore(wage: Wage, day: string) {
+  const pay = payOn(wage, addDays(day, -1));
+  return rateCentsOf(pay) > 0
+    ? `The days before stay at ${formatRate(pay)}.`
+    : 'Nothing is paid for the days before. For someone new, choose their first day of work.';
+}
 
 interface Props {
   name: string;
@@ -26,13 +40,41 @@ interface Props {
 }
 
 export function PaySheet({ name, wage, onClose }: Props) {
-  const [opened] = useState(wage);
-  const form = useDraftForm({ schema: wageForm, defaultValues: opened });
-  const { control } = form;
-  const isHourly = useWatch({ control, name: 'payType' }) === 'hourly';
+  const today = useToday();
+  const paidThrough = useRows(lastPaidDay, []);
+  const firstOpenDay = paidThrough && addDays(paidThrough, 1);
+  const form = useDraftForm({
+    schema: wageForm,
+    defaultValues: {
+      ...wage,
+      payStartsOn: [today, firstOpenDay, wage.payStartsOn]
+        .filter(isPresent)
+        .sort()
+        .at(-1),
+    },
+  });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const [payType, payStartsOn] = useWatch({
+    control,
+    name: ['payType', 'payStartsOn'],
+  });
+  const isHourly = payType === 'hourly';
+  // A first hourly rate needs no date, since it is for whatever hours were worked.
+  const isDated =
+    !isHourly || payHistoryOf(wage).some(pay => rateCentsOf(pay) > 0);
 
-  const submit = form.submit(async values => {
-    await saveChanges(editWage, opened, values);
+  const submit = form.submit(async pay => {
+    if (isDirty)
+      await save(
+        editWage.with({
+          ...pay,
+          id: wage.id,
+          payStartsOn: isDated ? pay.payStartsOn : null,
+        }),
+      );
     onClose();
   });
 
@@ -80,6 +122,15 @@ export function PaySheet({ name, wage, onClose }: Props) {
             hint="A salary alone does not make someone exempt."
           />
         </>
+      )}
+      {isDated && (
+        <DateField
+          control={control}
+          name="payStartsOn"
+          label="Starts on"
+          min={firstOpenDay}
+          hint={whatCameBefore(wage, payStartsOn || today)}
+        />
       )}
     </FormSheet>
   );

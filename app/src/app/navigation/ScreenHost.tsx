@@ -7,6 +7,7 @@ import {
 import { use, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
+import { UrgentBanner } from '../../features/alerts';
 import { SyncIndicator } from '../../features/sync';
 import { Frame, Screen, Skeleton, useIsWide } from '../../shared/components';
 import { paramsIn } from '../../shared/navigation';
@@ -35,6 +36,7 @@ export function ScreenHost(props: { route: RouteProp<ParamListBase> }) {
       aboveTabBar: isTab && !wide,
       belowTopBar,
       indicator: showsSync && <SyncIndicator />,
+      banner: focused && <UrgentBanner />,
     }),
     [focused, isTab, isInTopBar, wide, belowTopBar, showsSync],
   );

@@ -1,32 +1,27 @@
 import type { AlertNotice } from '@pilotlight/domain';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { notify, notifyError } from '../../../shared/components';
 import { useAlerts } from '../hooks/useAlerts';
-import { useOpenAlert } from '../hooks/useOpenAlert';
+import { useViewAlerts } from '../hooks/useOpenAlert';
 import { usePushedAlerts } from '../hooks/usePushedAlerts';
 import { mostAnnounced, notYetShown } from '../notYetShown';
-import { UrgentBanner } from './UrgentBanner';
+import { urgentAlerts } from '../urgentAlerts';
 
 /** Shows each alert once, on whatever screen is open, whether push or sync brought it first. */
 export default function AlertAnnouncer() {
-  const navigation = useNavigation();
   const alerts = useAlerts();
-  const open = useOpenAlert();
-  const [urgent, setUrgent] = useState<AlertNotice[]>([]);
-
-  const view = ([only, ...others]: AlertNotice[]) =>
-    only && others.length === 0 ? open(only) : navigation.navigate('Alerts');
+  const view = useViewAlerts();
 
   async function announce(arrived: AlertNotice[]) {
     const fresh = await notYetShown(arrived);
     const [newest, ...others] = fresh;
     if (!newest) return;
-    if (fresh.some(alert => alert.urgent))
-      return setUrgent(earlier => [
-        ...fresh.filter(alert => alert.urgent),
-        ...earlier,
-      ]);
+    const urgent = fresh.filter(alert => alert.urgent);
+    if (urgent[0]) {
+      AccessibilityInfo.announceForAccessibility(urgent[0].title);
+      return urgentAlerts.set([...urgent, ...urgentAlerts.get()]);
+    }
     notify(others.length > 0 ? `${fresh.length} new alerts` : newest.title, {
       label: 'View',
       onPress: () => view(fresh),
@@ -41,19 +36,14 @@ export default function AlertAnnouncer() {
     ).catch(notifyError);
   }, [alerts]);
 
-  const waiting = urgent.filter(
-    ({ id }) => !alerts.some(alert => alert.id === id && !alert.unread),
-  );
-  if (!waiting[0]) return null;
-  return (
-    <UrgentBanner
-      alert={waiting[0]}
-      others={waiting.length - 1}
-      onClose={() => setUrgent([])}
-      onOpen={() => {
-        setUrgent([]);
-        return view(waiting);
-      }}
-    />
-  );
+  const shown = urgentAlerts.useValue();
+  useEffect(() => {
+    const unread = shown.filter(
+      ({ id }) => !alerts.some(alert => alert.id === id && !alert.unread),
+    );
+    if (unread.length < shown.length) urgentAlerts.set(unread);
+  }, [alerts, shown]);
+  // The next person to sign in must not see them.
+  useEffect(() => () => urgentAlerts.set([]), []);
+  return null;
 }

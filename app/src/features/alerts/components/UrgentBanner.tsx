@@ -1,78 +1,56 @@
 import type { AlertNotice } from '@pilotlight/domain';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Card,
-  IconButton,
-  ListRow,
-  Text,
-  type Action,
-} from '../../../shared/components';
-import { colors, shadow, space } from '../../../theme';
-import { topics } from '../hooks/useOpenAlert';
+import { StyleSheet, View } from 'react-native';
+import { Card, IconButton, ListRow } from '../../../shared/components';
+import { colors, space } from '../../../theme';
+import { topics, useViewAlerts } from '../hooks/useOpenAlert';
+import { urgentAlerts } from '../urgentAlerts';
 
-interface Props {
-  alert: AlertNotice;
-  others: number;
-  onOpen: Action;
-  onClose: Action;
+const hide = () => urgentAlerts.set([]);
+
+/** Stands above the header of the open screen, so that it covers nothing. */
+export function UrgentBanner() {
+  const [newest, ...others] = urgentAlerts.useValue();
+  return newest && <Banner newest={newest} others={others} />;
 }
 
-/** Clears the header and the top bar, which stay in reach. */
-const headerHeight = 68;
-
-export function UrgentBanner({
-  alert: { title, body, topic },
+function Banner({
+  newest,
   others,
-  onOpen,
-  onClose,
-}: Props) {
-  const { top } = useSafeAreaInsets();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
+}: {
+  newest: AlertNotice;
+  others: AlertNotice[];
+}) {
+  const view = useViewAlerts();
+  const { title, body, topic } = newest;
   return (
-    <View role="alert" style={[styles.lane, { top: top + headerHeight }]}>
+    <View role="alert" style={styles.lane}>
       <Card rows style={styles.card}>
         <ListRow
           icon={topics[topic].icon}
           tone="warning"
-          title={title}
+          title={
+            others.length > 0 ? `${title}, and ${others.length} more` : title
+          }
           subtitle={body}
-          onPress={onOpen}
+          onPress={() => {
+            hide();
+            return view([newest, ...others]);
+          }}
           actions={
             <IconButton
               icon="close"
               label="Hide alert"
               tone="neutral"
-              onPress={onClose}
+              onPress={hide}
             />
           }
-        >
-          {others > 0 && (
-            <Text variant="label" tone="warning">
-              and {others} more
-            </Text>
-          )}
-        </ListRow>
+        />
       </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lane: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
-  card: {
-    width: '100%',
-    maxWidth: 440,
-    borderWidth: 1,
-    borderColor: colors.warning.solid,
-    ...shadow.raised,
-  },
+  lane: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  card: { borderWidth: 1, borderColor: colors.warning.solid },
 });

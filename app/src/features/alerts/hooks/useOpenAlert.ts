@@ -47,3 +47,11 @@ export function useOpenAlert() {
       await save(readAlert.with({ id, read: true }));
   };
 }
+
+/** Opens the only alert, or else the list of them. */
+export function useViewAlerts() {
+  const navigation = useNavigation();
+  const open = useOpenAlert();
+  return ([only, ...others]: AlertNotice[]) =>
+    only && others.length === 0 ? open(only) : navigation.navigate('Alerts');
+}

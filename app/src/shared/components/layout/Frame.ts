@@ -11,6 +11,8 @@ interface FrameValue {
   focused: boolean;
   /** The app's sync and signal indicator. */
   indicator?: ReactNode;
+  /** What cannot wait, above the header. */
+  banner?: ReactNode;
 }
 
 /** Where a screen stands in the app, which the screen need not know itself. */

@@ -39,7 +39,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const onTop = useNoSheetIsOpen();
-  const { aboveTabBar, belowTopBar } = use(Frame);
+  const { aboveTabBar, belowTopBar, banner } = use(Frame);
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const clearOfHomeBar = { paddingBottom: footer ? 0 : bottomInset };
   const top = belowTopBar ? insets.top + topBarHeight : 0;
@@ -72,6 +72,7 @@ export function Screen({
         ]}
       >
         <Centered width={width}>
+          {banner}
           <OnBrand value={!!hero}>
             <ScreenHeader {...header} />
             {!!pinned && <View style={styles.pinned}>{pinned}</View>}

@@ -16,7 +16,10 @@ interface Props {
 export function SplitView({ list, detail, placeholder }: Props) {
   const wide = useIsWide();
   const frame = use(Frame);
-  const embedded = useMemo(() => ({ ...frame, hasBack: false }), [frame]);
+  const embedded = useMemo(
+    () => ({ ...frame, hasBack: false, banner: null }),
+    [frame],
+  );
   return (
     <View style={styles.split}>
       <View style={wide ? styles.side : styles.rest}>{list}</View>

@@ -1,0 +1,1 @@
+export { UrgentBanner } from './components/UrgentBanner';

@@ -2,10 +2,15 @@ import { palette } from '@pilotlight/domain/src/brand';
 import * as L from 'leaflet';
 import { feature, mesh } from 'topojson-client';
 import type { Geography, NamedPlace } from './geography';
-import { textIcon } from './textIcon.web';
+import { widthOf, type Labels } from './labels.web';
 
 const zipsFromZoom = 10;
 const mostLabelsTried = 400;
+const pixelsPerTown = 8000;
+const mostSignposts = 5;
+/** That of a typical suburb. It turns a town's people into the size of its patch. */
+const peoplePerSquareKm = 1900;
+const arrows = '→↘↓↙←↖↑↗';
 
 const positionOf = ([lat, lng]: NamedPlace) => L.latLng(lat / 1000, lng / 1000);
 
@@ -19,7 +24,7 @@ export function drawLand(map: L.Map, { atlas }: Geography) {
 
   draw(feature(atlas, nation), {
     stroke: false,
-    fillColor: '#F3F4EC',
+    fillColor: '#E9F0E0',
     fillOpacity: 1,
   });
   draw(linesBetween(counties), {
@@ -34,47 +39,81 @@ export function drawLand(map: L.Map, { atlas }: Geography) {
   });
 }
 
-/** Names the towns in view and then the ZIP codes, as many as fit clear of each other and of the pins. */
-export function placeNames(
-  map: L.Map,
-  { towns, zips }: Geography,
-  pins: readonly L.LatLngLiteral[],
-): L.Layer[] {
-  const view = map.getBounds();
-  const frame = L.bounds([-8, -8], map.getSize().add([8, -8]));
-  const roomAround = (
-    position: L.LatLngLiteral,
-    width: number,
-    height: number,
-  ) => {
-    const middle = map.latLngToContainerPoint(position);
-    return L.bounds(
-      middle.subtract([width / 2, height / 2]),
-      middle.add([width / 2, height / 2]),
-    );
-  };
-  const taken = pins.map(pin => roomAround(pin, 20, 12));
+const within = (area: L.LatLngBounds, places: readonly NamedPlace[]) =>
+  places
+    .filter(place => area.contains(positionOf(place)))
+    .slice(0, mostLabelsTried);
 
-  return (map.getZoom() >= zipsFromZoom ? [...towns, ...zips] : towns)
-    .filter(place => view.contains(positionOf(place)))
-    .slice(0, mostLabelsTried)
-    .flatMap(place => {
-      const [, , name, thousands] = place;
-      const room = roomAround(positionOf(place), name.length * 7 + 20, 34);
-      if (!frame.contains(room) || taken.some(other => other.overlaps(room))) {
-        return [];
-      }
-      taken.push(room);
-      const size = (thousands ?? 0) >= 100 ? 'city' : 'town';
-      const icon = textIcon(
-        name,
-        `name ${thousands === undefined ? 'zip' : size}`,
-      );
-      return L.marker(positionOf(place), {
-        icon,
-        interactive: false,
-        keyboard: false,
-        pane: 'shadowPane',
-      });
-    });
+/** The packages hold no town limits, so each town is a round patch sized by its people. */
+export function drawTowns(
+  map: L.Map,
+  layer: L.LayerGroup,
+  { towns }: Geography,
+) {
+  for (const town of within(map.getBounds().pad(2), towns)) {
+    const squareKm = (1000 * (town[3] ?? 0)) / peoplePerSquareKm;
+    L.circle(positionOf(town), {
+      radius: 1000 * Math.sqrt(squareKm / Math.PI),
+      stroke: false,
+      fillColor: '#E3D9C2',
+      fillOpacity: 0.4,
+      interactive: false,
+    }).addTo(layer);
+  }
+}
+
+/** Points from the edge of the view to the nearest towns beyond it, one in each direction. */
+function signpost(map: L.Map, labels: Labels, towns: readonly NamedPlace[]) {
+  const view = map.getBounds();
+  const middle = map.getSize().divideBy(2);
+  const beyond = within(view.pad(3), towns)
+    .filter(town => !view.contains(positionOf(town)))
+    .map(town => {
+      const way = map.latLngToContainerPoint(positionOf(town)).subtract(middle);
+      return {
+        name: town[2],
+        way,
+        pull: (town[3] ?? 0) / (way.x ** 2 + way.y ** 2),
+      };
+    })
+    .sort((one, other) => other.pull - one.pull);
+
+  const posted = new Set<string>();
+  for (const { name, way } of beyond) {
+    const eighths = Math.round((4 * Math.atan2(way.y, way.x)) / Math.PI);
+    // The selector keeps iOS from drawing a slanted arrow as an emoji.
+    const arrow = `${arrows[(eighths + 8) % 8]}\uFE0E`;
+    if (posted.has(arrow) || posted.size === mostSignposts) continue;
+    const text = way.x < 0 ? `${arrow} ${name}` : `${name} ${arrow}`;
+    const toEdge = Math.min(
+      (middle.x - widthOf(text) / 2 - 2) / Math.abs(way.x),
+      (middle.y - 12) / Math.abs(way.y),
+    );
+    const spots = [1, 0.85].map(share =>
+      middle.add(way.multiplyBy(toEdge * share)),
+    );
+    if (labels.write(text, 'signpost', spots)) posted.add(arrow);
+  }
+}
+
+/** Names the towns in view, then those beyond it, then the ZIP codes. */
+export function namePlaces(
+  map: L.Map,
+  labels: Labels,
+  { towns, zips }: Geography,
+) {
+  const view = map.getBounds();
+  const { x, y } = map.getSize();
+  for (const town of within(view, towns).slice(0, (x * y) / pixelsPerTown)) {
+    const [, , name, thousands = 0] = town;
+    labels.writeAround(
+      name,
+      thousands >= 100 ? 'city' : 'town',
+      positionOf(town),
+    );
+  }
+  if (map.getZoom() < zipsFromZoom) return;
+  signpost(map, labels, towns);
+  for (const zip of within(view, zips))
+    labels.writeAround(zip[2], 'zip', positionOf(zip));
 }

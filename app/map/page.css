@@ -42,14 +42,36 @@ body,
     0 0 3px white;
 }
 
+.customer {
+  color: #111a2e;
+  font-weight: 600;
+}
+
+.distance {
+  padding: 0 5px;
+  border-radius: 8px;
+  background: white;
+  box-shadow: 0 0 2px rgb(17 26 46 / 35%);
+  font-size: 10px;
+  font-weight: 600;
+}
+
+.ahead {
+  color: #0c2d80;
+}
+
+.signpost {
+  font-style: italic;
+}
+
 .city {
   color: #333e54;
-  font-size: 14px;
+  font-size: 13px;
   font-weight: 700;
 }
 
 .zip {
-  color: #646e82;
+  color: #55617a;
   font-size: 10px;
   font-weight: 400;
 }

@@ -1,15 +1,16 @@
 import {
   formatCoordinates,
   groupedBy,
-  isPresent,
+  milesBetween,
   pointOf,
+  type Point,
   type Shop,
   type Stop,
 } from '@pilotlight/domain';
 import { jobStatusTones } from '../../shared/components';
 import { colors, type Tone } from '../../theme';
 import type { DayStop } from './hooks/useDay';
-import type { MapPin, MapScene } from './mapScene.types';
+import type { MapLeg, MapPin, MapScene } from './mapScene.types';
 
 export function toneOfStop({ job, outcome }: Stop): Tone {
   if (!outcome) return jobStatusTones[job.status];
@@ -22,6 +23,25 @@ const sharingOnePin = (first: MapPin, next: MapPin): MapPin => ({
   label: `${first.label}, ${next.label}`,
   color: next.color,
 });
+
+function legsOf(home: Point | null, stops: readonly Stop[]): MapLeg[] {
+  const arrival = (to: Point | null, kind: MapLeg['kind']) =>
+    to ? [{ to, kind }] : [];
+  return [
+    ...stops.flatMap(stop =>
+      arrival(
+        stop.point,
+        stop.outcome || stop.job.status === 'InProgress' ? 'driven' : 'ahead',
+      ),
+    ),
+    ...arrival(home, 'home'),
+  ].flatMap(({ to, kind }, index, arrivals) => {
+    const from = arrivals[index - 1]?.to ?? home;
+    return from
+      ? { from, to, kind, distance: `${milesBetween(from, to).toFixed(1)} mi` }
+      : [];
+  });
+}
 
 export function sceneOf(shop: Shop, stops: readonly DayStop[]): MapScene {
   const home = pointOf(shop);
@@ -50,6 +70,6 @@ export function sceneOf(shop: Shop, stops: readonly DayStop[]): MapScene {
           ...pins,
         ]
       : pins,
-    path: [home, ...stops.map(stop => stop.point), home].filter(isPresent),
+    legs: legsOf(home, stops),
   };
 }

@@ -10,10 +10,18 @@ export interface MapPin extends Point {
   jobId?: string;
 }
 
+export interface MapLeg {
+  from: Point;
+  to: Point;
+  /** `home` is the way back to the shop. */
+  kind: 'driven' | 'ahead' | 'home';
+  distance: string;
+}
+
 export interface MapScene {
   type: 'scene';
   pins: MapPin[];
-  path: Point[];
+  legs: MapLeg[];
 }
 
 export type MapEvent = { type: 'drawn' } | { type: 'open'; jobId: string };

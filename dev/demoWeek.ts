@@ -6,6 +6,7 @@ import {
   addDays,
   daysFrom,
   Document,
+  editAppliance,
   editJob,
   instantAt,
   Job,
@@ -78,9 +79,14 @@ async function billALandlord({ owner, techs, today, chance }: SampleShop) {
       },
     );
     await owner.save(
-      ...[...job.intents, ...visitStory(chance, job.id, repair, 'unpaid')].map(
-        intent => queued(intent, instantAt(date, '15:40', timezone)),
-      ),
+      ...[
+        ...job.intents,
+        editAppliance.with({
+          id: job.ids.applianceId,
+          serial: `C${chance.integer({ min: 81_000_000, max: 89_999_999 })}`,
+        }),
+        ...visitStory(chance, job.id, repair, 'unpaid'),
+      ].map(intent => queued(intent, instantAt(date, '15:40', timezone))),
     );
   }
 }

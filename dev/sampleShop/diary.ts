@@ -13,7 +13,7 @@ import { inventHousehold, type Household } from './household';
 import { visitStory, type Ending } from './jobStory';
 import { Ledger } from './ledger';
 import { timezone, type Staff } from './setUp';
-import { neighborhoods, repairs } from './trade';
+import { neighborhoods, repairs, type Repair } from './trade';
 
 /** In these last days people record their own work. Before them the owner does, which needs far fewer requests. */
 const daysInDetail = 14;
@@ -23,6 +23,7 @@ export class Diary {
   readonly ledger = new Ledger();
   readonly today = localDay(new Date().toISOString(), timezone);
   private readonly households: Household[][] = neighborhoods.map(() => []);
+  private readonly lastRepairs = new Map<string, Repair>();
 
   constructor(
     private readonly chance: Chance.Chance,
@@ -87,9 +88,16 @@ export class Diary {
       : chance.pickone(known);
     if (isNew) known.push({ ...household, intents: [] });
 
+    // The same fault twice running would be a recall.
+    const { applianceId } = household.ids;
     const repair = chance.pickone(
-      repairs.filter(({ appliance }) => appliance === household.applianceType),
+      repairs.filter(
+        one =>
+          one.appliance === household.applianceType &&
+          one !== this.lastRepairs.get(applianceId),
+      ),
     );
+    this.lastRepairs.set(applianceId, repair);
     const id = chance.guid();
     const bookedOn = addDays(
       appointment.date < this.today ? appointment.date : this.today,

@@ -2,6 +2,7 @@ import {
   addAddress,
   addAppliance,
   addCustomer,
+  distinct,
   type Intent,
 } from '@pilotlight/domain';
 import { brands, neighborhoods, repairs, streets } from './trade';
@@ -12,9 +13,24 @@ export interface Household {
   intents: Intent[];
 }
 
-const areaCodes = ['614', '380', '740', '220', '937', '513', '419', '330'];
+const nearby = [614, 380, 740, 220, 937, 513, 419, 330];
+/** The demo's own stories use this one. */
+const reserved = 216;
+const areaCodes = distinct([
+  ...nearby,
+  ...Array.from({ length: 599 }, (_, index) => 201 + index),
+]).filter(code => code !== reserved && code % 100 !== 11);
 
-/** An invented customer. Every number is in the 555-01xx range, which reaches nobody. */
+const numbersGiven = new WeakMap<Chance.Chance, number>();
+
+/** One that no other customer of this shop has. From 555-0101 to 555-0199, they reach nobody. */
+function nextPhone(chance: Chance.Chance) {
+  const given = numbersGiven.get(chance) ?? 0;
+  numbersGiven.set(chance, given + 1);
+  const areaCode = areaCodes[Math.floor(given / 99) % areaCodes.length];
+  return `+1${areaCode}5550${101 + ((given * 37) % 99)}`;
+}
+
 export function inventHousehold(
   chance: Chance.Chance,
   area: (typeof neighborhoods)[number],
@@ -37,9 +53,7 @@ export function inventHousehold(
       addCustomer.with({
         id: customerId,
         name,
-        phones: [
-          `+1${chance.pickone(areaCodes)}55501${chance.string({ length: 2, pool: '0123456789' })}`,
-        ],
+        phones: [nextPhone(chance)],
         email: chance.bool({ likelihood: 70 })
           ? `${name.toLowerCase().replace(/[^a-z]+/g, '.')}@example.com`
           : null,

@@ -3,6 +3,7 @@ import {
   addLine,
   editDocument,
   editJob,
+  partsNeededNote,
   percentOf,
   recordPayment,
   startDocument,
@@ -21,9 +22,7 @@ export function visitStory(
 ): Intent[] {
   const status = ending === 'needsParts' ? 'NeedsParts' : 'Completed';
   const text =
-    ending === 'needsParts'
-      ? `${repair.part} has failed. None on the van, so it is on order.`
-      : repair.finding;
+    ending === 'needsParts' ? partsNeededNote(repair.part) : repair.finding;
   const visit = [
     addJobNote.with({ id: chance.guid(), jobId, text }),
     editJob.with({ id: jobId, status }),

@@ -3,6 +3,8 @@ import {
   addLine,
   addPart,
   Address,
+  Appliance,
+  applianceName,
   deleteLine,
   Document,
   editDocument,
@@ -89,6 +91,7 @@ export async function addStockAndClaims({
       ({ problem }) => problem === job.problem,
     );
     const id = chance.guid();
+    const name = `${part} for ${applianceName(rows.find(Appliance, job.applianceId))}`;
     const [{ id: documentId }] = rows.where(Document, 'jobId', job.id);
     const quoted = linesOf(rows, documentId).find(
       line => line.category === 'part',
@@ -98,11 +101,16 @@ export async function addStockAndClaims({
       addPart.with({
         id,
         sku: `DC${97 - index}-${16_782 + index * 311}A`,
-        name: `${part}, special order`,
+        name,
         priceCents: partCents,
       }),
       deleteLine.with({ id: quoted.id }),
-      addLine.with({ ...quoted, id: chance.guid(), partId: id }),
+      addLine.with({
+        ...quoted,
+        id: chance.guid(),
+        partId: id,
+        description: name,
+      }),
       editDocument.with({ id: documentId, status: 'Accepted' }),
       ...(index === 1
         ? [moved('receive', id, 1, { costCents: percentOf(partCents, 60) })]

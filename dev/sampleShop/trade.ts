@@ -37,6 +37,8 @@ export const repairs = [
   repair('Dishwasher', 'Dishes come out dirty', 'Wash motor weak. Cleared both spray arms.', 'Circulation pump', 15_900, 12_400),
   repair('Range', 'Oven takes forever to light', 'Igniter drawing 2.4 amps. Checked for gas leaks.', 'Oven igniter', 10_900, 4650),
   repair('Microwave', 'Trips the breaker when the door opens', 'Door switch shorted. Leakage test passed.', 'Door switch', 8900, 1895),
+  repair('Range', 'Burners click but won’t light', 'Spark module dead. Cleaned the burner caps.', 'Spark module', 9900, 6150),
+  repair('Microwave', 'Turntable has stopped', 'Motor winding open. Leakage test passed.', 'Turntable motor', 8900, 2875),
 ];
 
 export const brands = [

@@ -4,6 +4,7 @@ import { DuplicateCheck, settleDuplicate } from './duplicateCheck';
 
 export * from './booking';
 export * from './duplicateCheck';
+export * from './lastPayer';
 export * from './recall';
 export * from './requests';
 

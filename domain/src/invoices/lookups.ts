@@ -1,6 +1,7 @@
 import { percentOf } from '../amounts';
 import { distinct, sortedBy, sumOf, type Rows } from '../core';
 import { Customer } from '../customers';
+import { Job } from '../jobs';
 import { isGoods } from './categories';
 import { Document, documentTitle, isOwed } from './document';
 import { linesOf, type LineItem } from './lineItem';
@@ -44,6 +45,17 @@ export const isUnsettledInvoice = (document: Document) =>
 
 export const awaitsPayment = (document: Document) =>
   isUnsettledInvoice(document) && document.balanceCents > 0;
+
+/** The payer, such as a landlord, is not where the work was done and has not had the bill. */
+export function awaitsSending(rows: Rows, document: Document): boolean {
+  const job = rows.find(Job, document.jobId);
+  return (
+    !!job &&
+    job.customerId !== document.customerId &&
+    !document.sentAt &&
+    (awaitsPayment(document) || document.status === 'Draft')
+  );
+}
 
 export const awaitsAnswer = ({ kind, status }: Document) =>
   kind === 'estimate' && (status === 'Draft' || status === 'Sent');

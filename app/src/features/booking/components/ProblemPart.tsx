@@ -15,6 +15,7 @@ import {
 } from '../../../shared/components';
 import { CustomerPicker } from '../../customers';
 import type { BookingForm } from '../hooks/useBookingForm';
+import { LastPayer } from './LastPayer';
 
 const separator = ', ';
 
@@ -67,6 +68,13 @@ export function ProblemPart({ booking }: { booking: BookingForm }) {
           placeholder="Or in the caller’s own words"
         />
       </Card>
+      {booking.address && (
+        <LastPayer
+          address={booking.address}
+          billToId={billToId}
+          onChange={id => answer({ billToId: id })}
+        />
+      )}
       {showsDetails ? (
         <Card gap="lg">
           <ChoiceField

@@ -1,4 +1,5 @@
-import type { Document } from '@pilotlight/domain';
+import { awaitsSending, type Document } from '@pilotlight/domain';
+import { useRows } from '../../../../services/sync';
 import { Button, Row, Stack, Text } from '../../../../shared/components';
 import { sendLabel } from '../../../sending';
 import type { DocumentStep } from '../../hooks/useDocumentSteps';
@@ -15,6 +16,9 @@ export function NextSteps({
   onSend: () => void;
 }) {
   const { label, amount } = headlineOf(document);
+  const sendsFirst = useRows(rows => awaitsSending(rows, document), [document]);
+  const send = { label: 'Send', onPress: onSend };
+  const [lesser, main] = sendsFirst ? [next, send] : [send, next];
   return (
     <Row wrap gap="sm">
       <Stack gap="none">
@@ -25,10 +29,14 @@ export function NextSteps({
           {amount}
         </Text>
       </Stack>
-      {next ? (
+      {lesser && main ? (
         <>
-          <Button variant="secondary" label="Send" onPress={onSend} />
-          <Button grow label={next.label} onPress={next.onPress} />
+          <Button
+            variant="secondary"
+            label={lesser.label}
+            onPress={lesser.onPress}
+          />
+          <Button grow label={main.label} onPress={main.onPress} />
         </>
       ) : (
         <Button

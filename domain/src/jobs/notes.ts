@@ -40,13 +40,12 @@ const partsLead = 'Parts needed: ';
 
 export const partsNeededNote = (parts: string) => partsLead + parts;
 
-/** While a job waits for parts, the latest note that names them. */
-export function partsAwaited(rows: Rows, job: Job): string | undefined {
-  if (job.status !== 'NeedsParts') return undefined;
-  return notesOf(rows, job.id)
+/** The parts that the latest such note names. */
+export const partsAskedFor = (rows: Rows, jobId: string) =>
+  notesOf(rows, jobId)
     .filter(note => note.text.startsWith(partsLead))
-    .pop()?.text;
-}
+    .pop()
+    ?.text.slice(partsLead.length);
 
 export const addJobNote = defineRule({
   entity: JobNote,

@@ -16,6 +16,7 @@ import {
 } from './outgoing';
 import { addPart, editPart } from './partRules';
 
+export * from './awaited';
 export {
   isReadyToBook,
   jobsReadyToBook,

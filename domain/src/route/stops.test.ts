@@ -91,3 +91,19 @@ test('a trip stays on its day after the job is booked again', () => {
   expect(stops()).toMatchObject([{ outcome: 'nobodyHome' }]);
   expect(orderStops(stops())).toEqual([]);
 });
+
+test('booking a return visit does not renumber the day', () => {
+  const { shop, tech, book, order } = aDay();
+  const names = ['done', 'needed parts', 'done later', 'to do'];
+  const [first, second, third] = names.map((name, routeOrder) =>
+    book(name, { routeOrder }),
+  );
+  shop.save(
+    tech,
+    editJob.with({ id: first.id, status: 'Completed' }),
+    editJob.with({ id: second.id, status: 'NeedsParts' }),
+    editJob.with({ id: third.id, status: 'Completed' }),
+  );
+  shop.save(shop.owner, editJob.with({ id: second.id, date: '2027-01-13' }));
+  expect(order()).toEqual(names);
+});

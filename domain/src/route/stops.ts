@@ -21,8 +21,8 @@ export interface Stop extends Waypoint {
 }
 
 /**
- * One person's day, in driving order. In each window come the trips whose job has since
- * been booked again, then their own jobs, then those that they help with.
+ * One person's day, in driving order. In each window come their own jobs, then those that they
+ * help with. A trip whose job has since been booked again follows the one made before it.
  */
 export function stopsOf(rows: Rows, userId: string, day: string): Stop[] {
   const trips = sortedBy(
@@ -74,7 +74,16 @@ export function stopsOf(rows: Rows, userId: string, day: string): Stop[] {
       ];
     },
   );
-  return sortedBy([...movedOn, ...booked], stop => stop.window);
+  const endOf = ({ job, outcome }: Stop) =>
+    (outcome && lastTrips.get(job.id)?.at) ?? '';
+  function placeOf(stop: Stop) {
+    if (booked.includes(stop)) return booked.indexOf(stop);
+    const endedBefore = booked.map(
+      other => !!endOf(other) && endOf(other) < endOf(stop),
+    );
+    return endedBefore.lastIndexOf(true) + 0.5;
+  }
+  return sortedBy([...movedOn, ...booked], stop => stop.window, placeOf);
 }
 
 /** The order with one stop a place earlier or later, or null where it cannot go. */

@@ -1,4 +1,5 @@
 import {
+  awaitsRebooking,
   changesAnything,
   countOf,
   formatAppointment,
@@ -81,6 +82,6 @@ export async function moveJob(job: Job, to: Appointment): Promise<boolean> {
   const rows = currentRows();
   return moveJobs(
     [{ job, to }],
-    `${jobCustomerName(rows, job)} moved to ${placeOnBoard(rows, to, today())}`,
+    `${jobCustomerName(rows, job)} ${awaitsRebooking(job) ? 'booked:' : 'moved to'} ${placeOnBoard(rows, to, today())}`,
   );
 }

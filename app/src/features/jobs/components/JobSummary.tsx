@@ -5,7 +5,6 @@ import {
   isPresent,
   Job,
   mayWorkOn,
-  partsAwaited,
   User,
 } from '@pilotlight/domain';
 import { useCan, usePerson } from '../../../services/session';
@@ -22,6 +21,7 @@ import {
   Stack,
   Text,
 } from '../../../shared/components';
+import { PartsNotice } from '../../parts';
 import { SyncBadge } from '../../sync';
 import type { JobSheet } from '../hooks/useJobSteps';
 
@@ -32,15 +32,12 @@ const sourceLabels = {
 };
 
 /** Why the job stands still, if it does. */
-function holdUpOf(job: Job, dispatches: boolean) {
+function holdUpOf(job: Job) {
   if (job.status === 'Canceled') {
     return job.cancelReason && `Canceled: ${job.cancelReason}`;
   }
   if (job.status === 'Requested' && job.techId) {
     return 'Nobody was home. This job is waiting for a new time.';
-  }
-  if (job.status === 'NeedsParts' && !dispatches) {
-    return 'The office books the return visit when the parts are in.';
   }
   return null;
 }
@@ -54,19 +51,18 @@ export function JobSummary({
 }) {
   const mayEdit = mayWorkOn(usePerson(), job);
   const dispatches = useCan('dispatch');
-  const { tech, helpers, payer, awaited } = useRows(
+  const { tech, helpers, payer } = useRows(
     rows => ({
       tech: rows.find(User, job.techId),
       helpers: job.helperIds
         .map(id => rows.find(User, id)?.name)
         .filter(isPresent),
       payer: rows.find(Customer, job.billToId),
-      awaited: partsAwaited(rows, job),
     }),
     [job],
   );
   const source = sourceLabels[job.source];
-  const holdUp = awaited ?? holdUpOf(job, dispatches);
+  const holdUp = holdUpOf(job);
 
   return (
     <Card rows accessibilityLabel="Summary">
@@ -109,6 +105,7 @@ export function JobSummary({
         {!!holdUp && (
           <Notice tone="warning" icon="time-outline" message={holdUp} />
         )}
+        <PartsNotice job={job} />
       </Stack>
       <ListRow
         icon="person-add-outline"

@@ -1,8 +1,6 @@
 import {
   billingAsSeen,
-  can,
   goodsOf,
-  isReadyToBook,
   mayFitParts,
   moveStock,
   openBackorderOf,
@@ -19,7 +17,6 @@ import {
   Button,
   ListRow,
   LongCard,
-  Notice,
   Section,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -30,7 +27,6 @@ export function JobParts({ job }: { job: Job }) {
   const person = usePerson();
   const navigation = useAppNavigation();
   const [adding, setAdding] = useState(false);
-  const isReady = useRows(rows => isReadyToBook(rows, job), [job]);
   const uses = useRows(
     rows =>
       usesOf(rows, job.id).map(use => ({
@@ -60,17 +56,6 @@ export function JobParts({ job }: { job: Job }) {
 
   return (
     <Section title="Parts">
-      {isReady && (
-        <Notice
-          tone="success"
-          title="The parts are in"
-          message={
-            can(person, 'dispatch')
-              ? 'Book the next visit.'
-              : 'The office can book the next visit.'
-          }
-        />
-      )}
       <LongCard
         items={uses}
         renderItem={({ title, sku, backorder, documentId }) => (

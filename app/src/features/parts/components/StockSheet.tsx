@@ -36,17 +36,19 @@ export type StockTask = keyof typeof wording;
 interface Props {
   part: Part;
   kind: StockTask;
+  /** The likely quantity. */
+  qty?: number;
   onClose: () => void;
 }
 
 const schema = z.object({ qty: field.count, costCents: field.cents.nullish() });
 
-export function StockSheet({ part, kind, onClose }: Props) {
+export function StockSheet({ part, kind, qty, onClose }: Props) {
   const words = wording[kind];
   const costs = useRow(PartCostTotal, kind === 'receive' ? part.id : null);
   const form = useDraftForm({
     schema,
-    defaultValues: { costCents: costs?.lastCostCents },
+    defaultValues: { qty, costCents: costs?.lastCostCents },
   });
   const submit = form.submit(values =>
     save(

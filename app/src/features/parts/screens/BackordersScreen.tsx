@@ -1,13 +1,19 @@
 import {
+  Appliance,
+  applianceName,
   factLine,
+  formatDay,
   goodsOf,
   jobCustomerName,
+  jobsAskingForParts,
   jobsReadyToBook,
   openBackorders,
   Part,
+  partsAskedFor,
+  type PartMovement,
 } from '@pilotlight/domain';
 import { useState } from 'react';
-import { useRow, useRows } from '../../../services/sync';
+import { useRow, useRows, useToday } from '../../../services/sync';
 import {
   Button,
   EmptyState,
@@ -28,8 +34,9 @@ export default function BackordersScreen({
 }: ScreenProps<'Backorders'>) {
   const dayOf = useDayOf();
   const openerOf = useOpenDestination();
-  const [receivedId, setReceivedId] = useState<string | null>(null);
-  const received = useRow(Part, receivedId);
+  const today = useToday();
+  const [filling, setFilling] = useState<PartMovement>();
+  const received = useRow(Part, filling?.partId);
   const ready = useRows(
     rows =>
       jobsReadyToBook(rows).map(job => ({
@@ -45,6 +52,16 @@ export default function BackordersScreen({
         goods: goodsOf(rows, backorder),
         sku: rows.find(Part, backorder.partId)?.sku,
         destination: destinationOf(rows, backorder),
+      })),
+    [],
+  );
+  const asked = useRows(
+    rows =>
+      jobsAskingForParts(rows).map(job => ({
+        ...job,
+        name: jobCustomerName(rows, job),
+        parts: partsAskedFor(rows, job.id),
+        appliance: rows.find(Appliance, job.applianceId),
       })),
     [],
   );
@@ -67,7 +84,7 @@ export default function BackordersScreen({
           />
         </Section>
       )}
-      {waiting.length > 0 ? (
+      {waiting.length > 0 && (
         <Section title="Waiting, oldest first">
           <LongCard
             items={waiting}
@@ -82,7 +99,7 @@ export default function BackordersScreen({
                     variant="secondary"
                     label="Receive"
                     accessibilityLabel={`Receive ${backorder.goods}`}
-                    onPress={() => setReceivedId(backorder.partId)}
+                    onPress={() => setFilling(backorder)}
                   />
                 }
               >
@@ -93,7 +110,32 @@ export default function BackordersScreen({
             )}
           />
         </Section>
-      ) : (
+      )}
+      {asked.length > 0 && (
+        <Section
+          title="Asked for on a job"
+          hint="Order these, and book the return visit once they are in."
+        >
+          <LongCard
+            items={asked}
+            renderItem={({ id, parts, appliance, date, name }) => (
+              <ListRow
+                title={parts ?? 'No part named'}
+                subtitle={
+                  appliance &&
+                  factLine(applianceName(appliance), appliance.model)
+                }
+                onPress={() => navigation.navigate('Job', { jobId: id })}
+              >
+                <Text variant="caption" tone="muted">
+                  {factLine(formatDay(date, today), `${name}’s job`)}
+                </Text>
+              </ListRow>
+            )}
+          />
+        </Section>
+      )}
+      {waiting.length + asked.length === 0 && (
         <EmptyState
           icon="time-outline"
           tone="neutral"
@@ -105,7 +147,8 @@ export default function BackordersScreen({
         <StockSheet
           kind="receive"
           part={received}
-          onClose={() => setReceivedId(null)}
+          qty={filling?.qty}
+          onClose={() => setFilling(undefined)}
         />
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import {
+  jobsAskingForParts,
   jobsReadyToBook,
   needsReorder,
   openBackorders,
@@ -40,7 +41,10 @@ export default function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   );
   const found = useParts(query);
   const parts = found.filter(shelves[shelf]);
-  const waiting = useRows(rows => openBackorders(rows).length, []);
+  const waiting = useRows(
+    rows => openBackorders(rows).length + jobsAskingForParts(rows).length,
+    [],
+  );
   const ready = useRows(rows => jobsReadyToBook(rows).length, []);
 
   function show(part: Part) {

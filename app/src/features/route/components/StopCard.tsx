@@ -9,6 +9,7 @@ import {
   Row,
   Stack,
   Text,
+  type IconName,
 } from '../../../shared/components';
 import { ActionStrip, setOff, UnsentText, useContactActions } from '../../jobs';
 import { SyncBadge } from '../../sync';
@@ -20,6 +21,19 @@ interface Props {
   stop: DayStop;
   number: number;
   onOpen: () => void;
+}
+
+function Reminder({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name={icon} size={16} />
+      <Stack grow>
+        <Text variant="caption" numberOfLines={2}>
+          {text}
+        </Text>
+      </Stack>
+    </Row>
+  );
 }
 
 export function StopCard({ stop, number, onOpen }: Props) {
@@ -64,16 +78,10 @@ export function StopCard({ stop, number, onOpen }: Props) {
           <Text variant="caption" tone="muted">
             {facts.address?.line}
           </Text>
-          {!!job.notes && (
-            <Row gap="xs" align="flex-start">
-              <Icon name="bookmark-outline" size={16} />
-              <Stack grow>
-                <Text variant="caption" numberOfLines={2}>
-                  {job.notes}
-                </Text>
-              </Stack>
-            </Row>
+          {!!stop.toBring && (
+            <Reminder icon="cube-outline" text={`Bring: ${stop.toBring}`} />
           )}
+          {!!job.notes && <Reminder icon="bookmark-outline" text={job.notes} />}
           <Row wrap gap="xs">
             {job.status !== 'Scheduled' && (
               <JobStatusBadge status={job.status} />

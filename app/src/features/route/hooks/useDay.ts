@@ -1,9 +1,11 @@
 import {
   isOnCrew,
+  isReturnVisit,
   isStillToDo,
   isUnderWay,
   Job,
   jobFacts,
+  partsOrderedFor,
   pointOf,
   routeMiles,
   stopsOf,
@@ -15,6 +17,8 @@ import { useRows, useShop } from '../../../services/sync';
 
 export interface DayStop extends Stop {
   facts: JobFacts;
+  /** On a return visit, the parts that it is for. */
+  toBring: string;
 }
 
 export function useDay(day: string) {
@@ -25,6 +29,9 @@ export function useDay(day: string) {
       const stops = stopsOf(rows, personId, day).map((stop): DayStop => ({
         ...stop,
         facts: jobFacts(rows, stop.job),
+        toBring: isReturnVisit(rows, stop.job)
+          ? partsOrderedFor(rows, stop.job, 'fulfilled')
+          : '',
       }));
       const toDo = stops.filter(stop => !stop.outcome);
       return {

@@ -4,7 +4,7 @@ import {
   isFinished,
   Job,
   jobFacts,
-  partsAwaited,
+  partsOrderedFor,
   User,
   type Rows,
 } from '@pilotlight/domain';
@@ -38,9 +38,11 @@ function glanceAt(rows: Rows, job: Job, today: string) {
   const { customer, address, name, work } = jobFacts(rows, job);
   const helpers = job.helperIds.map(id => rows.find(User, id)?.name).join(', ');
   const phone = customer?.phones[0];
+  const parts =
+    job.status === 'NeedsParts' && partsOrderedFor(rows, job, 'open');
   const facts: [IconName, string | undefined][] = [
     ['construct-outline', work],
-    ['cube-outline', partsAwaited(rows, job)],
+    ['cube-outline', parts ? `Parts needed: ${parts}` : undefined],
     ['location-outline', address?.line],
     ['call-outline', phone && formatPhone(phone)],
     ['people-outline', helpers && `With ${helpers}`],

@@ -1,4 +1,4 @@
-import { Address, editShop } from '@pilotlight/domain';
+import { Address, editShop, TimeEntry } from '@pilotlight/domain';
 import { connectStandIns } from '../support/standIns';
 import {
   button,
@@ -70,6 +70,41 @@ test(
     await expectOrder(page, [markup, 'Nat Nowhere', 'Fay Far', 'Max Middle']);
     await tap(map.getByRole('button', { name: '1', exact: true }));
     await expect(heading(page, markup)).toBeVisible();
+  },
+);
+
+test(
+  'the map shows what changed while a job covered it',
+  phone,
+  async ({ shop, open }) => {
+    const tech = await aBadlyOrderedDay(shop);
+    const page = await open(tech, 'my-day');
+    const pins = page.frameLocator('iframe').locator('.pin');
+    await expect(pins).toHaveCount(4);
+    await press(page, 'Open stop 1');
+    await press(page, 'Start job');
+    await expect(button(page, 'Needs parts')).toBeVisible();
+    await press(page, 'Back');
+
+    await expect(pins.nth(1)).toHaveCSS(
+      'background-color',
+      'rgb(107, 60, 201)',
+    );
+    for (const pin of await pins.all()) await expect(pin).toBeInViewport();
+  },
+);
+
+test(
+  'My Day reminds a technician to clock in',
+  phone,
+  async ({ shop, open }) => {
+    const tech = await aBadlyOrderedDay(shop);
+    const page = await open(tech, 'my-day');
+    await press(page, 'Clock in');
+    await expect(text(page, 'You are not clocked in')).toBeHidden();
+    await expect
+      .poll(async () => (await tech.rows()).all(TimeEntry))
+      .toMatchObject([{ userId: tech.id, clockOut: null }]);
   },
 );
 

@@ -16,6 +16,7 @@ import {
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { RefusedPhotos } from '../../photos';
+import { ClockInReminder } from '../../time';
 import { RouteMap } from '../components/RouteMap';
 import { StopList } from '../components/StopList';
 import { useDay } from '../hooks/useDay';
@@ -43,7 +44,7 @@ export default function MyDayScreen() {
     <RouteMap
       key="map"
       scene={sceneOf(shop, stops)}
-      height={wide ? 500 : 200}
+      height={wide ? 500 : 240}
       onOpen={open}
     />
   );
@@ -83,6 +84,7 @@ export default function MyDayScreen() {
       }
     >
       <RefusedPhotos />
+      {!otherDay && left > 0 && <ClockInReminder />}
       {!otherDay && leftOver > 0 && (
         <Notice
           tone="warning"

@@ -1,0 +1,1 @@
+export { ClockInReminder } from './components/ClockInReminder';

@@ -33,9 +33,11 @@ function titleFor(rows: Rows, document: Document) {
     job &&
     job.customerId !== document.customerId &&
     rows.find(Address, job.addressId);
-  return site
-    ? `${documentTitle(document)} (${site.line})`
-    : documentTitle(document);
+  const title =
+    document.number === null
+      ? `Your ${document.kind}`
+      : documentTitle(document);
+  return site ? `${title} (${site.line})` : title;
 }
 
 function estimateWording(estimate: Document, title: string) {

@@ -47,6 +47,9 @@ test('9. A $120 claim that is denied and billed to the customer raises the balan
   await expect(figure(page, 'Billed to the customer: $120.00')).toBeVisible();
   await expectAccessible(page);
 
+  await press(page, 'Send the bill for $145.00');
+  await expect(dialog(page)).toContainText('has $145.00 due');
+  await press(dialog(page), 'Close');
   await press(page, /^Invoice #0001/);
   await expect(summary(page)).toContainText('$145.00');
   await expect.poll(balance).toBe(14_500);

@@ -34,7 +34,7 @@ export const money: Feature = {
         section: 'Money',
         label: 'Needs review',
         icon: 'flag-outline',
-        hint: 'Money that arrived in an odd state',
+        hint: 'Overpayments and other money to sort out',
         useCount: useOpenReviewCount,
       },
     },

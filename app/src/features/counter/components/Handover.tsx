@@ -109,6 +109,9 @@ function Delivery({
           onPress={() => setAdding(true)}
         />
       )}
+      <Text variant="caption" tone="muted">
+        With no time chosen, the delivery waits in the Unassigned tray.
+      </Text>
       {dispatches && (
         <AppointmentPicker
           value={sale.appointment}
@@ -117,11 +120,6 @@ function Delivery({
             addresses.find(({ id }) => id === sale.typed.addressId),
           )}
         />
-      )}
-      {!sale.appointment && (
-        <Text variant="caption" tone="muted">
-          With no time chosen, the delivery waits in the Unassigned tray.
-        </Text>
       )}
       {adding && (
         <AddressSheet

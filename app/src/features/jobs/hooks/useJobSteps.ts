@@ -35,6 +35,7 @@ export type JobSheet =
 
 interface StepLook {
   label: string;
+  hint?: string;
   icon: IconName;
   onPress: Action;
 }
@@ -149,6 +150,10 @@ export function useJobSteps(
     },
     finish: {
       label: 'Finish job',
+      hint:
+        job.billing === 'none' && !job.noCharge
+          ? 'The invoice is written later'
+          : undefined,
       icon: 'checkmark',
       onPress: markWithUndo('Completed', 'Job finished'),
     },

@@ -1,7 +1,9 @@
 import {
+  awaitsPayment,
   claimedLines,
   deleteClaim,
   describeDocument,
+  Document,
   editClaim,
   formatMoney,
   isWithProvider,
@@ -13,7 +15,7 @@ import {
   type ClaimStatus,
 } from '@pilotlight/domain';
 import { useState } from 'react';
-import { save, useRowOfAnyAge, useRows } from '../../../services/sync';
+import { save, useRow, useRowOfAnyAge, useRows } from '../../../services/sync';
 import {
   Button,
   Card,
@@ -28,6 +30,7 @@ import {
   Skeleton,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { SendSheet } from '../../sending';
 import { ClaimSheet } from './ClaimSheet';
 import { ClaimSummary } from './ClaimSummary';
 import { ResultSheet } from './ResultSheet';
@@ -76,8 +79,12 @@ function Claim({
     rows => describeDocument(rows, documentId),
     [documentId],
   );
+  const billed = useRow(
+    Document,
+    claim.denialAction === 'billCustomer' ? documentId : null,
+  );
   const [sheet, setSheet] = useState<
-    'edit' | 'submit' | 'Paid' | 'Denied' | null
+    'edit' | 'submit' | 'Paid' | 'Denied' | 'send' | null
   >(null);
   const sheetProps = { claim, onClose: () => setSheet(null) };
   const mark = (next: ClaimStatus) => () =>
@@ -106,7 +113,7 @@ function Claim({
         />
       }
       footer={
-        !claim.closedAt && (
+        !claim.closedAt ? (
           <Row>
             <Button
               variant="secondary"
@@ -128,6 +135,15 @@ function Claim({
               />
             )}
           </Row>
+        ) : (
+          billed &&
+          awaitsPayment(billed) && (
+            <Button
+              icon="paper-plane-outline"
+              label={`Send the bill for ${formatMoney(billed.balanceCents)}`}
+              onPress={() => setSheet('send')}
+            />
+          )
         )
       }
     >
@@ -181,6 +197,9 @@ function Claim({
       )}
       {(sheet === 'Paid' || sheet === 'Denied') && (
         <ResultSheet status={sheet} {...sheetProps} />
+      )}
+      {sheet === 'send' && billed && (
+        <SendSheet document={billed} onClose={sheetProps.onClose} />
       )}
     </Screen>
   );

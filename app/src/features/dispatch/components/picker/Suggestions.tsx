@@ -26,6 +26,9 @@ interface Props {
   knownTo?: string | null;
 }
 
+/** A line may break only after a dot, and never within "1 of 3 free". */
+const wrappedByFact = (facts: string) => facts.replace(/([^·]) /g, '$1\u00A0');
+
 export function Suggestions({ value, onChange, point, job, knownTo }: Props) {
   const shop = useShop();
   const today = useToday();
@@ -67,7 +70,7 @@ export function Suggestions({ value, onChange, point, job, knownTo }: Props) {
                 {when} <Text>· {slot.techName}</Text>
               </Text>
               <Text variant="caption" tone="muted">
-                {slot.reason}
+                {wrappedByFact(slot.reason)}
               </Text>
             </Stack>
             {selected && (

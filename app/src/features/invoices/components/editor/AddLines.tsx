@@ -2,6 +2,7 @@ import {
   diagnosticCreditFor,
   editDocument,
   linesOf,
+  sortedBy,
   type Document,
 } from '@pilotlight/domain';
 import { useCan } from '../../../../services/session';
@@ -43,7 +44,8 @@ export function AddLines({ document, onOpen }: Props) {
   const lines = useRows(rows => linesOf(rows, id), [id]);
   const mayDiscount = mayReprice && !discount && totalCents > 0;
   const isSettled = status === 'Paid';
-  const usual = items
+  // Nearly every bill starts with the service call.
+  const usual = sortedBy(items, item => Number(item.category !== 'serviceCall'))
     .filter(
       item => item.pinned && !lines.some(line => line.priceItemId === item.id),
     )

@@ -30,12 +30,13 @@ export function MoreSheet({ job, steps, onOpen, onClose }: Props) {
       </Card>
       {steps.length > 0 && (
         <Card rows>
-          {steps.map(({ step, label, icon, onPress }) => (
+          {steps.map(({ step, label, hint, icon, onPress }) => (
             <ListRow
               key={step}
               icon={icon}
               tone={step === 'cancel' ? 'danger' : 'brand'}
               title={label}
+              subtitle={hint}
               chevron={false}
               onPress={() => {
                 onClose();

@@ -9,6 +9,7 @@ import {
   startDocument,
 } from '@pilotlight/domain';
 import { Account, call, succeeded } from './account';
+import { keepClearOfMidnight } from './midnight';
 
 const freshLogin = () => ({
   email: `${randomUUID()}@example.com`,
@@ -147,6 +148,7 @@ export async function signUpShop(
     defaultTaxPct: 8,
     ...values,
   };
+  await keepClearOfMidnight(shop.timezone);
   const session = succeeded(
     await call(`${url}/auth/signup`, 'POST', {
       name: 'Dana Whitlock',

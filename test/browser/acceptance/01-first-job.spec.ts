@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, Appliance, Job, localDay } from '@pilotlight/domain';
 import { Account } from '../../support/account';
+import { keepClearOfMidnight } from '../../support/midnight';
 import {
   choose,
   expect,
@@ -16,15 +17,14 @@ test('check 1: a new owner’s first job, for tomorrow morning, appears in the U
   open,
   server,
   isMobile,
+  timezoneId,
 }) => {
   const login = {
     email: `${randomUUID()}@example.com`,
     password: randomUUID(),
   };
-  const tomorrow = addDays(
-    localDay(new Date().toISOString(), 'America/New_York'),
-    1,
-  );
+  await keepClearOfMidnight(timezoneId);
+  const tomorrow = addDays(localDay(new Date().toISOString(), timezoneId), 1);
   const page = await open(null);
   const next = async () => isMobile && press(page, 'Continue');
 

@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import type { Account } from '../../support/account';
+import { midnightMarginMs } from '../../support/midnight';
 import { startTestServer, type TestServer } from '../../support/server';
 import { signUpShop, type TestShop } from '../../support/shop';
 import { startStandIns, type StandIns } from '../../support/standIns';
@@ -60,7 +61,10 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   baseURL: ({ server }, provide) => provide(`${server.url}/app/`),
 
-  shop: async ({ server }, provide) => provide(await signUpShop(server)),
+  shop: [
+    async ({ server }, provide) => provide(await signUpShop(server)),
+    { timeout: midnightMarginMs + 60_000 },
+  ],
 
   async standIns({}, provide) {
     const standIns = await startStandIns();

@@ -1,9 +1,18 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import App from '../../app/App';
 import { secureStore } from '../../app/src/services/device/secureStore';
+import { session } from '../../app/src/services/session';
 import { signUpShop } from '../support/shop';
-import { button, fill, followLink, openApp, press } from './support/app';
+import {
+  button,
+  fill,
+  followLink,
+  openApp,
+  press,
+  signIn,
+} from './support/app';
 import { serverForThisFile } from './support/server';
 
 const server = serverForThisFile();
@@ -26,6 +35,33 @@ test('a link opens its screen', async () => {
   await openApp(shop.owner);
   await followLink('sync');
   expect(await screen.findByRole('heading', { name: 'Sync' })).toBeVisible();
+});
+
+test.each([
+  'launched the app',
+  'came before it had a server',
+  'came at sign-in',
+])('a link that %s opens after signing in, and only that once', async when => {
+  const { owner } = await signUpShop(server);
+  const syncHeading = { name: 'Sync' };
+  if (when === 'launched the app')
+    jest
+      .mocked(Linking.getInitialURL)
+      .mockResolvedValueOnce('pilotlight://app/sync');
+  render(<App />);
+  await fill({ 'Server address': owner.serverUrl });
+  if (when === 'came before it had a server') await followLink('sync');
+  await press('Connect');
+  await button('Sign in');
+  if (when === 'came at sign-in') await followLink('sync');
+  await fill({ Email: owner.email, Password: owner.password });
+  await press('Sign in');
+  expect(await screen.findByRole('heading', syncHeading)).toBeVisible();
+
+  await act(() => session.signOut());
+  await signIn(owner);
+  expect(screen.queryByRole('heading', syncHeading)).toBeNull();
+  expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
 });
 
 test('Back returns to the step before, with what was typed', async () => {

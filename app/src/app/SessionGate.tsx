@@ -3,6 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { FirstSyncScreen, ServerAddressScreen } from '../features/auth';
 import { session, useSession } from '../services/session';
 import { clearFeedback } from '../shared/components';
+import { useIncomingLinks } from './navigation/incomingLinks';
 import { RootStack } from './navigation/RootStack';
 import { tabsOf } from './navigation/tabs';
 import { QueryProvider } from './providers/QueryProvider';
@@ -15,6 +16,8 @@ export function SessionGate() {
   if (person && !hadPerson) setHadPerson(true);
   const [wasSignedOut, setWasSignedOut] = useState(false);
   if (status === 'signedOut' && !wasSignedOut) setWasSignedOut(true);
+
+  useIncomingLinks();
 
   useEffect(() => {
     session.start().catch(showBoundary);

@@ -1,14 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { Writable } from 'node:stream';
+import { Readable, Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import {
   addAddress,
   addCustomer,
   defaultPermissions,
+  deleteCustomer,
   editCustomer,
   editJob,
   rulebook,
+  shopOf,
 } from '@pilotlight/domain';
 import Papa from 'papaparse';
 import yauzl from 'yauzl';
@@ -19,10 +21,19 @@ import { download } from '../../../test/support/busyShop';
 import { fullShopForThisFile } from '../../../test/support/fullShop';
 import { signUpShop, type TestShop } from '../../../test/support/shop';
 import { tableOf } from '../db/tables';
-import { pageRows } from './files';
+import { asPerson } from '../db/transaction';
+import { filesOf } from './files';
+import { pageRows } from './records';
 import { writeZip } from './zip';
 
 const full = fullShopForThisFile();
+
+const rowsIn = (file: Buffer) =>
+  Papa.parse<any>(String(file), {
+    header: true,
+    skipEmptyLines: true,
+    delimiter: ',',
+  }).data;
 
 async function exportedBy(person: Account) {
   const zip: any = await promisify(yauzl.fromBuffer)(
@@ -40,12 +51,7 @@ async function exportedBy(person: Account) {
   return {
     files,
     text: Object.values(files).join(),
-    table: (path: string) =>
-      Papa.parse<any>(String(files[path]), {
-        header: true,
-        skipEmptyLines: true,
-        delimiter: ',',
-      }).data,
+    table: (path: string) => rowsIn(files[path]),
   };
 }
 
@@ -208,6 +214,40 @@ test('another shop can import the customer list', async () => {
       .split('\n')
       .sort(),
   ).toEqual(String(list).split('\n').sort());
+});
+
+test('every file shows the same moment, though the shop works on between the reads', async () => {
+  const shop = await signUpShop(full.server);
+  const { owner } = shop;
+  const invoice = await shop.bill({ jobId: (await shop.book()).id });
+  let passerBy = await shop.book();
+  let paid = 0;
+  const read = async work => {
+    await owner.save(
+      cash(invoice.id, 100),
+      deleteCustomer.with({ id: passerBy.ids.customerId }),
+    );
+    paid += 1;
+    passerBy = await shop.book();
+    return asPerson(full.server.services.database, owner.user, work);
+  };
+
+  const tables: Record<string, any[]> = {};
+  const files = filesOf(read, shopOf(await owner.rows()), owner.user);
+  let paidByThen = 0;
+  for await (const { path, content } of files) {
+    tables[path] = rowsIn(await buffer(Readable.from(content)));
+    paidByThen = paid;
+  }
+
+  const column = (table: string, heading: string) =>
+    tables[`records/${table}.csv`].map(row => row[heading]).sort();
+  expect(column('payments', 'ID')).toHaveLength(paidByThen);
+  expect(column('documents', 'Paid ($)')).toEqual([`${paidByThen}.00`]);
+  expect(tables['customers.csv']).toHaveLength(2);
+  for (const table of ['jobs', 'addresses'])
+    expect(column(table, 'Customer ID')).toEqual(column('customers', 'ID'));
+  expect(column('customers', 'ID')).toHaveLength(2);
 });
 
 test('nothing is read ahead of a stalled client, and reading stops when it leaves', async () => {

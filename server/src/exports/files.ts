@@ -4,6 +4,7 @@ import {
   Connection,
   Customer,
   Failure,
+  Photo,
   photoExtensions,
   rulebook,
   type Actor,
@@ -11,100 +12,79 @@ import {
   type Shop,
 } from '@pilotlight/domain';
 import { tableOf } from '../db/tables';
-import type { Sql } from '../db/transaction';
-import { csvLines, csvStart } from '../http/csv';
+import { csvLines, csvStart, type Cell } from '../http/csv';
 import { readPhotoFile } from '../photos';
 import { columnFor, columnsFor, type Column } from './columns';
 import { readMe } from './readMe';
+import { pagesOf, readAtOneMoment, selectLines, type Read } from './records';
+import { openSpool } from './spool';
 import type { ZippedFile } from './zip';
-
-/** One short transaction as the caller. None is open while the download waits for a slow client. */
-export type Read = <T>(work: (sql: Sql) => Promise<T>) => Promise<T>;
-
-export const pageRows = 1000;
 
 /** They tell how the app is running, and nothing of the business. */
 const leftOut: readonly Entity[] = [Alert, Connection, Failure];
 
-interface Source {
-  table: string;
-  where?: string;
-  /** May give several rows for a record. */
-  join?: string;
-}
-
-/** Walks a table in order of id. Each row is its id, and then the selected values. */
-async function* pagesOf(
-  read: Read,
-  { table, where = 'true', join = '' }: Source,
-  selected: string[],
+async function* csvOf(
+  columns: Column[],
+  pages: Iterable<Cell[][]> | AsyncIterable<Cell[][]>,
 ) {
-  for (let after: unknown[] = []; ;) {
-    const text = `select record.id, ${selected.join()}
-      from (select * from ${table} where ${where} ${after.length > 0 ? 'and id > $1' : ''} order by id limit ${pageRows}) record
-      ${join} order by record.id`;
-    const values = after;
-    const { rows } = await read(sql =>
-      sql.query<unknown[]>({ text, values, rowMode: 'array' }),
-    );
-    yield rows;
-    if (rows.length < pageRows) return;
-    after = [rows.at(-1)?.[0]];
-  }
-}
-
-async function* csvOf(read: Read, source: Source, columns: Column[]) {
   yield csvStart + csvLines([columns.map(({ heading }) => heading)]);
-  for await (const rows of pagesOf(
-    read,
-    source,
-    columns.map(({ sql }) => sql),
-  )) {
-    yield csvLines(
-      rows.map(row =>
-        columns.map((column, index) => column.cell(row[index + 1])),
-      ),
-    );
-  }
+  for await (const rows of pages) yield csvLines(rows);
 }
 
-/** One row for each address, under the headings that the import reads. */
-function customerList(read: Read, timeZone: string) {
+const customersWithAddresses =
+  'customers record left join addresses address on address.customer_id = record.id where not record.erased';
+
+/** For one row to each address, under the headings that the import reads. */
+function customerListColumns(timeZone: string): Column[] {
+  const ofCustomer = (name: string) => columnFor(Customer, name, timeZone);
   const ofAddress = (name: string) => ({
     ...columnFor(Address, name, timeZone),
     sql: `address.${name}`,
   });
-  return csvOf(
-    read,
-    {
-      table: tableOf(Customer),
-      where: 'not erased',
-      join: 'left join addresses address on address.customer_id = record.id',
-    },
-    [
-      ...['name', 'phones', 'email'].map(name =>
-        columnFor(Customer, name, timeZone),
-      ),
-      { ...ofAddress('line'), heading: 'Address' },
-      ...['lat', 'lng'].map(ofAddress),
-      ...['notes', 'taxExempt', 'archived'].map(name =>
-        columnFor(Customer, name, timeZone),
-      ),
-    ],
-  );
+  return [
+    ...['name', 'phones', 'email'].map(ofCustomer),
+    { ...ofAddress('line'), heading: 'Address' },
+    ...['lat', 'lng'].map(ofAddress),
+    ...['notes', 'taxExempt', 'archived'].map(ofCustomer),
+  ];
 }
 
-async function* photosOf(
+async function* recordsOf(
   read: Read,
-  shopId: string,
+  { timezone }: Shop,
+  person: Actor,
 ): AsyncGenerator<ZippedFile> {
-  for await (const rows of pagesOf(
-    read,
-    { table: 'photos', where: 'uploaded' },
-    ['job_id'],
-  )) {
-    for (const [id, jobId] of rows) {
-      const file = await read(sql => readPhotoFile(sql, shopId, String(id)));
+  const tables = rulebook.entities
+    .filter(
+      entity => !leftOut.includes(entity) && entity.reach(person) !== 'none',
+    )
+    .map(entity => ({ entity, columns: columnsFor(entity, timezone) }));
+  const listColumns = customerListColumns(timezone);
+  const spool = await openSpool();
+  try {
+    const [records, list] = await readAtOneMoment(read, spool, tables, sql =>
+      selectLines(sql, listColumns, customersWithAddresses),
+    );
+    yield {
+      path: 'customers.csv',
+      content: csvOf(listColumns, [list.map(([, cells]) => cells)]),
+    };
+    for (const { entity, columns, pages } of records) {
+      yield {
+        path: `records/${tableOf(entity)}.csv`,
+        content: csvOf(columns, pages),
+      };
+    }
+  } finally {
+    await spool.close();
+  }
+}
+
+async function* photosOf(read: Read, shop: Shop): AsyncGenerator<ZippedFile> {
+  const columns = [columnFor(Photo, 'jobId', shop.timezone)];
+  for await (const lines of pagesOf(read, { entity: Photo, columns })) {
+    for (const [id, [jobId]] of lines) {
+      const file = await read(sql => readPhotoFile(sql, shop.id, id));
       if (!file) continue;
       const ending = photoExtensions[file.contentType];
       yield {
@@ -116,23 +96,13 @@ async function* photosOf(
   }
 }
 
-/** Everything of the shop that this person may see. Each file is read only as it is sent. */
+/** Everything of the shop that this person may see. A photo never changes, so it is read only as it is sent. */
 export async function* filesOf(
   read: Read,
   shop: Shop,
   person: Actor,
 ): AsyncGenerator<ZippedFile> {
-  const entities = rulebook.entities.filter(
-    entity => !leftOut.includes(entity) && entity.reach(person) !== 'none',
-  );
   yield { path: 'README.txt', content: [readMe(shop, person)] };
-  yield { path: 'customers.csv', content: customerList(read, shop.timezone) };
-  for (const entity of entities) {
-    const table = tableOf(entity);
-    yield {
-      path: `records/${table}.csv`,
-      content: csvOf(read, { table }, columnsFor(entity, shop.timezone)),
-    };
-  }
-  yield* photosOf(read, shop.id);
+  yield* recordsOf(read, shop, person);
+  yield* photosOf(read, shop);
 }

@@ -4,7 +4,8 @@ import { selectRows } from '../db/tables';
 import { asPerson } from '../db/transaction';
 import type { RateLimit } from '../http/rateLimits';
 import { route } from '../http/route';
-import { filesOf, type Read } from './files';
+import { filesOf } from './files';
+import type { Read } from './records';
 import { writeZip } from './zip';
 
 const exportsByPerson: RateLimit = {

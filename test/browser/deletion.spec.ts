@@ -1,3 +1,4 @@
+import { deleteCustomer } from '@pilotlight/domain';
 import { expect } from '@playwright/test';
 import {
   button,
@@ -32,6 +33,22 @@ test(
     await expect(text(page, '$154.00').first()).toBeVisible();
   },
 );
+
+test('an owner erases a deleted customer from History', async ({
+  shop,
+  open,
+}) => {
+  const { ids } = await shop.book();
+  await shop.owner.save(deleteCustomer.with({ id: ids.customerId }));
+  const page = await open(shop.owner, 'history');
+
+  await press(page, 'Erase their details');
+  await expect(text(dialog(page), 'Erase Marisol Peña?')).toBeVisible();
+  await press(dialog(page), 'Erase for good');
+
+  await expect(text(page, /erased a customer’s details/)).toBeVisible();
+  await expect(text(page, /Marisol|Will not drain/)).toHaveCount(0);
+});
 
 test(
   'a technician deletes their account',

@@ -1,15 +1,18 @@
 import { removeAlerts } from '../alerts';
+import { survivingCustomerId } from '../booking';
 import {
+  conflict,
   demand,
   distinct,
+  perform,
   type Change,
   type Entity,
   type Model,
   type Row,
 } from '../core';
-import { Customer } from '../customers';
+import { addCustomer, Customer } from '../customers';
 import { Conversation } from '../texts';
-import { blanksFor, erasedWhole, namesOwner } from './details';
+import { blanksFor, erasedName, erasedWhole, namesOwner } from './details';
 import { noteErasedNumber } from './erasedNumber';
 
 function recordsOf(change: Change, model: Model, customer: Customer) {
@@ -61,4 +64,20 @@ export function eraseCustomer(
 
   const removed = change.changes().filter(({ after }) => !after);
   return distinct([...records.keys(), ...removed].map(({ id }) => id));
+}
+
+/**
+ * A deleted customer is left only in the history. This gives them a blank record, which can then
+ * be erased like any other, and gives its id.
+ */
+export function reviveForErasure(change: Change, customerId: string): string {
+  const id = survivingCustomerId(change, customerId);
+  const living = change.find(Customer, id);
+  if (!living)
+    perform(change, addCustomer, { id, name: erasedName, archived: true });
+  else if (id !== customerId)
+    throw conflict(
+      `They were merged into ${living.name}. Open that customer to erase their details.`,
+    );
+  return id;
 }

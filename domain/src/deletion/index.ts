@@ -4,7 +4,7 @@ import { ErasedNumber } from './erasedNumber';
 
 export * from './account';
 export * from './customer';
-export { erasedName, isCustomersRecord } from './details';
+export { erasedName, erasedWhole, isCustomersRecord } from './details';
 export { erasedNumberDays } from './erasedNumber';
 export * from './queuedWork';
 

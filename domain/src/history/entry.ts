@@ -72,6 +72,8 @@ export interface HistoryEntry {
   particulars: Particular[];
   /** The record and those that it belongs to, nearest first, as far as they still exist. */
   records: { entity: string; id: string }[];
+  /** The customer whom this entry deleted, and whose details the history still holds. */
+  deletedCustomer?: { id: string; name: string };
 }
 
 export interface HistoryPage {

@@ -113,5 +113,7 @@ export function tellChange(
         : deed || `${action} ${name}`,
     particulars,
     records: lineageOf(entity, living.find(entity, rowId), living),
+    ...(entity === Customer &&
+      action === 'removed' && { deletedCustomer: { id: rowId, name } }),
   };
 }

@@ -4,6 +4,7 @@ import { route } from '../http/route';
 import { deleteOwnAccount } from './account';
 import { eraseCustomerDetails, forgetErasedNumbers } from './customer';
 import { censorHandIns } from './handIns';
+import { forgetUntraceable } from './history';
 import { deleteShop } from './shop';
 
 const readTerms = route({
@@ -21,7 +22,8 @@ const readTerms = route({
 export const deletionFeature: ServerFeature = {
   routes: [readTerms, deleteOwnAccount, eraseCustomerDetails, deleteShop],
   tasks: [forgetErasedNumbers],
-  async afterWrite({ sql, changes }) {
+  async afterWrite({ sql, shopId, changes }) {
+    await forgetUntraceable(sql, shopId, changes);
     if (changesOf(HandIn, changes).length > 0) await censorHandIns(sql);
   },
 };

@@ -38,7 +38,7 @@ export function EraseCustomerSheet({
   customer: { id, name },
   onClose,
 }: {
-  customer: Customer;
+  customer: Pick<Customer, 'id' | 'name'>;
   onClose: () => void;
 }) {
   const online = useOnline();

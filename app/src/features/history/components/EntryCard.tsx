@@ -7,6 +7,7 @@ import {
   type HistoryKind,
 } from '@pilotlight/domain';
 import {
+  Button,
   Card,
   IconTile,
   Row,
@@ -41,9 +42,10 @@ interface Props {
   entry: HistoryEntry;
   timezone: string;
   today: string;
+  onErase: (customer: HistoryEntry['deletedCustomer']) => void;
 }
 
-export function EntryCard({ entry, timezone, today }: Props) {
+export function EntryCard({ entry, timezone, today, onErase }: Props) {
   const { who, what, at, syncedAt, kind, action, particulars, records } = entry;
   const openerOf = useRecordOpener();
   const open = records
@@ -67,6 +69,16 @@ export function EntryCard({ entry, timezone, today }: Props) {
               ? `${formatInstant(at, timezone, today)} on the device, synced at ${formatTimeOf(syncedAt, timezone)}`
               : formatTimeOf(at, timezone)}
           </Text>
+          {entry.deletedCustomer && (
+            <Row>
+              <Button
+                compact
+                variant="secondary"
+                label="Erase their details"
+                onPress={() => onErase(entry.deletedCustomer)}
+              />
+            </Row>
+          )}
         </Stack>
       </Row>
     </Card>

@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { useRows, useShop, useToday } from '../../../services/sync';
 import { Button, ListScreen, Select } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { EraseCustomerSheet } from '../../deletion';
 import { EntryCard } from '../components/EntryCard';
 import { useHistory } from '../hooks/useHistory';
 
@@ -29,6 +30,7 @@ export default function HistoryScreen({
 }: ScreenProps<'History'>) {
   const { recordId, userId } = route.params ?? {};
   const [kind, setKind] = useState<HistoryKind>();
+  const [erasing, setErasing] = useState<HistoryEntry['deletedCustomer']>();
   const { entries, about, loading, error, retry, loadOlder } = useHistory({
     recordId,
     userId,
@@ -47,61 +49,74 @@ export default function HistoryScreen({
   }
 
   return (
-    <ListScreen<HistoryEntry, HistoryKind | undefined>
-      title="History"
-      subtitle={about ?? undefined}
-      pinned={
-        <Select<string | undefined>
-          hideLabel
-          label="Changes by"
-          value={userId}
-          onChange={chosen => navigation.setParams({ userId: chosen })}
-          options={[
-            { value: undefined, label: 'Everyone' },
-            ...people.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+    <>
+      <ListScreen<HistoryEntry, HistoryKind | undefined>
+        title="History"
+        subtitle={about ?? undefined}
+        pinned={
+          <Select<string | undefined>
+            hideLabel
+            label="Changes by"
+            value={userId}
+            onChange={chosen => navigation.setParams({ userId: chosen })}
+            options={[
+              { value: undefined, label: 'Everyone' },
+              ...people.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+          />
+        }
+        filter={{
+          label: 'Kind of change',
+          value: kind,
+          onChange: setKind,
+          options: kindOptions,
+        }}
+        filtered={false}
+        items={entries}
+        loading={loading}
+        error={error}
+        onRetry={retry}
+        onEndReached={loadOlder}
+        groupOf={({ at, syncedAt }) =>
+          formatDay(localDay(syncedAt ?? at, timezone), today)
+        }
+        renderItem={entry => (
+          <EntryCard
+            entry={entry}
+            timezone={timezone}
+            today={today}
+            onErase={setErasing}
+          />
+        )}
+        listFooter={
+          loadOlder && (
+            <Button variant="quiet" label="Show older" onPress={loadOlder} />
+          )
+        }
+        empty={{
+          icon: 'footsteps-outline',
+          ...(kind || userId
+            ? {
+                title: 'No such changes',
+                action: {
+                  label: 'Show all changes',
+                  variant: 'secondary',
+                  onPress: startOver,
+                },
+              }
+            : {
+                title: 'No changes yet',
+                message:
+                  'When someone changes a price, payment, appointment or permission, it shows here.',
+              }),
+        }}
+      />
+      {erasing && (
+        <EraseCustomerSheet
+          customer={erasing}
+          onClose={() => setErasing(undefined)}
         />
-      }
-      filter={{
-        label: 'Kind of change',
-        value: kind,
-        onChange: setKind,
-        options: kindOptions,
-      }}
-      filtered={false}
-      items={entries}
-      loading={loading}
-      error={error}
-      onRetry={retry}
-      onEndReached={loadOlder}
-      groupOf={({ at, syncedAt }) =>
-        formatDay(localDay(syncedAt ?? at, timezone), today)
-      }
-      renderItem={entry => (
-        <EntryCard entry={entry} timezone={timezone} today={today} />
       )}
-      listFooter={
-        loadOlder && (
-          <Button variant="quiet" label="Show older" onPress={loadOlder} />
-        )
-      }
-      empty={{
-        icon: 'footsteps-outline',
-        ...(kind || userId
-          ? {
-              title: 'No such changes',
-              action: {
-                label: 'Show all changes',
-                variant: 'secondary',
-                onPress: startOver,
-              },
-            }
-          : {
-              title: 'No changes yet',
-              message:
-                'When someone changes a price, payment, appointment or permission, it shows here.',
-            }),
-      }}
-    />
+    </>
   );
 }

@@ -18,6 +18,8 @@ export const importLimits = {
   /** With the empty ones. No spreadsheet has more. */
   lines: 1_048_576,
   columns: 250,
+  /** In a workbook, with the empty ones among them. */
+  cells: 26_000_000,
   rowLength: 100_000,
   addressesEach: 1000,
 } as const;

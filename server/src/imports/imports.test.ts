@@ -203,6 +203,30 @@ it('knows a customer who was typed in, renamed or merged, and adds their namesak
   expect(await take(file)).toMatchObject({ created: 0, skipped: 4 });
 });
 
+const withStrayCell = (column: string, row: number, content = '<v>1</v>') =>
+  workbook({
+    List: `<row r="1"><c r="A1" t="str"><v>Name</v></c></row><row r="2"><c r="A2" t="str"><v>Al</v></c></row>
+      <row r="${row}"><c r="${column}${row}" t="n">${content}</c></row>`,
+  });
+
+it('reads a workbook whose distant cell is empty', async () => {
+  const { take } = await openShop();
+  expect(await take(withStrayCell('XFD', 900_000, ''))).toMatchObject({
+    created: 1,
+  });
+});
+
+it('takes a pasted line separator in a workbook for a new line', async () => {
+  const { take } = await openShop();
+  const file = workbook({
+    List: [
+      ['Name', 'Notes'],
+      ['Al', 'Dog\u2028Gate 4'],
+    ],
+  });
+  expect((await take(file)).samples[0].details).toEqual(['Dog\nGate 4']);
+});
+
 it('refuses what it cannot read or is past a limit, says what to do, and adds nothing', async () => {
   const { send, directory } = await openShop();
   const swollen = Buffer.from(workbook({ List: [['Name']] }));
@@ -221,6 +245,8 @@ it('refuses what it cannot read or is past a limit, says what to do, and adds no
     [`Name${',x'.repeat(importLimits.columns)}`, 413, '250 columns'],
     [`Name\n${'x'.repeat(importLimits.rowLength + 1)}`, 413, 'Row 2 is longer'],
     [new Uint8Array(importLimits.fileBytes + 1), 413, 'too large'],
+    [withStrayCell('XFD', 900_000), 413, 'counting up to XFD900000'],
+    [withStrayCell('CV', 1_048_576), 413, 'counting up to CV1048576'],
     [swollen, 413, 'unpacks to more than 100 MB'],
   ];
   for (const [file, status, words] of cases) {

@@ -3,12 +3,19 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
-import { importLimits, inMegabytes, type SheetRow } from '@pilotlight/domain';
+import {
+  formatCount,
+  importLimits,
+  inMegabytes,
+  type SheetRow,
+} from '@pilotlight/domain';
+import pLimit from 'p-limit';
 import { rowTooLong, Sheet, tooLarge, unreadable } from './sheet';
 
 type Fault =
   | { fault: 'unpackedSize' | 'damaged' }
-  | { fault: 'rowLength'; number: number };
+  | { fault: 'rowLength'; number: number }
+  | { fault: 'distantCell'; place: string };
 export type Message = { sheet: string } | SheetRow | Fault;
 
 const program = fileURLToPath(new URL('./workbookProcess.js', import.meta.url));
@@ -23,6 +30,11 @@ export const isWorkbook = (bytes: Buffer) =>
 
 function refusalFor(message: Fault) {
   if (message.fault === 'rowLength') return rowTooLong(message.number);
+  if (message.fault === 'distantCell') {
+    return tooLarge(
+      `This workbook spans more than ${formatCount(importLimits.cells)} cells, counting up to ${message.place}. Delete the rows and columns that you do not need.`,
+    );
+  }
   return message.fault === 'damaged'
     ? unreadable(
         `This file is damaged, or is not an .xlsx workbook. ${saveAsCsv}`,
@@ -71,14 +83,7 @@ async function readInProcess(bytes: Buffer): Promise<Sheet[]> {
   }
 }
 
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Gives the sheets that have anything in them. Workbooks take turns, which bounds their memory. */
-export function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  const reading = turn.then(() => readInProcess(bytes));
-  turn = reading.then(
-    () => {},
-    () => {},
-  );
-  return reading;
-}
+export const readWorkbook = (bytes: Buffer) => inTurn(readInProcess, bytes);

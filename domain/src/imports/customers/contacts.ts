@@ -32,10 +32,17 @@ const wholeNumber = new RegExp(
 const localNumber = /^\D*([2-9]\d\d[ .-]?\d{4})\D*$/;
 const phoneLabels =
   /\b(phone|tel|mobile|cell|home|work|office|main|other|alt|or|and|[chmw])\b/gi;
-const filler = /^\D*(\d)(\D*\1)*\D*$/;
+/** Such as 000-000-0000. */
+const filler = /^\W*(\d)(\W*\1)*\W*$/;
+const anyNumber = String.raw`(?:${abroad}|${national}|\d{3}[ .-]?\d{4})`;
+/** `Fax: 555-0100` or `555-0100 (fax)`, but not `Phone/Fax 555-0100`. */
+const faxNumber = new RegExp(
+  String.raw`(?<![a-z]/)\bfax[:.# -]*${anyNumber}(?!\d)|(?<![\d+])${anyNumber}[ (-]*fax\b(?![:.# -]*[\d(+])\)?`,
+  'gi',
+);
 
 function phonesInPiece(piece: string, leftovers: Leftovers): string[] {
-  const [voice = ''] = piece.split(/\bfax\b/i);
+  const voice = piece.replace(faxNumber, ' ');
   const numbers =
     voice.match(wholeNumber) ?? localNumber.exec(voice)?.slice(1) ?? [];
   const rest = numbers

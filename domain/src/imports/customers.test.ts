@@ -1,19 +1,8 @@
 import fc from 'fast-check';
+import { read } from '../../../test/support/importing';
 import { theShop } from '../access';
 import { addAddress, addCustomer } from '../customers';
-import { customerImporter, Intake, layoutOf, partImporter } from '.';
-
-function read(importer, table: string[][], actor = theShop) {
-  const rows = table.map((cells, index) => ({ number: index + 1, cells }));
-  const intake = new Intake(
-    importer,
-    layoutOf(importer.vocabulary, rows),
-    actor,
-  );
-  rows.forEach(row => intake.take(row));
-  const drafts: any[] = intake.candidates().map(({ draft }) => draft);
-  return { drafts, ...intake.report(intake.candidates()) };
-}
+import { customerImporter } from '.';
 
 const customers = (...lines: string[]) =>
   read(
@@ -90,6 +79,9 @@ describe('a customer’s row', () => {
     ['614/555-0142 / 614 555 0177', [first, second]],
     ['6145550142 6145550177', [first, second]],
     ['H: 614-555-0142 Fax: 614-555-0100 Mobile: 614-555-0177', [first, second]],
+    ['Fax 614-555-0100 / cell 614-555-0142', [first]],
+    ['614-555-0100 (fax) 614-555-0142', [first]],
+    ['614-555-0142 fax 614-555-0100', [first]],
     ['614-555-0142 x12', ['614-555-0142 x12']],
     ['555-0142', ['555-0142']],
     ['+44 20 7946 0958', ['+442079460958']],
@@ -100,6 +92,16 @@ describe('a customer’s row', () => {
       phones,
       notes: '',
       problems: [],
+    });
+  });
+
+  it.each([
+    ['Phone/Fax 614-555-0142', 'Phone/Fax 614-555-0142'],
+    ['614-555-0142, after 5', 'after 5'],
+  ])('keeps both the number and the words of %s', (Phone, words) => {
+    expect(customerWith({ Phone })).toMatchObject({
+      phones: [first],
+      notes: `Phone: ${words}`,
     });
   });
 
@@ -304,44 +306,5 @@ describe('rows that share a name', () => {
       'Sam Lee|6145550142||Dublin',
     );
     expect(created).toBe(6);
-  });
-});
-
-describe('a part’s row', () => {
-  const part = (...cells: string[]) =>
-    read(partImporter, [['Part #', 'Price', 'Qty'], cells]);
-
-  it.each([
-    ['$1,249.00', 124_900],
-    ['54.5 ea', 5450],
-    ['5.45E+01', 5450],
-    ['28.1050', 2811],
-    ['', null],
-  ])('reads the price %s', (price, priceCents) => {
-    expect(part('="0012"', price, '1,200').drafts).toMatchObject([
-      { sku: '0012', priceCents, onHand: 1200 },
-    ]);
-  });
-
-  it('comes in without its price, and says so', () => {
-    expect(part('W1', '#N/A', '1')).toMatchObject({
-      created: 1,
-      problems: [{ outcome: 'partly' }],
-    });
-  });
-
-  it.each([
-    ['W1', '12,50', '1', 'Did you mean 12.50?'],
-    ['W1', '1.234', '1', 'unclear'],
-    ['W1', '-5', '1', 'negative'],
-    ['W1', '5', '1.000', 'whole number'],
-    ['5.30451E+09', '5', '1', 'format Text'],
-    ['', '5', '1', 'no part number'],
-  ])('is left out with %s, %s and %s', (sku, price, count, reason) => {
-    expect(part(sku, price, count)).toMatchObject({
-      created: 0,
-      skipped: 1,
-      problems: [{ row: 2, reason: expect.stringContaining(reason) }],
-    });
   });
 });

@@ -63,10 +63,13 @@ export async function startServer(
   };
 
   try {
-    await migrate(database, log, async () => {
-      if (database.kind === 'embedded')
-        await backupShelf(config.dataDir).add(database, 'before-upgrade');
-    });
+    const backUp = () =>
+      backupShelf(config.dataDir).add(database, 'before-upgrade');
+    await migrate(
+      database,
+      log,
+      database.kind === 'embedded' ? backUp : undefined,
+    );
     cleanUps.push(startBackups(database, config, log).stop);
     const services = await assembleServices(config, log, database);
     cleanUps.push(() => services.tasks.stop());

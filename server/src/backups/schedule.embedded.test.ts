@@ -1,4 +1,4 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { jest } from '@jest/globals';
 import {
@@ -17,23 +17,29 @@ const dataDir = place.env.DATA_DIR;
 const folder = join(dataDir, 'backups');
 afterAll(() => database.close().then(place.dispose));
 
-test("makes the night's backup, then prunes only its own expired and unfinished files", async () => {
-  const aged = (days: number) =>
-    backupName(new Date(Date.now() - days * 24 * hourMs), 'daily');
-  const recent = aged(13);
-  await backupShelf(dataDir).list();
-  for (const name of [aged(15), recent, `${aged(2)}.partial`, 'mine.jsonl.gz'])
-    writeFileSync(join(folder, name), '');
+const aged = (days: number) =>
+  backupName(new Date(Date.now() - days * 24 * hourMs), 'daily');
 
-  const startedAnHourAgo = jest
+async function startAnHourAgo(files: string[], source = database) {
+  rmSync(folder, { recursive: true, force: true });
+  await backupShelf(dataDir).list();
+  for (const name of files) writeFileSync(join(folder, name), '');
+  const clock = jest
     .spyOn(Date, 'now')
     .mockReturnValue(new Date().getTime() - hourMs);
-  const backups = startBackups(
-    database,
-    { dataDir, backupDays: 14 },
-    silentLog,
-  );
-  startedAnHourAgo.mockRestore();
+  const backups = startBackups(source, { dataDir, backupDays: 14 }, silentLog);
+  clock.mockRestore();
+  return backups;
+}
+
+test("makes the night's backup, then prunes only its own expired and unfinished files", async () => {
+  const recent = aged(13);
+  const backups = await startAnHourAgo([
+    aged(15),
+    recent,
+    `${aged(2)}.partial`,
+    'mine.jsonl.gz',
+  ]);
 
   await eventually(() =>
     expect(readdirSync(folder).sort()).toEqual([
@@ -45,4 +51,15 @@ test("makes the night's backup, then prunes only its own expired and unfinished 
 
   await backupShelf(dataDir).prune(0);
   expect(await backupShelf(dataDir).list()).toHaveLength(1);
+});
+
+test('while backups fail, old ones still expire, but for the newest', async () => {
+  const newest = aged(20);
+  const backups = await startAnHourAgo([aged(21), newest], {
+    ...database,
+    snapshot: () => Promise.reject(new Error('disk full')),
+  });
+  await eventually(() => expect(readdirSync(folder)).toEqual([newest])).finally(
+    backups.stop,
+  );
 });

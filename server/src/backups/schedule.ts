@@ -36,7 +36,6 @@ export function startBackups(
   async function add(reason: Reason) {
     const file = await shelf.add(database, reason, stopping.signal);
     log.info({ file }, 'Backed up');
-    await shelf.prune(backupDays);
   }
 
   const loop = startLoop('The backup', lookEveryMs, log, async () => {
@@ -48,7 +47,12 @@ export function startBackups(
     const done = (await shelf.list()).some(
       ({ madeAt }) => madeAt >= lastQuietHour() && madeAt <= Date.now(),
     );
-    if (!done) await add('daily');
+    try {
+      if (!done) await add('daily');
+    } finally {
+      // Also after a failure: erased data must still expire, and the disk may be full.
+      await shelf.prune(backupDays);
+    }
   });
 
   return {

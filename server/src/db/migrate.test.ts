@@ -1,3 +1,5 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   connectTo,
   freshDatabase,
@@ -26,6 +28,12 @@ afterEach(async () => {
   await place.dispose();
 });
 
+const backupFile = () => join(place.env.DATA_DIR, 'backup');
+async function emptyBackup() {
+  writeFileSync(backupFile(), '');
+  return backupFile();
+}
+
 test('an older database is upgraded only after its backup has succeeded', async () => {
   await open({ migrated: false });
   const all = await releaseMigrations();
@@ -38,12 +46,26 @@ test('an older database is upgraded only after its backup has succeeded', async 
   ).rejects.toThrow('disk full');
 
   const backedUp: string[][] = [];
-  const backUp = async () =>
+  const backUp = async () => {
     backedUp.push(await appliedMigrations(database.pool));
+    return emptyBackup();
+  };
   await migrate(database, silentLog, backUp);
   await migrate(database, silentLog, backUp);
   expect(backedUp).toEqual([older]);
+  expect(existsSync(backupFile())).toBe(true);
   expect(await appliedMigrations(database.pool)).toEqual(all);
+});
+
+test('an upgrade that fails leaves no backup behind, to pile up at each restart', async () => {
+  await open();
+  await database.pool.query(
+    `DELETE FROM migrations.applied WHERE name = '0030_days_off'`,
+  );
+  await expect(migrate(database, silentLog, emptyBackup)).rejects.toThrow(
+    'its data is as it was',
+  );
+  expect(existsSync(backupFile())).toBe(false);
 });
 
 test('a database from a newer release is refused, untouched', async () => {

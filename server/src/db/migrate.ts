@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { runner } from 'node-pg-migrate';
 import type pg from 'pg';
@@ -44,21 +44,29 @@ export async function pendingAfter(
   return known.filter(name => !applied.includes(name));
 }
 
-/** Brings the schema up to this release. `beforeUpgrade` runs first if existing data will change. */
+/** Brings the schema up to this release. If existing data will change, `backUp` runs first and gives its file. */
 export function migrate(
   database: Database,
   log: Logger,
-  beforeUpgrade?: () => Promise<unknown>,
+  backUp?: () => Promise<string>,
 ) {
   return database.exclusively(async () => {
     const applied = await appliedMigrations(database.pool);
     const pending = await pendingAfter(applied, 'database');
     if (!pending.length) return;
+    let backup: string | undefined;
     if (applied.length) {
       log.info({ migrations: pending }, 'Upgrading the database');
-      await beforeUpgrade?.();
+      backup = await backUp?.();
     }
-    await runPending(database, log, pending.length);
+    await runPending(database, log, pending.length).catch(async error => {
+      // A service that is restarted after each failure would fill the disk with copies.
+      const isUnchanged =
+        (await appliedMigrations(database.pool).catch(() => [])).length ===
+        applied.length;
+      if (backup && isUnchanged) await rm(backup);
+      throw error;
+    });
   });
 }
 

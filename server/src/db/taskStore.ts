@@ -20,6 +20,8 @@ export function startBoss(
 ) {
   const boss = new PgBoss({
     ...through(sql),
+    // After its usual 14 days a waiting task would vanish, as when the server was off for a holiday.
+    retentionDays: 36_500,
     archiveCompletedAfterSeconds: 120,
     deleteAfterMinutes: 5,
     cronWorkerIntervalSeconds: 30,

@@ -7,6 +7,7 @@ import {
 import { eventually } from '../../../test/support/eventually';
 import type { Database } from './database';
 import { withSession } from './pool';
+import { startBoss } from './taskStore';
 import { defineTask, startTasks, type Tasks } from './tasks';
 
 const note = defineTask<{ text: string }, string[]>({
@@ -106,6 +107,23 @@ test('a delayed task waits', async () => {
     `DELETE FROM pgboss.job WHERE data->>'text' = 'later'`,
   );
   expect(rowCount).toBe(1);
+});
+
+test('a task that has waited a year is not swept away', async () => {
+  await inTransaction('COMMIT', async sql => {
+    await tasks.queue(sql, note, { text: 'overdue' });
+    await sql.query(
+      `UPDATE pgboss.job SET start_after = start_after - interval '1 year', keep_until = keep_until - interval '1 year'
+       WHERE name = 'note'`,
+    );
+    const sweeper = await startBoss(sql, silentLog, {
+      supervise: false,
+      schedule: false,
+    });
+    await sweeper.archive();
+  });
+  await drained();
+  expect(heard).toEqual(['overdue']);
 });
 
 test('a failing task is tried again, then given up once', async () => {

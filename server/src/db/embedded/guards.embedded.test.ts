@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   connectTo,
@@ -15,10 +15,9 @@ const first = async (text: string) => (await database.pool.query(text)).rows[0];
 // Every test here runs on a folder whose first creation was cut short.
 beforeAll(async () => {
   place = await freshDatabase({ migrated: false });
-  const folder = join(place.env.DATA_DIR, 'database');
-  await mkdir(folder);
-  await writeFile(join(folder, 'PG_VERSION'), '');
-  await writeFile(`${folder}.unfinished`, '');
+  const draft = join(place.env.DATA_DIR, 'database.unfinished');
+  await mkdir(draft);
+  await writeFile(join(draft, 'PG_VERSION'), '');
   database = await connectTo(place.env);
 });
 afterAll(async () => {
@@ -34,6 +33,17 @@ test('a folder in use is refused, and free again once closed', async () => {
   await database.close();
   database = await connectTo(place.env);
   expect(await first('TABLE kept')).toEqual({ n: 1 });
+});
+
+test('a link to a disk that is away is not replaced by an empty database', async () => {
+  const { env, dispose } = await freshDatabase({ migrated: false });
+  await symlink(
+    join(env.DATA_DIR, 'unmounted'),
+    join(env.DATA_DIR, 'database'),
+  );
+  await expect(connectTo(env).finally(dispose)).rejects.toThrow(
+    'a link to a folder that is not there',
+  );
 });
 
 test('timers fire while a query runs', async () => {

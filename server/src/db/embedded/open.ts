@@ -4,12 +4,7 @@ import type { Logger } from 'pino';
 import { messageOf, OperatorError } from '../../operatorError';
 import { withSession, type Database } from '../pool';
 import { connect } from './connect';
-import {
-  copyFolder,
-  databaseFolder,
-  lockFolder,
-  startOrCreate,
-} from './folder';
+import { copyFolder, databaseFolder, ensureFolder, lockFolder } from './folder';
 import { startUpkeep } from './upkeep';
 
 export async function openEmbedded(
@@ -21,14 +16,16 @@ export async function openEmbedded(
   const removeCopy = () => rm(copy, { recursive: true, force: true });
 
   const unlock = await lockFolder(dataDir);
-  const { pool, close } = await startOrCreate(folder, () =>
-    connect(folder, log),
-  ).catch(async error => {
-    await unlock();
-    throw new OperatorError(
-      `Cannot open the database in ${folder} (${messageOf(error)}). Check that the disk has room. If the folder is damaged, move it away and restore a backup.`,
-    );
-  });
+  const { pool, close } = await ensureFolder(folder, async draft =>
+    (await connect(draft, log)).close(),
+  )
+    .then(() => connect(folder, log))
+    .catch(async error => {
+      await unlock();
+      throw new OperatorError(
+        `Cannot open the database in ${folder} (${messageOf(error)}). Check that the disk has room. If the folder is damaged, move it away and restore a backup.`,
+      );
+    });
   const upkeep = startUpkeep(pool, log);
 
   return {

@@ -108,3 +108,12 @@ export function reportUnsettled(change: Change, id: string) {
     `${describeDocument(change, invoice.id)}. The money may have moved, so look in the processor’s records before trying another way.`,
   );
 }
+
+/** Another processor will say that it never saw these attempts, though the one being left may have moved the money. */
+export function leaveProcessor(change: Change) {
+  const unsettled = [
+    ...change.where(Payment, 'status', 'pending'),
+    ...change.where(Refund, 'status', 'pending'),
+  ];
+  for (const { id } of unsettled) reportUnsettled(change, id);
+}

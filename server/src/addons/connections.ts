@@ -1,6 +1,7 @@
 import {
   checked,
   invalid,
+  leaveProcessor,
   noteConnected,
   noteDisconnected,
   productName,
@@ -25,6 +26,7 @@ import {
 } from '../gateways';
 import { route, type Caller } from '../http/route';
 import type { Services } from '../services';
+import { onBehalfOf } from '../store';
 
 type Settings = ServiceSettings[ServiceName];
 
@@ -51,6 +53,16 @@ function secretFor(wanted: Settings, stored: Settings | undefined): string {
       : `Enter the ${noun}.`,
     'secret',
   );
+}
+
+/** Runs as the shop, because nobody is alerted to their own doing. */
+async function leave(
+  { writer }: Services,
+  shopId: string,
+  service: ServiceName,
+) {
+  if (service === 'cardProcessor')
+    await writer.change(onBehalfOf(shopId), leaveProcessor);
 }
 
 export const listConnections = route({
@@ -91,8 +103,10 @@ export const saveConnection = route({
       )
     )
       throw invalid('Enter a whole address that starts with https://.', 'url');
-    const stored = await savedSettings(services, caller.shopId);
-    const settings = { ...wanted, secret: secretFor(wanted, stored[service]) };
+    const stored = (await savedSettings(services, caller.shopId))[service];
+    const settings = { ...wanted, secret: secretFor(wanted, stored) };
+    if (stored && addressOf(stored) !== addressOf(wanted))
+      await leave(services, caller.shopId, service);
     await services.writer.change(
       caller,
       change => noteConnected(change, service),
@@ -108,12 +122,14 @@ export const removeConnection = route({
   summary: 'Disconnect an outside service, and forget its address and secret',
   access: 'manageShop',
   params: namesService,
-  handle: ({ caller, params: { service }, services }) =>
-    services.writer.change(
+  async handle({ caller, params: { service }, services }) {
+    await leave(services, caller.shopId, service);
+    await services.writer.change(
       caller,
       change => noteDisconnected(change, service),
       sql => forgetSettings(sql, caller.shopId, service),
-    ),
+    );
+  },
 });
 
 async function sendTestMail(

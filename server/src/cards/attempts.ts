@@ -159,11 +159,15 @@ export async function runAttempt(
     await asServer(database, sql => tasks.queue(sql, settleAttempt, key));
     return { status: 'pending' };
   }
+  // What is wrong with the shop's connection is told to its staff, and never to a customer.
   await conclude(
     services,
     key,
     outcome.status === 'notSent'
-      ? { status: 'declined', reason: outcome.reason }
+      ? {
+          status: 'declined',
+          reason: author.id ? outcome.reason : neverArrived,
+        }
       : outcome,
   );
   return resultOf(services, key);

@@ -7,6 +7,7 @@ import {
   Payment,
   Review,
 } from '@pilotlight/domain';
+import { succeeded } from '../../../test/support/account';
 import { cash, charge } from '../../../test/support/books';
 import {
   cardCharge,
@@ -109,6 +110,27 @@ describe('from the app', () => {
     expect(moneyMoved()).toEqual([15_400]);
   });
 
+  test.each([
+    [
+      'PUT',
+      () => ({ ...standIns.cards.settings, url: `${standIns.url}/other` }),
+    ],
+    ['DELETE', () => undefined],
+  ])(
+    'the office hears of a charge in doubt when its processor is left (%s)',
+    async (method, settings) => {
+      const { owner, pay } = await openInvoice();
+      standIns.cards.behave({ outcome: 'loseReply' });
+      await pay();
+      succeeded(
+        await owner.request(method, '/connections/cardProcessor', settings()),
+      );
+      expect((await owner.rows()).all(Alert)).toMatchObject([
+        { title: 'The card processor has not confirmed $154.00', readBy: [] },
+      ]);
+    },
+  );
+
   test('a request that arrives after the device has asked about it never charges', async () => {
     const { owner, pay, attempt } = await openInvoice();
     const late = attempt();
@@ -206,6 +228,22 @@ describe('from the link', () => {
       /has changed.*Pay \$179\.00 by card/,
     );
     expect(moneyMoved()).toEqual([]);
+  });
+
+  test('does not tell a customer what is wrong with the shop’s connection', async () => {
+    const { owner, openCardPage } = await openInvoice();
+    const press = await openCardPage();
+    const { settings } = standIns.cards;
+    const connectWith = async (secret: string) =>
+      succeeded(
+        await owner.put('/connections/cardProcessor', { ...settings, secret }),
+      );
+    await connectWith(randomUUID());
+    await press();
+    await connectWith(settings.secret);
+    const words = wordsOf((await press()).text);
+    expect(words).toContain('You were not charged');
+    expect(words).not.toContain('secret');
   });
 
   test('stops someone who tries card after card', async () => {

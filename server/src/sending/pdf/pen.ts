@@ -38,6 +38,10 @@ export interface Cell {
 
 const lineGap = 2.5;
 
+/** PDFKit sets words from left to right, so a Hebrew or Arabic name has to count as one word. */
+const spaceInRightToLeft =
+  /(?<=[\p{scx=Hebrew}\p{scx=Arabic}]) (?=[\p{scx=Hebrew}\p{scx=Arabic}])/gu;
+
 /** Measures and writes all of a PDF's text, so that none of it can vanish unnoticed. */
 export class Pen {
   hasMissingCharacters = false;
@@ -81,6 +85,7 @@ export class Pen {
       .normalize()
       .replace(/[\r\p{Default_Ignorable_Code_Point}]/gu, '')
       .replace(/[^\S\n]/g, ' ')
+      .replace(spaceInRightToLeft, '\u00A0')
       .replace(/[^\n -~]/gu, character => {
         if (face.codePoints.has(character.codePointAt(0) ?? 0))
           return character;

@@ -1,5 +1,6 @@
 import { loadable } from '../../shared/utils/loadable';
 
+export { NewPasswordField } from './components/NewPasswordField';
 export { FirstSyncScreen } from './screens/FirstSyncScreen';
 
 export const ServerAddressScreen = loadable(

@@ -15,13 +15,13 @@ import {
   Row,
   Sheet,
   Skeleton,
-  SubmitButton,
   Text,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
 import { catalog, type WebService } from '../catalog';
 import { useConnection, useSavedConnections } from '../hooks/useConnection';
+import { SaveAndTest } from './SaveAndTest';
 
 interface Values {
   url: string;
@@ -74,18 +74,11 @@ export function ConnectionSheet({
       dirty={form.formState.isDirty}
       footer={
         isFilled && (
-          <SubmitButton
+          <SaveAndTest
             form={form}
-            label="Save and test"
             onPress={submit}
-            beside={
-              saved && (
-                <Button
-                  variant="quietDanger"
-                  label="Disconnect"
-                  onPress={async () => (await disconnect()) && onClose()}
-                />
-              )
+            onDisconnect={
+              saved && (async () => (await disconnect()) && onClose())
             }
           />
         )

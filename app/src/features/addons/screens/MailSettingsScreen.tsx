@@ -11,11 +11,11 @@ import {
   Row,
   Screen,
   Skeleton,
-  SubmitButton,
   Text,
   TextField,
   useDraftForm,
 } from '../../../shared/components';
+import { SaveAndTest } from '../components/SaveAndTest';
 import { useConnection, useSavedConnections } from '../hooks/useConnection';
 import { statusOf } from '../status';
 
@@ -59,18 +59,11 @@ function MailForm({ saved }: { saved: SavedConnections['settings']['mail'] }) {
       title="Email"
       width="narrow"
       footer={
-        <SubmitButton
+        <SaveAndTest
           form={form}
-          label="Save and test"
           onPress={submit}
-          beside={
-            saved && (
-              <Button
-                variant="quietDanger"
-                label="Disconnect"
-                onPress={async () => (await disconnect()) && form.reset(blank)}
-              />
-            )
+          onDisconnect={
+            saved && (async () => (await disconnect()) && form.reset(blank))
           }
         />
       }

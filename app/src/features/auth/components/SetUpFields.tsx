@@ -1,8 +1,4 @@
-import {
-  newPasswordHint,
-  usualHours,
-  type signUpInput,
-} from '@pilotlight/domain';
+import { usualHours, type signUpInput } from '@pilotlight/domain';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import {
@@ -15,6 +11,7 @@ import {
   timezoneOptions,
   type FormOf,
 } from '../../../shared/components';
+import { NewPasswordField } from './NewPasswordField';
 
 type Props = Pick<FormOf<typeof signUpInput>, 'control'>;
 
@@ -39,13 +36,7 @@ export function OwnerFields({ control }: Props) {
           kind="email"
           autoComplete="email"
         />
-        <TextField
-          control={control}
-          name="password"
-          label="Password"
-          kind="newPassword"
-          hint={newPasswordHint}
-        />
+        <NewPasswordField control={control} name="password" label="Password" />
       </Card>
     </Section>
   );

@@ -1,6 +1,5 @@
 import {
   invitationCodeInput,
-  newPasswordHint,
   setPasswordInput,
   type Invitee,
 } from '@pilotlight/domain';
@@ -19,6 +18,7 @@ import {
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
 import { BackToSignIn } from '../components/BackToSignIn';
+import { NewPasswordField } from '../components/NewPasswordField';
 
 type Invited = Invitee & { code: string };
 
@@ -92,12 +92,10 @@ function ChoosePassword({ code, name, email, shopName }: Invited) {
           <Text tone="muted">{email}</Text>
         </Stack>
       </Row>
-      <TextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="Choose a password"
-        kind="newPassword"
-        hint={newPasswordHint}
         onEnter={submit}
       />
       <SubmitButton form={form} label="Join" onPress={submit} />

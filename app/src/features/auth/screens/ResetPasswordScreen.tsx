@@ -1,6 +1,5 @@
 import {
   forgottenPasswordInput,
-  newPasswordHint,
   resetMinutes,
   resetPasswordInput,
 } from '@pilotlight/domain';
@@ -17,6 +16,7 @@ import {
   WelcomeCard,
 } from '../../../shared/components';
 import { BackToSignIn } from '../components/BackToSignIn';
+import { NewPasswordField } from '../components/NewPasswordField';
 
 export default function ResetPasswordScreen() {
   const [email, setEmail] = useState<string>();
@@ -85,12 +85,11 @@ function EnterCode({ email }: { email: string }) {
         placeholder="ABCD-EFGH"
         onEnter={() => form.setFocus('password')}
       />
-      <TextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-        kind="newPassword"
-        hint={`${newPasswordHint} Your other devices are signed out.`}
+        hint="Your other devices are signed out."
         onEnter={submit}
       />
       <SubmitButton form={form} label="Save and sign in" onPress={submit} />

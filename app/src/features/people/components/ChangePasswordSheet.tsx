@@ -1,4 +1,4 @@
-import { changePasswordInput, newPasswordHint } from '@pilotlight/domain';
+import { changePasswordInput } from '@pilotlight/domain';
 import { accountApi } from '../../../services/api/account.api';
 import {
   FormSheet,
@@ -6,6 +6,7 @@ import {
   TextField,
   useDraftForm,
 } from '../../../shared/components';
+import { NewPasswordField } from '../../auth';
 import { useRefreshSignIns } from '../hooks/useInvitations';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
@@ -36,12 +37,11 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
         kind="password"
         onEnter={() => form.setFocus('password')}
       />
-      <TextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-        kind="newPassword"
-        hint={`${newPasswordHint} Your other devices are signed out.`}
+        hint="Your other devices are signed out."
         onEnter={submit}
       />
     </FormSheet>

@@ -1,16 +1,7 @@
-import {
-  firstName,
-  newPasswordHint,
-  setPasswordInput,
-  type User,
-} from '@pilotlight/domain';
+import { firstName, setPasswordInput, type User } from '@pilotlight/domain';
 import { peopleApi } from '../../../services/api/people.api';
-import {
-  FormSheet,
-  notify,
-  TextField,
-  useDraftForm,
-} from '../../../shared/components';
+import { FormSheet, notify, useDraftForm } from '../../../shared/components';
+import { NewPasswordField } from '../../auth';
 import { useRefreshSignIns } from '../hooks/useInvitations';
 
 export function SetPasswordSheet({
@@ -41,12 +32,11 @@ export function SetPasswordSheet({
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-        kind="newPassword"
-        hint={`${newPasswordHint} Their devices are signed out, and send any unsent work once they sign in again.`}
+        hint="Their devices are signed out, and send any unsent work once they sign in again."
         onEnter={submit}
       />
     </FormSheet>

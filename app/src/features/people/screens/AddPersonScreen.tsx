@@ -2,7 +2,6 @@ import {
   firstName,
   invitationDays,
   newcomerForm,
-  newPasswordHint,
   roleHints,
   type Invitation,
   type User,
@@ -24,6 +23,7 @@ import {
   useDraftForm,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { NewPasswordField } from '../../auth';
 import { InvitationPanel } from '../components/InvitationPanel';
 import { useRefreshSignIns } from '../hooks/useInvitations';
 import { confirmNewOwner } from '../questions';
@@ -131,12 +131,11 @@ export default function AddPersonScreen({
           }
         />
         {entry === 'password' && (
-          <TextField
+          <NewPasswordField
             control={control}
             name="password"
             label="Password"
-            kind="newPassword"
-            hint={`${newPasswordHint} They can change it later.`}
+            hint="They can change it later."
             onEnter={submit}
           />
         )}

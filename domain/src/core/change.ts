@@ -105,7 +105,8 @@ export class Change extends Overlay {
   ): R {
     const before = this.get(entity, id);
     const differences: Record<string, unknown> = {};
-    for (const [field, value] of Object.entries(values)) {
+    for (const field of Object.keys(values)) {
+      const value = valueOf(values, field);
       if (
         value !== undefined &&
         field in before &&

@@ -88,6 +88,7 @@ export const valueOf = (row: object, field: string): unknown =>
 
 /** The row with its declared fields and nothing else, fit to send. */
 export function declaredPart<R extends Row>(entity: Entity<R>, row: R): R {
-  const entries = entity.fields.map(field => [field, valueOf(row, field)]);
-  return Object.fromEntries(entries) as R;
+  const part: Record<string, unknown> = {};
+  for (const field of entity.fields) part[field] = valueOf(row, field);
+  return part as R;
 }

@@ -1,5 +1,7 @@
 import type { Entity, FieldOf, Row } from './entity';
-import { RowSet, type Rows } from './rows';
+import { isPresent } from './lists';
+import type { Rows } from './rows';
+import { Table } from './table';
 
 /** `before` is missing for a new row, and `after` for a deleted one. */
 export interface RowChange<R extends Row = Row> {
@@ -11,8 +13,7 @@ export interface RowChange<R extends Row = Row> {
 
 /** Changes laid over other rows, which stay untouched. To undo them, drop the overlay. */
 export class Overlay implements Rows {
-  private readonly written = new RowSet();
-  private readonly touched = new Map<Entity, Set<string>>();
+  private readonly written = new Map<Entity, Table>();
 
   constructor(private readonly base: Rows) {}
 
@@ -20,10 +21,10 @@ export class Overlay implements Rows {
     entity: Entity<R>,
     id: string | null | undefined,
   ): R | undefined {
-    return (id && this.touches(entity, id) ? this.written : this.base).find(
-      entity,
-      id,
-    );
+    const own = this.written.get(entity)?.byId;
+    return id && own?.has(id)
+      ? (own.get(id) as R | undefined)
+      : this.base.find(entity, id);
   }
 
   where<R extends Row>(
@@ -31,34 +32,35 @@ export class Overlay implements Rows {
     field: FieldOf<R>,
     value: string,
   ): R[] {
-    return this.untouched(entity, this.base.where(entity, field, value)).concat(
-      this.written.where(entity, field, value),
-    );
+    const below = this.base.where(entity, field, value);
+    const own = this.written.get(entity);
+    return own ? merged(below, own, own.where(field, value)) : below.slice();
   }
 
   all<R extends Row>(entity: Entity<R>): R[] {
-    return this.untouched(entity, this.base.all(entity)).concat(
-      this.written.all(entity),
-    );
+    const below = this.base.all(entity);
+    const own = this.written.get(entity);
+    return own
+      ? merged(below, own, Array.from(own.byId.values()).filter(isPresent))
+      : below.slice();
   }
 
   touches(entity: Entity, id: string): boolean {
-    return this.touched.get(entity)?.has(id) ?? false;
+    return this.written.get(entity)?.byId.has(id) ?? false;
   }
 
   touchedEntities(): Entity[] {
-    return Array.from(this.touched.keys());
+    return Array.from(this.written.keys());
   }
 
   changes(): RowChange[] {
     const changes: RowChange[] = [];
-    this.touched.forEach((ids, entity) => {
-      for (const id of ids) {
+    this.written.forEach(({ byId }, entity) =>
+      byId.forEach((after, id) => {
         const before = this.base.find(entity, id);
-        const after = this.written.find(entity, id);
         if (before || after) changes.push({ entity, id, before, after });
-      }
-    });
+      }),
+    );
     return changes;
   }
 
@@ -67,20 +69,17 @@ export class Overlay implements Rows {
   }
 
   protected write(entity: Entity, id: string, row: Row | undefined) {
-    const ids = this.touched.get(entity) ?? new Set();
-    this.touched.set(entity, ids.add(id));
-    if (row) this.written.put(entity, row);
-    else this.written.delete(entity, id);
-  }
-
-  private untouched<R extends Row>(
-    entity: Entity,
-    rows: readonly R[],
-  ): readonly R[] {
-    const ids = this.touched.get(entity);
-    return ids ? rows.filter(row => !ids.has(row.id)) : rows;
+    let own = this.written.get(entity);
+    if (!own) this.written.set(entity, (own = new Table()));
+    own.set(id, row);
   }
 }
+
+const merged = <R extends Row>(
+  below: readonly R[],
+  own: Table,
+  added: readonly Row[],
+) => below.filter(row => !own.byId.has(row.id)).concat(added as R[]);
 
 export function changesOf<R extends Row>(
   entity: Entity<R>,

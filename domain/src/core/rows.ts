@@ -1,4 +1,5 @@
-import { valueOf, type Entity, type FieldOf, type Row } from './entity';
+import type { Entity, FieldOf, Row } from './entity';
+import { Table } from './table';
 
 /** Rows to read from, in no particular order. */
 export interface Rows {
@@ -15,55 +16,7 @@ export interface Rows {
   all<R extends Row>(entity: Entity<R>): readonly R[];
 }
 
-type Index = Map<unknown, Row[]>;
-
-function addTo(index: Index, key: unknown, row: Row) {
-  const rows = index.get(key);
-  if (rows) rows.push(row);
-  else index.set(key, [row]);
-}
-
-class Table {
-  readonly byId = new Map<string, Row>();
-  private readonly indexes = new Map<string, Index>();
-
-  where(field: string, value: string): readonly Row[] {
-    let index = this.indexes.get(field);
-    if (!index) {
-      index = new Map();
-      for (const row of this.byId.values())
-        addTo(index, valueOf(row, field), row);
-      this.indexes.set(field, index);
-    }
-    return index.get(value) ?? [];
-  }
-
-  put(row: Row) {
-    if (this.indexes.size > 0) {
-      this.unindex(row.id);
-      this.indexes.forEach((index, field) =>
-        addTo(index, valueOf(row, field), row),
-      );
-    }
-    this.byId.set(row.id, row);
-  }
-
-  delete(id: string) {
-    this.unindex(id);
-    this.byId.delete(id);
-  }
-
-  private unindex(id: string) {
-    const row = this.byId.get(id);
-    if (!row) return;
-    this.indexes.forEach((index, field) => {
-      const rows = index.get(valueOf(row, field));
-      rows?.splice(rows.indexOf(row), 1);
-    });
-  }
-}
-
-/** Rows in memory. A field is indexed the first time that it is searched. */
+/** Rows in memory. */
 export class RowSet implements Rows {
   private readonly tables = new Map<Entity, Table>();
 
@@ -88,7 +41,7 @@ export class RowSet implements Rows {
   put<R extends Row>(entity: Entity<R>, row: R) {
     let table = this.tables.get(entity);
     if (!table) this.tables.set(entity, (table = new Table()));
-    table.put(row);
+    table.set(row.id, row);
   }
 
   delete(entity: Entity, id: string) {

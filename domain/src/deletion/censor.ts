@@ -13,6 +13,7 @@ import { Conversation } from '../texts';
 import {
   belongsToErased,
   blanksFor,
+  detailFieldsOf,
   erasedWhole,
   isCustomersRecord,
   ownerLinks,
@@ -57,14 +58,16 @@ export const keepErased: Censor = (change, entity, before, after) => {
     return undefined;
   }
 
-  const blanks = blanksFor(entity, after);
   const isSet = (name: string) =>
     !before || valueOf(before, name) !== valueOf(after, name);
   const isMoved = ownerLinks(entity).some(([name]) => isSet(name));
+  const details = detailFieldsOf(entity).filter(name => isMoved || isSet(name));
+  if (details.length === 0) return undefined;
+
+  const blanks = blanksFor(entity, after);
   // Asked first, so that everyday writes load no customer.
-  const bringsDetails = Object.entries(blanks).some(
-    ([name, blank]) =>
-      (isMoved || isSet(name)) && !isEqual(valueOf(after, name), blank),
+  const bringsDetails = details.some(
+    name => !isEqual(valueOf(after, name), blanks[name]),
   );
   return bringsDetails && belongsToErased(change, entity, after)
     ? blanks

@@ -79,6 +79,10 @@ export function blanksFor(entity: Entity, row: Row): Record<string, unknown> {
   return own ? { ...textBlanksOf(entity), ...own } : textBlanksOf(entity);
 }
 
+export const detailFieldsOf = memoized((entity: Entity) =>
+  Object.keys(blanksFor(entity, { id: '' })),
+);
+
 const owningFields = ['customerId', 'jobId', 'documentId'];
 
 /** Whether a link says whose record this is. A landlord who only pays for a job does not own it. */
@@ -111,9 +115,7 @@ export function belongsToErased(
 /** The names of fields that never hold a detail, such as `status` and `method`. */
 export function harmlessFields(entities: readonly Entity[]): string[] {
   const records = entities.filter(isCustomersRecord);
-  const details = records.flatMap(entity =>
-    Object.keys(blanksFor(entity, { id: '' })),
-  );
+  const details = records.flatMap(detailFieldsOf);
   return distinct(records.flatMap(entity => entity.fields)).filter(
     name => !details.includes(name),
   );

@@ -10,9 +10,12 @@ import { totalsOf } from './totals';
 
 // Totals, balance and status are derived here and nowhere else.
 
+type Standing = Pick<Document, 'status' | 'totalCents' | 'paidCents'>;
+
 function statusOf(
   change: Change,
-  { id, kind, status, totalCents, paidCents }: Document,
+  { id, kind }: Document,
+  { status, totalCents, paidCents }: Standing,
 ): DocumentStatus {
   if (kind === 'estimate' || status === 'Draft' || status === 'Void')
     return status;
@@ -24,14 +27,18 @@ function statusOf(
 export function restate(
   change: Change,
   documentId: string,
-  values: Partial<Document>,
+  values: Partial<Omit<Document, 'kind'>>,
 ): Document {
-  const document = { ...change.get(Document, documentId), ...values };
-  const dueCents = document.status === 'Void' ? 0 : document.totalCents;
+  const document = change.get(Document, documentId);
+  const {
+    status = document.status,
+    totalCents = document.totalCents,
+    paidCents = document.paidCents,
+  } = values;
   return change.patch(Document, documentId, {
     ...values,
-    balanceCents: dueCents - document.paidCents,
-    status: statusOf(change, document),
+    balanceCents: (status === 'Void' ? 0 : totalCents) - paidCents,
+    status: statusOf(change, document, { status, totalCents, paidCents }),
   });
 }
 

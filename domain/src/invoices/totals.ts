@@ -43,23 +43,22 @@ export function totalsOf(
 ): Totals {
   const charged = lines.filter(line => !line.covered);
   const taxable = taxExempt ? [] : charged.filter(line => line.taxable);
-  const taxes = lineCategories.flatMap(category => {
+  const taxes: CategoryTax[] = [];
+  for (const category of lineCategories) {
     const ratePct = taxRates[category];
     const taxableCents =
       ratePct &&
-      sumOf(
-        taxable.filter(line => line.category === category),
-        lineCents,
+      sumOf(taxable, line =>
+        line.category === category ? lineCents(line) : 0,
       );
-    return taxableCents
-      ? {
-          category,
-          ratePct,
-          taxableCents,
-          taxCents: percentOf(taxableCents, ratePct),
-        }
-      : [];
-  });
+    if (!taxableCents) continue;
+    taxes.push({
+      category,
+      ratePct,
+      taxableCents,
+      taxCents: percentOf(taxableCents, ratePct),
+    });
+  }
   const subtotalCents = sumOf(charged, lineCents);
   const taxCents = sumOf(taxes, tax => tax.taxCents);
   return {

@@ -88,6 +88,21 @@ test.each([
   },
 );
 
+test('work that outlives a failed transaction writes nothing', async () => {
+  let straggler;
+  await expect(
+    asServer(database, async sql => {
+      straggler = sql
+        .query('SELECT 1')
+        .then(() => sql.query('INSERT INTO samples VALUES (1)'))
+        .catch(error => error.message);
+      throw new Error('Refused');
+    }),
+  ).rejects.toThrow('Refused');
+  expect(await straggler).toBe('The transaction has ended.');
+  expect(await first('SELECT count(*) FROM samples')).toEqual({ count: 0 });
+});
+
 test('stores and returns 10 MB', async () => {
   const body = randomBytes(10 * 1024 * 1024);
   await database.pool.query('INSERT INTO samples VALUES (1, $1)', [body]);

@@ -6,14 +6,21 @@ const numberOf = memoized((_text: string) => ++statementCount);
 
 /** A transaction's connection. It runs statements in the order given, without waiting between them. */
 export class Sql {
-  readonly query: pg.ClientBase['query'];
   private readonly unwatched: Promise<unknown>[] = [];
 
   constructor(
-    client: pg.ClientBase,
+    private client: pg.ClientBase | undefined,
     private readonly role: string,
-  ) {
-    this.query = client.query.bind(client);
+  ) {}
+
+  get query(): pg.ClientBase['query'] {
+    if (!this.client) throw new Error('The transaction has ended.');
+    return this.client.query.bind(this.client);
+  }
+
+  /** Work that outlives its transaction would otherwise write outside it, and outside row security. */
+  end() {
+    this.client = undefined;
   }
 
   /** Plans its text only once for each connection and role, so the text must be one of a fixed few. */

@@ -7,7 +7,7 @@ import type { Sql } from './transaction';
 export const snakeCase = (name: string) =>
   name.replace(/([a-z])([A-Z]+)/g, '$1_$2').toLowerCase();
 
-export const columnOf = (name: string) => `"${snakeCase(name)}"`;
+export const columnOf = memoized((name: string) => `"${snakeCase(name)}"`);
 
 export const tableOf = memoized(
   ({ name }: Entity) =>

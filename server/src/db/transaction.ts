@@ -32,10 +32,12 @@ async function inTransaction<T>(
   try {
     await client.query(`${opening}; set local role ${role}`);
     const result = await work(sql);
+    sql.end();
     await sql.allDone();
     await client.query('commit');
     return result;
   } catch (error) {
+    sql.end();
     await client.query('rollback').catch(() => (isBroken = true));
     // A statement that failed unwatched is the cause of whatever failed after it.
     await sql.allDone();

@@ -45,6 +45,12 @@ export class Commit {
     );
   }
 
+  /** Starts on the foreign keys now, which would otherwise all be left for the end. */
+  checkLinksSoFar() {
+    this.sql.send('set constraints all immediate');
+    this.sql.send('set constraints all deferred');
+  }
+
   /** Returns whether there is anything for devices to hear of. */
   finish(): boolean {
     const { userId, itemIds, latestItemAt } = this.acknowledgement;

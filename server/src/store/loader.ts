@@ -1,6 +1,7 @@
 import {
   Overlay,
   RowSet,
+  sumOf,
   type Entity,
   type FieldOf,
   type Row,
@@ -18,8 +19,10 @@ interface Lookup {
   wanted: string[];
 }
 
+type StoredRow = Row & { seq: number };
+
 interface Answer {
-  found: (Row & { seq: number })[] | null;
+  found: StoredRow[] | null;
 }
 
 /**
@@ -31,6 +34,8 @@ export class Loader implements Rows {
   private readonly rows = new RowSet();
   private readonly shelved = new WeakSet<Row>();
   private readonly lookups = new Map<Entity, Map<string, Lookup>>();
+  private unanswered = 0;
+  private lastLoad = Promise.resolve(false);
 
   /** Rows that the commit `underWay` has written are left out: this is the shop as it was before. */
   constructor(
@@ -62,8 +67,9 @@ export class Loader implements Rows {
   }
 
   async settle<T>(run: (rows: Overlay) => T): Promise<T> {
-    await this.load();
     for (;;) {
+      // A run must not take a row that is on its way for one that does not exist.
+      while (this.unanswered > 0) await this.load();
       let outcome: () => T;
       try {
         const result = run(new Overlay(this));
@@ -100,7 +106,7 @@ export class Loader implements Rows {
     const { asked, wanted } = this.lookup(entity, field);
     if (asked.has(value)) return;
     asked.add(value);
-    wanted.push(value);
+    if (wanted.push(value) === 1) this.unanswered++;
   }
 
   private pending(): Lookup[] {
@@ -110,18 +116,23 @@ export class Loader implements Rows {
   }
 
   /** Fetches all that was noted, and returns whether it found any row that it did not have. */
-  async load(): Promise<boolean> {
-    const counts = await Promise.all(
-      this.pending().map(lookup => this.fetch(lookup)),
+  load(): Promise<boolean> {
+    const answers = this.pending().map(async lookup => {
+      const [answer] = await this.ask(lookup);
+      return { entity: lookup.entity, found: answer?.found ?? [] };
+    });
+    // In turn, so that a later load cannot hide a new row from this one.
+    this.lastLoad = Promise.all([Promise.all(answers), this.lastLoad]).then(
+      ([all]) =>
+        sumOf(all, ({ entity, found }) => this.takeIn(entity, found)) > 0,
     );
-    return counts.some(count => count > 0);
+    return this.lastLoad;
   }
 
-  private async fetch(lookup: Lookup): Promise<number> {
-    const { entity } = lookup;
-    const [answer] = await this.ask(lookup);
+  private takeIn(entity: Entity, found: StoredRow[]): number {
+    this.unanswered--;
     let count = 0;
-    for (const { seq, ...row } of answer?.found ?? []) {
+    for (const { seq, ...row } of found) {
       if (seq === this.underWay || this.rows.find(entity, row.id)) continue;
       this.rows.put(entity, row);
       if (seq === 0) this.shelved.add(row);

@@ -1,4 +1,10 @@
-import { limits, Refusal, valueOf, type ItemResult } from '@pilotlight/domain';
+import {
+  limits,
+  Refusal,
+  valueOf,
+  type ItemResult,
+  type Row,
+} from '@pilotlight/domain';
 import type { Logger } from 'pino';
 import type { Services } from '../services';
 import { refusalFrom, type Author, type Loader, type Writing } from '../store';
@@ -6,13 +12,14 @@ import { readItem, refused, Verdict, type Batch, type Item } from './items';
 
 /** The first part is short, because it is the one that finds the settings missing and runs again. */
 const firstPartItems = 25;
-const partItems = 125;
+const partItems = 250;
 
 /** A long batch goes in parts, so that the rules judge one while the database writes the last. */
-function* partsOf(items: Item[]) {
-  yield items.slice(0, firstPartItems);
-  for (let from = firstPartItems; from < items.length; from += partItems)
-    yield items.slice(from, from + partItems);
+function partsOf(sent: readonly unknown[]) {
+  const parts = [sent.slice(0, firstPartItems)];
+  for (let from = firstPartItems; from < sent.length; from += partItems)
+    parts.push(sent.slice(from, from + partItems));
+  return parts;
 }
 
 /** Asks up front for the rows that the items name, which saves the rules a run. */
@@ -26,50 +33,75 @@ function foresee(loader: Loader, { action }: Item) {
   }
 }
 
-async function applyItems(
-  writing: Writing,
-  author: Author,
-  items: Item[],
-  log: Logger,
-): Promise<ItemResult[]> {
-  const { commit, loader } = writing;
-  const queued = items.flatMap(item => item.queued ?? []);
+/** Checks a part's items, and fetches their rows and any receipts that they already have. */
+async function prepare(
+  { commit, loader }: Writing,
+  batch: Batch,
+  part: readonly unknown[],
+): Promise<Item[]> {
+  const items = part.map(sent => readItem(sent, batch.author));
   for (const item of items) foresee(loader, item);
   const [receipts] = await Promise.all([
-    commit.sql.prepared<{ id: string }>(
+    commit.sql.prepared<Row>(
       'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
-      [queued.map(item => item.id)],
+      [items.flatMap(item => item.queued?.id ?? [])],
     ),
     loader.load(),
   ]);
+  for (const { id } of receipts) batch.appliedIds.add(id);
+  return items;
+}
+
+async function applyPart(writing: Writing, batch: Batch, items: Item[]) {
+  const verdict = await writing.decide(rows => new Verdict(items, rows, batch));
+  const { sql, shopId } = writing.commit;
+  sql.send(
+    'insert into receipts (shop_id, item_id) select $1, unnest($2::uuid[])',
+    [shopId, [...verdict.appliedIds]],
+  );
+  for (const id of verdict.appliedIds) batch.appliedIds.add(id);
+  batch.rowsLeft = verdict.rowsLeft;
+  return verdict;
+}
+
+async function applyItems(
+  writing: Writing,
+  author: Author,
+  sent: readonly unknown[],
+  log: Logger,
+): Promise<ItemResult[]> {
+  const { commit } = writing;
+  const now = new Date().toISOString();
   const batch: Batch = {
     author,
-    now: new Date().toISOString(),
-    appliedIds: new Set(receipts.map(({ id }) => id)),
+    now,
+    appliedIds: new Set(),
     rowsLeft: limits.batchRows,
   };
-
   const results: ItemResult[] = [];
-  for (const part of partsOf(items)) {
-    const verdict = await writing.decide(
-      rows => new Verdict(part, rows, batch),
-    );
-    commit.sql.send(
-      'insert into receipts (shop_id, item_id) select $1, unnest($2::uuid[])',
-      [author.shopId, [...verdict.appliedIds]],
-    );
-    for (const id of verdict.appliedIds) batch.appliedIds.add(id);
-    batch.rowsLeft = verdict.rowsLeft;
+  let latestItemAt = now;
+
+  const parts = partsOf(sent);
+  const prepareNext = () => {
+    const part = parts.shift();
+    return part && prepare(writing, batch, part);
+  };
+  for (let items = await prepareNext(); items;) {
+    for (const { queued } of items)
+      if (queued && queued.updatedAt > latestItemAt)
+        latestItemAt = queued.updatedAt;
+    const [verdict, next] = await Promise.all([
+      applyPart(writing, batch, items),
+      prepareNext(),
+    ]);
     for (const fault of verdict.faults)
       log.error({ err: fault }, 'A rule failed');
     results.push(...verdict.results);
+    if (next) commit.checkLinksSoFar();
+    items = next;
   }
 
   // A replayed item is acknowledged again, so its receipt is sure to be in the device's next pull.
-  const latestItemAt = queued.reduce(
-    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
-    batch.now,
-  );
   commit.acknowledgement = {
     userId: author.id,
     itemIds: [...batch.appliedIds],
@@ -78,37 +110,26 @@ async function applyItems(
   return results;
 }
 
-async function applyBatch(
+/** Applies a device's queued writes in order, in one transaction, with a result for each. */
+export async function applyOutbox(
   services: Services,
   author: Author,
-  items: Item[],
+  sent: readonly unknown[],
 ): Promise<ItemResult[]> {
   try {
     return await services.writer.locked(author, writing =>
-      applyItems(writing, author, items, services.log),
+      applyItems(writing, author, sent, services.log),
     );
   } catch (error) {
     const refusal = refusalFrom(error);
     if (!refusal) throw error;
-    if (items.length <= 1) return items.map(item => refused(item, refusal));
+    if (sent.length <= 1)
+      return sent.map(item => refused(readItem(item, author), refusal));
     // The database objects to some item. Halving finds which, and lets the others through.
-    const half = Math.ceil(items.length / 2);
+    const half = Math.ceil(sent.length / 2);
     return [
-      ...(await applyBatch(services, author, items.slice(0, half))),
-      ...(await applyBatch(services, author, items.slice(half))),
+      ...(await applyOutbox(services, author, sent.slice(0, half))),
+      ...(await applyOutbox(services, author, sent.slice(half))),
     ];
   }
-}
-
-/** Applies a device's queued writes in order, in one transaction, with a result for each. */
-export function applyOutbox(
-  services: Services,
-  author: Author,
-  items: readonly unknown[],
-): Promise<ItemResult[]> {
-  return applyBatch(
-    services,
-    author,
-    items.map(item => readItem(item, author)),
-  );
 }

@@ -51,7 +51,7 @@ create index on history (row_id);
 create index on history (parent_id) where parent_id is not null;
 call secure('history', $$ (select can('manageShop')) $$);
 
--- Who was on which job of the working set, between which commits. Comparing two commits
+-- Who was on which unsettled or recent job, between which commits. Comparing two commits
 -- tells sync exactly which rows a person has gained and lost.
 create table assignments (
   shop_id uuid not null,
@@ -62,16 +62,13 @@ create table assignments (
   customer_id uuid not null,
   bill_to_id uuid,
   appliance_id uuid,
-  -- The job is long settled, and stays only for a later one on the same appliance.
-  is_past boolean not null default false,
   primary key (shop_id, user_id, to_seq, job_id, from_seq)
 );
 create index on assignments (job_id);
 call secure('assignments', $$ user_id = (select current_person()) $$);
 
--- The current person's jobs: those of the working set as of a commit, or with 'ever', all of them.
--- A past job counts only while they can see it anyway. With `changed_since`, only the jobs whose
--- standing an assignment has changed since that commit are given.
+-- The current person's jobs: their assignments as of a commit, or with 'ever', all of them.
+-- With `changed_since`, only those that they were put on or taken off since that commit.
 create function my_jobs() returns table (id uuid, customer_id uuid, bill_to_id uuid, appliance_id uuid)
 stable security definer set search_path = public, pg_temp rows 200 language plpgsql as $$
 declare
@@ -89,16 +86,8 @@ begin
   else
     commit_seq := coalesce(nullif(as_of, '')::bigint, 9007199254740990);
     return query
-      with mine as not materialized (
-        select *, coalesce(a.appliance_id, job_id) as bundle from assignments a
-        where shop_id = shop and user_id = person
-      ), held as (
-        select * from mine
-        where to_seq > commit_seq and from_seq <= commit_seq and (changed_since is null or bundle in (
-          select bundle from mine
-          where to_seq > changed_since and (from_seq > changed_since or to_seq < 9007199254740991)))
-      )
-      select h.job_id, h.customer_id, h.bill_to_id, h.appliance_id from held h
-      where not is_past or (select can('seeAllJobs')) or bundle in (select bundle from held where not is_past);
+      select a.job_id, a.customer_id, a.bill_to_id, a.appliance_id from assignments a
+      where a.shop_id = shop and a.user_id = person and a.to_seq > commit_seq and a.from_seq <= commit_seq
+        and (changed_since is null or a.from_seq > changed_since or a.to_seq < 9007199254740991);
   end if;
 end $$;

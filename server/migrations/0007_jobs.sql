@@ -52,8 +52,16 @@ begin atomic
   where shop_id = current_shop() and appliance_id = any (array(select appliance_id from my_jobs()));
 end;
 
-call store_entity('jobs', $$ id in (select jobs_in_sight()) $$);
+call store_entity('jobs', $$
+  id in (select id from my_jobs()) or appliance_id in (select appliance_id from my_jobs()) $$);
 call open_to_overseers('jobs');
+
+-- Own jobs are tried first, so that a pull of today's work never looks up the earlier visits.
+create procedure store_with_job(target regclass) language plpgsql as $$
+begin
+  call store_entity(target, 'job_id in (select id from my_jobs()) or job_id in (select jobs_in_sight())');
+  call open_to_overseers(target);
+end $$;
 
 create table visits (
   shop_id uuid not null,
@@ -69,8 +77,7 @@ create table visits (
   foreign key (shop_id, job_id) references jobs deferrable initially deferred
 );
 create index on visits (job_id);
-call store_entity('visits', $$ job_id in (select jobs_in_sight()) $$);
-call open_to_overseers('visits');
+call store_with_job('visits');
 
 create table job_notes (
   shop_id uuid not null,
@@ -83,5 +90,4 @@ create table job_notes (
   foreign key (shop_id, job_id) references jobs deferrable initially deferred
 );
 create index on job_notes (job_id);
-call store_entity('job_notes', $$ job_id in (select jobs_in_sight()) $$);
-call open_to_overseers('job_notes');
+call store_with_job('job_notes');

@@ -85,6 +85,7 @@ end;
 call store_entity('documents', $$ (select can('seeAllInvoices')) or id in (select my_documents()) $$);
 -- For searching beyond the working set, so everyday writes do not pay for them.
 create index on documents (shop_id, created_at) where seq = 0;
+create index on documents (shop_id, created_at) where seq = 0 and status <> 'Paid';
 create index on documents (shop_id, total_cents) where seq = 0;
 
 create table line_items (

@@ -9,8 +9,7 @@ create table photos (
   foreign key (shop_id, job_id) references jobs deferrable initially deferred
 );
 create index on photos (job_id);
-call store_entity('photos', $$ job_id in (select jobs_in_sight()) $$);
-call open_to_overseers('photos');
+call store_with_job('photos');
 
 -- In the database, so that every server process has them and every backup holds them.
 create table photo_files (

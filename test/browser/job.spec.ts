@@ -1,5 +1,6 @@
-import { addDays, editJob, Job, Photo } from '@pilotlight/domain';
+import { addDays, Document, editJob, Job, Photo } from '@pilotlight/domain';
 import { onBehalfOf, shelveSettled } from '../../server/src/store';
+import { cash } from '../support/books';
 import { picture } from '../support/pictures';
 import {
   button,
@@ -255,5 +256,28 @@ test(
     await expect(summary(page)).toBeVisible();
     await shop.owner.save(editJob.with({ id, techId: null }));
     await expect(text(page, 'This job is no longer yours')).toBeVisible();
+  },
+);
+
+test(
+  'a technician’s own earlier visit fetches its invoice from the server',
+  phone,
+  async ({ shop, open, server }) => {
+    const tech = await shop.hire('tech');
+    const old = await shop.book({ techId: tech.id, status: 'Completed' });
+    await shop.owner.save(
+      cash((await shop.bill({ jobId: old.id })).id, 15_400),
+    );
+    await shop.book({ ...old.ids, techId: tech.id });
+    await server.services.writer.locked(onBehalfOf(shop.id), ({ commit }) =>
+      shelveSettled(commit, new Date(addDays(shop.today, 9))),
+    );
+    const held = await tech.rows();
+    expect([held.all(Job).length, held.all(Document).length]).toEqual([2, 0]);
+
+    const page = await open(tech, `jobs/${old.id}`);
+    await expect(section(page, 'Estimates and invoices')).toContainText(
+      '$154.00',
+    );
   },
 );

@@ -9,7 +9,8 @@ const filter = z.enum(['all', 'paid', 'estimates', 'drafts', 'void']);
 const conditions: Record<z.output<typeof filter>, string> = {
   all: 'true',
   paid: `status = 'Paid'`,
-  estimates: `kind = 'estimate'`,
+  // No estimate is ever Paid, but saying so lets the index of the few others be used.
+  estimates: `kind = 'estimate' and status <> 'Paid'`,
   drafts: `status = 'Draft'`,
   void: `status = 'Void'`,
 };

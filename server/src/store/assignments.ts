@@ -1,10 +1,4 @@
-import {
-  changesOf,
-  crewOf,
-  Job,
-  type Row,
-  type RowChange,
-} from '@pilotlight/domain';
+import { changesOf, crewOf, Job, type RowChange } from '@pilotlight/domain';
 import { rowsWith } from '../db/tables';
 import type { Commit } from './commit';
 
@@ -12,7 +6,7 @@ import type { Commit } from './commit';
 
 export const stillAssigned = Number.MAX_SAFE_INTEGER;
 
-function unassign({ sql, seq }: Commit, jobIds: readonly string[]) {
+export function unassign({ sql, seq }: Commit, jobIds: readonly string[]) {
   if (jobIds.length === 0) return;
   sql.send(
     'delete from assignments where job_id = any ($1) and from_seq = $2',
@@ -24,43 +18,20 @@ function unassign({ sql, seq }: Commit, jobIds: readonly string[]) {
   );
 }
 
-function assign(
-  { sql, seq }: Commit,
-  jobIds: readonly string[],
-  isPast = false,
-) {
+function assign({ sql, seq }: Commit, jobIds: readonly string[]) {
   if (jobIds.length === 0) return;
   sql.send(
-    `insert into assignments (shop_id, user_id, from_seq, job_id, customer_id, bill_to_id, appliance_id, is_past)
-     select shop_id, member, $2, id, customer_id, bill_to_id, appliance_id, $3
+    `insert into assignments (shop_id, user_id, from_seq, job_id, customer_id, bill_to_id, appliance_id)
+     select shop_id, member, $2, id, customer_id, bill_to_id, appliance_id
      from ${rowsWith(Job, 'id')}, unnest(tech_id || helper_ids) as member
-     where seq <> 0 and member is not null`,
-    [jobIds, seq, isPast],
+     where member is not null`,
+    [jobIds, seq],
   );
 }
 
-/** Ends these jobs' assignments, and starts new ones for those that are in the working set. */
-export function reassign(
-  commit: Commit,
-  jobIds: readonly string[],
-  { isPast = false } = {},
-) {
+export function reassign(commit: Commit, jobIds: readonly string[]) {
   unassign(commit, jobIds);
-  assign(commit, jobIds, isPast);
-}
-
-/** For settled jobs that stay only for a later job on the same appliance. */
-export async function markAsPast(commit: Commit, jobIds: readonly string[]) {
-  const { rows } = await commit.sql.query<Row>(
-    `select distinct job_id as id from assignments
-     where job_id = any ($1) and to_seq = ${stillAssigned} and not is_past`,
-    [jobIds],
-  );
-  reassign(
-    commit,
-    rows.map(({ id }) => id),
-    { isPast: true },
-  );
+  assign(commit, jobIds);
 }
 
 function accessGivenBy(job: Job | undefined): string {

@@ -6,7 +6,7 @@ import {
   type Entity,
 } from '@pilotlight/domain';
 import { columnOf, tableOf } from '../db/tables';
-import { markAsPast, reassign } from './assignments';
+import { unassign } from './assignments';
 import type { Commit } from './commit';
 import { idsOf, membersOf } from './groups';
 
@@ -55,14 +55,14 @@ async function settledGroups({ sql }: Commit, root: Entity, cutoff: Date) {
         members: members.filter(({ rootId }) => leaving.has(rootId)),
       }),
     ),
-    stayingIds: [...settled].filter(id => !leaving.has(id)),
+    settledIds: [...settled],
   };
 }
 
 /** Takes groups that were settled before the cutoff out of the working set, and so off every device. */
 export async function shelveSettled(commit: Commit, cutoff = shelfCutoff()) {
   for (const root of rulebook.entities.filter(entity => entity.settledOn)) {
-    const { leaving, stayingIds } = await settledGroups(commit, root, cutoff);
+    const { leaving, settledIds } = await settledGroups(commit, root, cutoff);
     for (const { entity, ids } of leaving) {
       if (ids.length === 0) continue;
       await commit.sql.query(
@@ -70,9 +70,9 @@ export async function shelveSettled(commit: Commit, cutoff = shelfCutoff()) {
         [ids],
       );
       commit.noteRemoved(entity, ids);
-      if (entity === Job) reassign(commit, ids);
     }
-    if (root === Job) await markAsPast(commit, stayingIds);
+    // A job that stays for a later one on its appliance is now an earlier visit, to its own crew too.
+    if (root === Job) unassign(commit, settledIds);
   }
 }
 

@@ -17,7 +17,7 @@ import { shelfCutoff } from './shelving';
 async function resend(
   commit: Commit,
   roots: Selection,
-  { withdraw = false, isPast = false } = {},
+  { withdraw = false } = {},
 ) {
   if (roots.ids.length === 0) return;
   for (const { entity, ids } of (await membersOf(commit.sql, roots)).map(
@@ -29,7 +29,6 @@ async function resend(
     );
     commit.noteChanged(entity);
     if (withdraw) commit.noteRemoved(entity, ids);
-    if (entity === Job) reassign(commit, ids, { isPast });
   }
 }
 
@@ -41,8 +40,7 @@ async function wakeCompanions(commit: Commit, { entity, ids }: Selection) {
      where seq = 0 and ${bond} = any (array(select ${bond} from ${rowsWith(entity, 'id')}))`,
     [ids],
   );
-  const companions = { entity, ids: rows.map(row => row.id) };
-  await resend(commit, companions, { isPast: true });
+  await resend(commit, { entity, ids: rows.map(row => row.id) });
 }
 
 /** Whether the change is to a group that some device may have let go. */
@@ -93,6 +91,7 @@ export async function wakeGroups(
       select(change => touchesOldWork(loader, cutoff, change)),
     )) {
       await resend(commit, roots);
+      if (roots.entity === Job) reassign(commit, roots.ids);
       await wakeCompanions(commit, roots);
     }
 

@@ -7,10 +7,12 @@ import {
   type Job,
 } from '@pilotlight/domain';
 import { usePerson } from '../../../services/session';
-import { useRows } from '../../../services/sync';
+import { recordsOf, useOlderRecords, useRows } from '../../../services/sync';
 import { Button, Card, Row, Section, Text } from '../../../shared/components';
+import { useEverTrue } from '../../../shared/hooks/useEverTrue';
 import { useOpenDocument, useStartDocument } from '../hooks/useStartDocument';
 import { DocumentRow } from './DocumentRow';
+import { OlderDocuments } from './OlderDocuments';
 
 /** A job's estimates and invoices. Draws nothing for someone who may not see them. */
 export function JobDocuments({ job }: { job: Job }) {
@@ -21,7 +23,15 @@ export function JobDocuments({ job }: { job: Job }) {
     rows => newestFirst(rows.where(Document, 'jobId', job.id)),
     [job.id],
   );
-  if (!seesDocumentsOf(person, job)) return null;
+  const isSeen = seesDocumentsOf(person, job);
+  // A technician's device holds their long-settled job only as an earlier visit.
+  const areOnServer = useEverTrue(
+    isSeen && job.billing !== 'none' && documents.length === 0,
+  );
+  const older = useOlderRecords(
+    areOnServer ? recordsOf(Document, 'jobId', job.id) : null,
+  );
+  if (!isSeen) return null;
 
   const begin = (kind: Document['kind']) => () => {
     const blank = blankDraftAmong(documents, kind);
@@ -41,6 +51,7 @@ export function JobDocuments({ job }: { job: Job }) {
           ))}
         </Card>
       )}
+      <OlderDocuments {...older} />
       {can(person, 'writeInvoices') ? (
         <Row wrap>
           <Button
@@ -63,7 +74,7 @@ export function JobDocuments({ job }: { job: Job }) {
           />
         </Row>
       ) : (
-        documents.length === 0 && (
+        job.billing === 'none' && (
           <Text tone="muted">The office has not written one yet.</Text>
         )
       )}

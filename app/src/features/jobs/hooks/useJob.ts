@@ -9,12 +9,7 @@ import {
 import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { recordsOf, useOlderRecords, useRow } from '../../../services/sync';
-
-function useEverTrue(isTrue: boolean) {
-  const [wasTrue, setWasTrue] = useState(isTrue);
-  if (isTrue && !wasTrue) setWasTrue(true);
-  return wasTrue || isTrue;
-}
+import { useEverTrue } from '../../../shared/hooks/useEverTrue';
 
 /** A job from this device, or else from the server, with all that its screen shows. */
 export function useJob(jobId: string) {

@@ -1,6 +1,17 @@
-import { changesOf, crewOf, Job, type RowChange } from '@pilotlight/domain';
+import {
+  changesOf,
+  crewOf,
+  distinct,
+  Job,
+  valueOf,
+  type Entity,
+  type Row,
+  type RowChange,
+  type Rows,
+} from '@pilotlight/domain';
 import { rowsWith } from '../db/tables';
 import type { Commit } from './commit';
+import { parentRowOf } from './groups';
 
 // The row policies read `assignments` to tell which jobs are a technician's own.
 
@@ -24,15 +35,24 @@ function assign({ sql, seq }: Commit, jobIds: readonly string[]) {
     `insert into assignments (shop_id, user_id, from_seq, job_id, customer_id, bill_to_id, appliance_id)
      select shop_id, member, $2, id, customer_id, bill_to_id, appliance_id
      from ${rowsWith(Job, 'id')}, unnest(tech_id || helper_ids) as member
-     where member is not null`,
+     where member is not null and member <> all (array(
+       select user_id from assignments where job_id = r.id and to_seq = ${stillAssigned}))`,
     [jobIds, seq],
   );
 }
 
-export function reassign(commit: Commit, jobIds: readonly string[]) {
-  unassign(commit, jobIds);
-  assign(commit, jobIds);
+function jobIdOf(rows: Rows, entity: Entity, row?: Row): unknown {
+  if (!row || entity === Job) return row?.id;
+  if (entity.travelsWith === 'jobId') return valueOf(row, 'jobId');
+  const parent = parentRowOf(rows, entity, row);
+  return parent && jobIdOf(rows, ...parent);
 }
+
+/** The jobs that changed, or that something travelling with them did. */
+export const touchedJobIds = (rows: Rows, changes: readonly RowChange[]) =>
+  distinct(
+    changes.map(({ entity, after }) => jobIdOf(rows, entity, after)),
+  ).filter(id => typeof id === 'string');
 
 function accessGivenBy(job: Job | undefined): string {
   const crew = job ? crewOf(job) : [];
@@ -41,7 +61,12 @@ function accessGivenBy(job: Job | undefined): string {
     : '';
 }
 
-export function followCrews(commit: Commit, changes: readonly RowChange[]) {
+/** Any touch gives a job to its crew, even one that had left them by being long settled. */
+export function followCrews(
+  commit: Commit,
+  changes: readonly RowChange[],
+  touchedIds: readonly string[],
+) {
   const moved = changesOf(Job, changes).filter(
     ({ before, after }) => accessGivenBy(before) !== accessGivenBy(after),
   );
@@ -49,8 +74,5 @@ export function followCrews(commit: Commit, changes: readonly RowChange[]) {
     commit,
     moved.filter(({ before }) => before).map(({ id }) => id),
   );
-  assign(
-    commit,
-    moved.map(({ id }) => id),
-  );
+  assign(commit, touchedIds);
 }

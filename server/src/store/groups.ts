@@ -1,4 +1,12 @@
-import { distinct, isPresent, rulebook, type Entity } from '@pilotlight/domain';
+import {
+  distinct,
+  isPresent,
+  rulebook,
+  valueOf,
+  type Entity,
+  type Row,
+  type Rows,
+} from '@pilotlight/domain';
 import { columnOf, tableOf } from '../db/tables';
 import type { Sql } from '../db/transaction';
 
@@ -22,6 +30,14 @@ export interface Members {
 
 export const parentOf = (entity: Entity) =>
   entity.links.find(([field]) => field === entity.travelsWith);
+
+export function parentRowOf(rows: Rows, entity: Entity, row: Row) {
+  const [field, parent] = parentOf(entity) ?? [];
+  const id = field && valueOf(row, field);
+  return parent && typeof id === 'string'
+    ? ([parent, rows.find(parent, id)] as const)
+    : undefined;
+}
 
 export async function rootsOf(
   sql: Sql,

@@ -1,17 +1,20 @@
 import {
   groupedBy,
-  Job,
   valueOf,
   type Entity,
   type Row,
   type RowChange,
 } from '@pilotlight/domain';
 import { columnOf, rowsWith, tableOf } from '../db/tables';
-import { reassign } from './assignments';
 import type { Commit } from './commit';
-import { idsOf, membersOf, parentOf, rootsOf, type Selection } from './groups';
+import {
+  idsOf,
+  membersOf,
+  parentRowOf,
+  rootsOf,
+  type Selection,
+} from './groups';
 import type { Loader } from './loader';
-import { shelfCutoff } from './shelving';
 
 /** Sends whole groups out again. With `withdraw`, devices that may no longer see them drop them. */
 async function resend(
@@ -43,23 +46,9 @@ async function wakeCompanions(commit: Commit, { entity, ids }: Selection) {
   await resend(commit, { entity, ids: rows.map(row => row.id) });
 }
 
-/** Whether the change is to a group that some device may have let go. */
-function touchesOldWork(
-  loader: Loader,
-  cutoff: string,
-  { entity, before, after }: RowChange,
-): boolean {
-  const isOld = (kind: Entity, row: Row | undefined) =>
-    !!row &&
-    (loader.isShelved(row) || (kind.settledOn?.(row) ?? cutoff) < cutoff);
-  const [field, parent] = parentOf(entity) ?? [];
-  const parentId = after && field && valueOf(after, field);
-  return (
-    isOld(entity, before) ||
-    (!!parent &&
-      typeof parentId === 'string' &&
-      isOld(parent, loader.find(parent, parentId)))
-  );
+function touchesShelf(loader: Loader, { entity, before, after }: RowChange) {
+  const [, parent] = (after && parentRowOf(loader, entity, after)) ?? [];
+  return [before, parent].some(row => row && loader.isShelved(row));
 }
 
 const bondOf = (entity: Entity, row: object | undefined) =>
@@ -79,7 +68,6 @@ export async function wakeGroups(
   loader: Loader,
   changes: readonly RowChange[],
 ) {
-  const cutoff = shelfCutoff().toISOString();
   for (const [entity, group] of groupedBy(changes, change => change.entity)) {
     const select = (test: (change: RowChange) => boolean) => ({
       entity,
@@ -88,10 +76,9 @@ export async function wakeGroups(
 
     for (const roots of await rootsOf(
       commit.sql,
-      select(change => touchesOldWork(loader, cutoff, change)),
+      select(change => touchesShelf(loader, change)),
     )) {
       await resend(commit, roots);
-      if (roots.entity === Job) reassign(commit, roots.ids);
       await wakeCompanions(commit, roots);
     }
 

@@ -11,7 +11,7 @@ import {
 } from '@pilotlight/domain';
 import type { Database } from '../db/database';
 import { asShop, type Sql } from '../db/transaction';
-import { followCrews } from './assignments';
+import { followCrews, touchedJobIds } from './assignments';
 import { Commit } from './commit';
 import { recordHistory, type Deed } from './history';
 import { Loader } from './loader';
@@ -59,25 +59,30 @@ export class Writing {
   async decide<T extends { deeds: Deed[] }>(
     judge: (rows: Overlay) => T,
   ): Promise<T> {
-    const { commit, loader, author, decided } = this;
-    const { verdict, changes } = await loader.settle(before => {
+    const { loader, author, decided } = this;
+    const outcome = await loader.settle(before => {
       if (
         author.accessVersion &&
         before.find(User, author.id)?.accessVersion !== author.accessVersion
       )
         throw accessChanged();
       const rows = new Overlay(decided);
-      return { verdict: judge(rows), changes: rows.changes() };
+      const verdict = judge(rows);
+      const changes = rows.changes();
+      return { verdict, changes, jobIds: touchedJobIds(rows, changes) };
     });
+    this.store(outcome.changes, outcome.verdict.deeds, outcome.jobIds);
+    return outcome.verdict;
+  }
+
+  private store(changes: RowChange[], deeds: Deed[], jobIds: string[]) {
+    const { commit, decided } = this;
     persist(commit, changes);
-    recordHistory(commit, verdict.deeds);
-    followCrews(commit, changes);
+    recordHistory(commit, deeds);
+    followCrews(commit, changes, jobIds);
     decided.absorb(changes);
     const cutoff = shelfCutoff().toISOString();
-    this.bringsOldWork ||= verdict.deeds.some(
-      deed => deed.occasion.at < cutoff,
-    );
-    return verdict;
+    this.bringsOldWork ||= deeds.some(deed => deed.occasion.at < cutoff);
   }
 
   /** Follows the last decision, and gives what they changed in all. */

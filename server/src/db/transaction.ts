@@ -66,7 +66,7 @@ const roleOf = (member: Member) =>
 
 /**
  * Reads one snapshot of what the row policies give this person. A technician's own jobs
- * are those of the working set, unless `withOlderJobs` asks for the slower, whole list.
+ * are the unsettled and recent ones, unless `withOlderJobs` asks for the slower, whole list.
  */
 export function asPerson<T>(
   database: Database,

@@ -1,5 +1,5 @@
 import { theShop } from '@pilotlight/domain';
-import type { Author } from './writer';
+import type { Author } from './writing';
 
 export { stillAssigned } from './assignments';
 export { refusalFrom } from './constraints';
@@ -8,13 +8,8 @@ export type { Deed } from './history';
 export { Loader } from './loader';
 export { forgetOldCommits, shelveSettled } from './shelving';
 export { Wakeups } from './wakeups';
-export {
-  accessChanged,
-  Writer,
-  type AfterWrite,
-  type Author,
-  type Writing,
-} from './writer';
+export { Writer, type AfterWrite } from './writer';
+export { accessChanged, type Author, type Writing } from './writing';
 
 /** The author of what customers, outside services and background work cause. */
 export const onBehalfOf = (shopId: string): Author => ({ ...theShop, shopId });

@@ -44,6 +44,7 @@ export interface Batch {
   author: Author;
   now: string;
   appliedIds: Set<string>;
+  latestItemAt: string;
   /** One small item, such as a copy of a long invoice, can change hundreds of rows. */
   rowsLeft: number;
 }

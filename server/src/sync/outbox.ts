@@ -2,6 +2,7 @@ import {
   limits,
   Refusal,
   valueOf,
+  type Action,
   type ItemResult,
   type Row,
 } from '@pilotlight/domain';
@@ -23,9 +24,7 @@ function partsOf(sent: readonly unknown[]) {
 }
 
 /** Asks up front for the rows that the items name, which saves the rules a run. */
-function foresee(loader: Loader, { action }: Item) {
-  if (action instanceof Refusal) return;
-  const { rule, input } = action;
+function foresee(loader: Loader, { rule, input }: Action) {
   loader.find(rule.entity, input.id);
   for (const [field, target] of rule.entity.links) {
     const id = valueOf(input, field);
@@ -40,7 +39,11 @@ async function prepare(
   part: readonly unknown[],
 ): Promise<Item[]> {
   const items = part.map(sent => readItem(sent, batch.author));
-  for (const item of items) foresee(loader, item);
+  for (const { action, queued } of items) {
+    if (!(action instanceof Refusal)) foresee(loader, action);
+    if (queued && queued.updatedAt > batch.latestItemAt)
+      batch.latestItemAt = queued.updatedAt;
+  }
   const [receipts] = await Promise.all([
     commit.sql.prepared<Row>(
       'select id from unnest($1::uuid[]) as id where (select true from receipts where item_id = id)',
@@ -77,9 +80,9 @@ async function applyItems(
     now,
     appliedIds: new Set(),
     rowsLeft: limits.batchRows,
+    latestItemAt: now,
   };
   const results: ItemResult[] = [];
-  let latestItemAt = now;
 
   const parts = partsOf(sent);
   const prepareNext = () => {
@@ -87,9 +90,6 @@ async function applyItems(
     return part && prepare(writing, batch, part);
   };
   for (let items = await prepareNext(); items;) {
-    for (const { queued } of items)
-      if (queued && queued.updatedAt > latestItemAt)
-        latestItemAt = queued.updatedAt;
     const [verdict, next] = await Promise.all([
       applyPart(writing, batch, items),
       prepareNext(),
@@ -105,7 +105,7 @@ async function applyItems(
   commit.acknowledgement = {
     userId: author.id,
     itemIds: [...batch.appliedIds],
-    latestItemAt,
+    latestItemAt: batch.latestItemAt,
   };
   return results;
 }

@@ -5,6 +5,7 @@ import { cash } from '../support/books';
 import { inChicago, shiftsFrom } from '../support/shifts';
 import {
   button,
+  choose,
   dialog,
   expect,
   expectAccessible,
@@ -110,5 +111,42 @@ test(
     expect(await readFile(await (await download).path(), 'utf8')).toContain(
       'Final,40,10,800.00,300.00,30.00,3.00,0.00,1133.00',
     );
+  },
+);
+
+test(
+  'A salary is paid from its first day, and a raise from its own',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    await shop.hire('tech');
+    const lastWeek = (weekday: number) =>
+      addDays(startOfWeek(shop.today), weekday - 7);
+    const page = await open(shop.owner, 'payroll');
+    await press(page, 'Previous pay period');
+    await expect(text(page, 'Nobody has any pay')).toBeVisible();
+    await expect(button(page, 'Finalize')).toBeDisabled();
+
+    async function savePay(values: Record<string, string>, ...sums: string[]) {
+      await press(page, 'Change pay');
+      await choose(page, 'Salary');
+      await fill(page, values);
+      await press(page, 'Save');
+      await expect(text(dialog(page), /weekdays? at/)).toHaveText(sums);
+    }
+    await press(page, /Terry Vance/);
+    await savePay(
+      { 'Yearly salary': '52000', 'Starts on': lastWeek(2) },
+      '4 weekdays at $52,000.00 a year',
+    );
+    await savePay(
+      { 'Starts on': lastWeek(3) },
+      '3 weekdays at $52,000.00 a year',
+    );
+    await savePay(
+      { 'Yearly salary': '65000', 'Starts on': lastWeek(5) },
+      '2 weekdays at $52,000.00 a year',
+      '1 weekday at $65,000.00 a year',
+    );
+    await expect(dialog(page)).toContainText('$650.00');
   },
 );

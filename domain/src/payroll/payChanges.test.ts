@@ -80,6 +80,13 @@ describe('a salaried newcomer', () => {
     expect(shop.line(nextWeek).grossCents).toBe(100_000);
   });
 
+  it('can have a mistaken first day moved', () => {
+    const shop = new Employer();
+    shop.setPay(monday, salary);
+    shop.setPay(thursday, {});
+    expect(shop.line().grossCents).toBe(40_000);
+  });
+
   it('is flagged for hours worked before the pay starts', () => {
     const shop = new Employer({ ...salary, payStartsOn: wednesday });
     shop.work([0, 0, 8]);

@@ -19,7 +19,7 @@ import {
 } from '../core';
 import { shopOf } from '../shop';
 import { User, userFields } from './user';
-import { payHistoryOf, Wage, wageFields, wageForm } from './wage';
+import { Wage, wageFields, withPay } from './wage';
 
 export const usualCapacity = 4;
 
@@ -113,7 +113,6 @@ export const editPerson = defineRule({
 export const mayChangeWageOf = (actor: Actor, userId: string) =>
   actor.role === 'owner' || userId !== actor.id;
 
-/** With `payStartsOn` it replaces all pay from that day on. Without, it corrects the latest pay. */
 export const editWage = defineRule({
   entity: Wage,
   op: 'update',
@@ -123,11 +122,6 @@ export const editWage = defineRule({
     if (!mayChangeWageOf(change.actor, id)) {
       throw forbidden('Only an owner can change your own pay.');
     }
-    const wage = change.get(Wage, id);
-    const { payStartsOn = wage.payStartsOn } = values;
-    const earlierPay = payHistoryOf(wage)
-      .filter(pay => (pay.payStartsOn ?? '') < (payStartsOn ?? ''))
-      .map(pay => wageForm.parse(pay));
-    change.patch(Wage, id, { ...values, earlierPay });
+    change.patch(Wage, id, withPay(change.get(Wage, id), values));
   },
 });

@@ -57,6 +57,25 @@ export const payOn = (wage: Wage, day: string): Pay =>
     .filter(pay => (pay.payStartsOn ?? '') <= day)
     .at(-1) ?? noPay;
 
+/**
+ * Terms with a day replace all pay from that day on. Terms alone correct the latest pay, and a
+ * day alone moves its start.
+ */
+export function withPay(wage: Wage, change: Partial<Pay>): Wage {
+  const { payStartsOn = wage.payStartsOn, ...terms } = change;
+  const given = Object.entries(terms).filter(
+    ([, value]) => value !== undefined,
+  );
+  const earlierPay = (given.length > 0 ? payHistoryOf(wage) : wage.earlierPay)
+    .filter(pay => (pay.payStartsOn ?? '') < (payStartsOn ?? ''))
+    .map(pay => wageForm.parse(pay));
+  return {
+    id: wage.id,
+    ...wageForm.parse({ ...wage, ...Object.fromEntries(given), payStartsOn }),
+    earlierPay,
+  };
+}
+
 /** For an hour, or for a year. */
 export const rateCentsOf = (wage: Pay) =>
   wage.payType === 'hourly' ? wage.hourlyRateCents : wage.salaryCents;

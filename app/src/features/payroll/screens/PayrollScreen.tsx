@@ -28,6 +28,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { DaysSheet } from '../components/DaysSheet';
 import { PayLines } from '../components/PayLines';
 import { RunNotice } from '../components/RunNotice';
+import { SkippedDaysNotice } from '../components/SkippedDaysNotice';
 import { usePayroll } from '../hooks/usePayroll';
 import { hoursInWords } from '../words';
 
@@ -116,6 +117,10 @@ export default function PayrollScreen({
       {!payroll && !error && <Skeleton />}
       {payroll && (
         <>
+          <SkippedDaysNotice
+            period={period}
+            onOpen={day => show(payPeriodAround(day, terms))}
+          />
           <RunNotice payroll={payroll} onPeriod={show} />
           <Section title="People" hint="Before taxes and withholding">
             <PayLines payroll={payroll} onPayChanged={refresh} />

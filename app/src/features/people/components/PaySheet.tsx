@@ -10,13 +10,15 @@ import {
   payTypes,
   rateCentsOf,
   wageForm,
+  withPay,
   type Wage,
 } from '@pilotlight/domain';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { save, useRows, useToday } from '../../../services/sync';
 import {
   ChoiceField,
-  DateField,
+  DateInput,
   FormSheet,
   MoneyField,
   optionsOf,
@@ -43,37 +45,32 @@ export function PaySheet({ name, wage, onClose }: Props) {
   const today = useToday();
   const paidThrough = useRows(lastPaidDay, []);
   const firstOpenDay = paidThrough && addDays(paidThrough, 1);
+  const [opened] = useState(wage);
   const form = useDraftForm({
     schema: wageForm,
-    defaultValues: {
-      ...wage,
-      payStartsOn: [today, firstOpenDay, wage.payStartsOn]
-        .filter(isPresent)
-        .sort()
-        .at(-1),
-    },
+    defaultValues: { ...opened, payStartsOn: null },
   });
-  const {
-    control,
-    formState: { isDirty },
-  } = form;
-  const [payType, payStartsOn] = useWatch({
+  const { control, formState } = form;
+  const [payType, chosenDay] = useWatch({
     control,
     name: ['payType', 'payStartsOn'],
   });
   const isHourly = payType === 'hourly';
+  const isNewPay = Object.keys(formState.dirtyFields).some(
+    field => field !== 'payStartsOn',
+  );
   // A first hourly rate needs no date, since it is for whatever hours were worked.
   const isDated =
-    !isHourly || payHistoryOf(wage).some(pay => rateCentsOf(pay) > 0);
+    !isHourly || payHistoryOf(opened).some(pay => rateCentsOf(pay) > 0);
+  const usualDay = isNewPay
+    ? [today, firstOpenDay, opened.payStartsOn].filter(isPresent).sort().at(-1)
+    : opened.payStartsOn;
+  const payStartsOn = (isDated && (chosenDay ?? usualDay)) || null;
 
   const submit = form.submit(async pay => {
-    if (isDirty)
+    if (isNewPay || payStartsOn !== opened.payStartsOn)
       await save(
-        editWage.with({
-          ...pay,
-          id: wage.id,
-          payStartsOn: isDated ? pay.payStartsOn : null,
-        }),
+        editWage.with({ ...(isNewPay && pay), id: opened.id, payStartsOn }),
       );
     onClose();
   });
@@ -124,12 +121,22 @@ export function PaySheet({ name, wage, onClose }: Props) {
         </>
       )}
       {isDated && (
-        <DateField
-          control={control}
-          name="payStartsOn"
+        <DateInput
           label="Starts on"
+          value={payStartsOn}
+          onChange={day =>
+            form.setValue('payStartsOn', day, { shouldDirty: true })
+          }
           min={firstOpenDay}
-          hint={whatCameBefore(wage, payStartsOn || today)}
+          error={formState.errors.payStartsOn?.message}
+          hint={
+            payStartsOn
+              ? whatCameBefore(
+                  isNewPay ? opened : withPay(opened, { payStartsOn }),
+                  payStartsOn,
+                )
+              : undefined
+          }
         />
       )}
     </FormSheet>

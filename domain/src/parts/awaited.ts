@@ -1,20 +1,18 @@
-import { distinct, sortedBy, type Rows } from '../core';
+import { sortedBy, type Rows } from '../core';
 import { Job, partsAskedFor, Visit } from '../jobs';
 import { backordersOfJob, isReadyToBook } from './backorders';
 import { goodsOf } from './movementRules';
 
-/** What the job's backorders hold, and what its technician asked for in words. */
+/** What the job's backorders hold, or else what its technician asked for in words. */
 export const partsOrderedFor = (
   rows: Rows,
   { id }: Job,
   status: 'open' | 'fulfilled',
 ) =>
-  distinct([
-    ...backordersOfJob(rows, id, status).map(order => goodsOf(rows, order)),
-    partsAskedFor(rows, id),
-  ])
-    .filter(Boolean)
-    .join(', ');
+  backordersOfJob(rows, id, status)
+    .map(order => goodsOf(rows, order))
+    .join(', ') ||
+  (partsAskedFor(rows, id) ?? '');
 
 /** Jobs that wait for a part which no backorder names, so that somebody has to order it. Oldest first. */
 export const jobsAskingForParts = (rows: Rows) =>
@@ -24,8 +22,7 @@ export const jobsAskingForParts = (rows: Rows) =>
       .filter(
         job =>
           !isReadyToBook(rows, job) &&
-          (partsAskedFor(rows, job.id) ||
-            backordersOfJob(rows, job.id, 'open').length === 0),
+          backordersOfJob(rows, job.id, 'open').length === 0,
       ),
     job => job.date,
   );

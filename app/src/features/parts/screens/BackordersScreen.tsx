@@ -114,7 +114,7 @@ export default function BackordersScreen({
       {asked.length > 0 && (
         <Section
           title="Asked for on a job"
-          hint="Order these, and book the return visit once they are in."
+          hint="Order these, then book the return visit."
         >
           <LongCard
             items={asked}

@@ -85,3 +85,25 @@ test(
     await expect(button(page, /Marisol Peña/)).not.toContainText('unread');
   },
 );
+
+test(
+  'a conversation leads to a booking, and its texts can be stopped',
+  { tag: '@phone' },
+  async ({ shop, open, standIns }) => {
+    const line = await connectStandIns(shop, standIns);
+    await shop.book({}, { phone: caller });
+    await line.text(caller, 'Now the dryer is broken. Call, do not text.');
+    const page = await open(shop.owner, 'replies');
+    await press(page, /Marisol Peña.*1 unread/);
+
+    await press(page, 'More actions');
+    await press(page, 'Stop texts to this number');
+    await press(page, 'Stop texts');
+    await expect(input(page, 'Your reply')).toBeHidden();
+    await press(page, 'More actions');
+    await press(page, 'Book a job');
+    await expect(
+      page.getByRole('radio', { name: /^Whirlpool washer/ }),
+    ).toBeChecked();
+  },
+);

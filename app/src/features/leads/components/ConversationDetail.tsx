@@ -13,16 +13,14 @@ import {
   Button,
   EmptyState,
   Frame,
-  IconButton,
   notifyError,
   Screen,
 } from '../../../shared/components';
-import { useRecordOpener } from '../../../shared/navigation';
 import { space } from '../../../theme';
 import { Bubble } from './Bubble';
 import { CallButton } from './CallButton';
 import { Composer } from './Composer';
-import { OptOutSheet } from './OptOutSheet';
+import { ConversationActions } from './ConversationActions';
 
 const textsAtFirst = 50;
 
@@ -65,15 +63,12 @@ function Thread({ conversation }: { conversation: Conversation }) {
   const { id, phone, customerId } = conversation;
   const scroller = useRef<ScrollView>(null);
   const [showsAll, setShowsAll] = useState(false);
-  const [optingOut, setOptingOut] = useState(false);
   const customer = useRow(Customer, customerId);
   const name = useRows(
     rows => correspondentOf(rows, conversation),
     [conversation],
   );
   const texts = useRows(rows => textsOf(rows, id), [id]);
-  const openerOf = useRecordOpener();
-  const openCustomer = customer && openerOf(Customer, customer.id);
   const shown = showsAll ? texts : texts.slice(-textsAtFirst);
   const showNewest = () => scroller.current?.scrollToEnd({ animated: false });
   useMarkRead(conversation);
@@ -85,21 +80,8 @@ function Thread({ conversation }: { conversation: Conversation }) {
       scroll={false}
       actions={
         <>
-          {!conversation.optedOutBy && (
-            <IconButton
-              icon="ban-outline"
-              label="Stop texts to this number"
-              onPress={() => setOptingOut(true)}
-            />
-          )}
-          {openCustomer && (
-            <IconButton
-              icon="person-outline"
-              label="Open customer"
-              onPress={openCustomer}
-            />
-          )}
           <CallButton phone={phone} />
+          <ConversationActions conversation={conversation} />
         </>
       }
       footer={
@@ -130,9 +112,6 @@ function Thread({ conversation }: { conversation: Conversation }) {
           <Bubble key={text.id} text={text} />
         ))}
       </ScrollView>
-      {optingOut && (
-        <OptOutSheet phone={phone} onClose={() => setOptingOut(false)} />
-      )}
     </Screen>
   );
 }

@@ -18,6 +18,9 @@ import { neighborhoods, repairs, type Repair } from './trade';
 /** In these last days people record their own work. Before them the owner does, which needs far fewer requests. */
 const daysInDetail = 14;
 
+/** In each area, these have only just been booked, and do not call again yet. */
+const newestHouseholds = 8;
+
 /** Writes a shop's days, one after another. */
 export class Diary {
   readonly ledger = new Ledger();
@@ -82,10 +85,11 @@ export class Diary {
     const { chance } = this;
     const known = this.households[area];
     const isNew =
-      known.length === 0 || chance.bool({ likelihood: this.newCustomersPct });
+      known.length <= newestHouseholds ||
+      chance.bool({ likelihood: this.newCustomersPct });
     const household = isNew
       ? inventHousehold(chance, neighborhoods[area])
-      : chance.pickone(known);
+      : known[chance.natural({ max: known.length - 1 - newestHouseholds })];
     if (isNew) known.push({ ...household, intents: [] });
 
     // The same fault twice running would be a recall.

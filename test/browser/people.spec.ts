@@ -129,9 +129,9 @@ test(
     const lostPhone = await open(tech);
 
     const page = await open(null);
+    await fill(page, { Email: tech.email });
     await press(page, 'Forgot your password?');
     await expect(heading(page, 'Reset your password')).toBeVisible();
-    await fill(page, { Email: tech.email });
     await press(page, 'Send code');
     const mailed = () =>
       standIns.mail.received.find(mail => mail.to === tech.email);

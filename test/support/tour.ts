@@ -63,4 +63,4 @@ export const refusal = 'You don’t have access to this';
 
 /** What a screen says when it has crashed, or cannot find its row. */
 export const deadEnd =
-  /Something went wrong|nothing at this address|could not be loaded|is not (here|on this device)|no longer (here|yours)/;
+  /Something went wrong|nothing at this address|could not be loaded|This needs signal|is not (here|on this device)|no longer (here|yours)/;

@@ -1,7 +1,8 @@
+import { webFontFamily } from '@pilotlight/domain';
 import { Platform, type TextStyle } from 'react-native';
 
 export const fontFamily = Platform.select({
-  web: '-apple-system, BlinkMacSystemFont, Inter, "Segoe UI", Roboto, sans-serif',
+  web: webFontFamily,
   android: 'sans-serif',
   default: 'System',
 });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { productName } from '../brand';
 import { field } from '../core';
 import { userFields } from '../people';
+import { firstName } from '../words';
 import { newPassword } from './passwords';
 import { onDevice } from './signIn';
 
@@ -81,7 +82,7 @@ export function invitationMessage(
   return {
     subject: `Join ${shopName} on ${productName}`,
     text: [
-      `Hi ${name}, you are invited to join ${shopName} on ${productName}.`,
+      `Hi ${firstName(name)}, you are invited to join ${shopName} on ${productName}.`,
       link && `Choose your password here: ${link}`,
       `${link ? 'Or open' : 'Open'} the app, tap “I have an invitation” and enter ${code}.`,
       `It works once, for ${invitationDays} days.`,

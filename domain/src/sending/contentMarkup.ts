@@ -1,4 +1,4 @@
-import { palette } from '../brand';
+import { palette, webFontFamily } from '../brand';
 import { html, Markup } from '../markup';
 import { factLine } from '../words';
 import {
@@ -93,9 +93,10 @@ export function contentMarkup({
 
 const letterStyles = new Markup(`<style>
 @page{margin:16mm}
-.letter{max-width:680px;margin:0 auto;color:${text};font:15px/1.45 system-ui,Helvetica,Arial,sans-serif;overflow-wrap:anywhere}
+.letter{max-width:680px;margin:0 auto;color:${text};font:15px/1.45 ${webFontFamily};overflow-wrap:anywhere}
 .letterhead{padding:0 0 12px;border-bottom:3px solid ${brand.solid}}
 .letterhead h1{margin:0;color:${brand.dark};font-size:24px}
+.letterhead span{display:inline-block;margin-right:12px}
 .summary{margin:0 0 20px}
 .action{display:inline-block;padding:12px 24px;border-radius:10px;background:${brand.solid};color:${palette.onBrand}!important;font-weight:600;text-decoration:none}
 </style>`);
@@ -114,7 +115,9 @@ export const letterMarkup = (content: DocumentContent, opening?: Markup) =>
         <div class="letter">
           <div class="letterhead">
             <h1>${content.shopName}</h1>
-            <p class="caption">${content.shopContacts.join(' · ')}</p>
+            <p class="caption">
+              ${content.shopContacts.map(contact => html`<span>${contact}</span> `)}
+            </p>
           </div>
           ${opening}
           <h2>${content.title}</h2>

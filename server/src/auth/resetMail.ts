@@ -1,4 +1,4 @@
-import { productName, resetMinutes, User } from '@pilotlight/domain';
+import { firstName, productName, resetMinutes, User } from '@pilotlight/domain';
 import { selectRows } from '../db/tables';
 import { defineTask } from '../db/tasks';
 import { asServer } from '../db/transaction';
@@ -36,7 +36,7 @@ export const mailResetCode = defineTask<{ email: string }, Services>({
         to: email,
         subject: `Reset your ${productName} password`,
         text: [
-          `Hi ${user.name}, enter this code in ${productName} to choose a new password:`,
+          `Hi ${firstName(user.name)}, enter this code in ${productName} to choose a new password:`,
           code,
           `It works once, for ${resetMinutes} minutes. If you did not ask for it, ignore this email: your password has not changed.`,
         ].join('\n\n'),

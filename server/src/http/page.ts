@@ -1,11 +1,11 @@
-import { html, Markup, palette } from '@pilotlight/domain';
+import { html, Markup, palette, webFontFamily } from '@pilotlight/domain';
 import type { Response } from 'express';
 
 const { brand, danger, success, warning } = palette;
 
 const styles = `
 *{box-sizing:border-box}
-body{margin:0;background:${palette.page};color:${palette.text};font:16px/1.45 system-ui,sans-serif;overflow-wrap:anywhere}
+body{margin:0;background:${palette.page};color:${palette.text};font:16px/1.45 ${webFontFamily};overflow-wrap:anywhere}
 body>header{background:${brand.solid};color:${palette.onBrand};padding:24px 0}
 body>header>*,main{max-width:640px;margin:0 auto;padding:0 16px}
 body>header p{color:${palette.onBrandMuted}}

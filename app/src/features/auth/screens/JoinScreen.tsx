@@ -65,7 +65,14 @@ function EnterCode({
         placeholder="ABCD-EFGH-JKMN"
         onEnter={submit}
       />
-      <SubmitButton form={form} label="Continue" onPress={submit} />
+      <SubmitButton
+        // The only field already shows what is wrong with it.
+        form={
+          form.formState.errors.code ? { ...form, problem: undefined } : form
+        }
+        label="Continue"
+        onPress={submit}
+      />
     </WelcomeCard>
   );
 }

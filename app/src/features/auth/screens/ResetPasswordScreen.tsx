@@ -3,7 +3,7 @@ import {
   resetMinutes,
   resetPasswordInput,
 } from '@pilotlight/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { accountApi } from '../../../services/api/account.api';
 import { session } from '../../../services/session';
 import {
@@ -17,6 +17,7 @@ import {
 } from '../../../shared/components';
 import { BackToSignIn } from '../components/BackToSignIn';
 import { NewPasswordField } from '../components/NewPasswordField';
+import { typedEmail } from '../typedEmail';
 
 export default function ResetPasswordScreen() {
   const [email, setEmail] = useState<string>();
@@ -26,8 +27,9 @@ export default function ResetPasswordScreen() {
 function AskForCode({ onNext }: { onNext: (email: string) => void }) {
   const form = useDraftForm({
     schema: forgottenPasswordInput,
-    defaultValues: { email: '' },
+    defaultValues: { email: typedEmail.get() },
   });
+  useEffect(() => typedEmail.set(''), []);
   const submit = form.submit(async ({ email }) => {
     await accountApi.askForReset(email);
     onNext(email);
@@ -89,7 +91,7 @@ function EnterCode({ email }: { email: string }) {
         control={form.control}
         name="password"
         label="New password"
-        hint="Your other devices are signed out."
+        hint="Your other devices will be signed out."
         onEnter={submit}
       />
       <SubmitButton form={form} label="Save and sign in" onPress={submit} />

@@ -15,6 +15,7 @@ import {
   WelcomeCard,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { typedEmail } from '../typedEmail';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const form = useDraftForm({
@@ -85,7 +86,10 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         compact
         variant="quiet"
         label="Forgot your password?"
-        onPress={() => navigation.navigate('ResetPassword')}
+        onPress={() => {
+          typedEmail.set(form.getValues('email'));
+          navigation.navigate('ResetPassword');
+        }}
       />
     </WelcomeCard>
   );

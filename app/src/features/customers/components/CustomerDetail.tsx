@@ -67,7 +67,7 @@ function Detail({
   const [editing, setEditing] = useState(false);
   const older = useOlderRecords(recordsOf(Job, 'customerId', customerId));
   const { restore } = useCustomerRemoval(customer);
-  const since = `Customer since ${formatDate(localDay(createdAt, timezone), 'MMMM YYYY')}`;
+  const since = `Customer since ${formatDate(localDay(createdAt, timezone), 'MMM YYYY')}`;
   const edit = mayEdit ? () => setEditing(true) : undefined;
 
   return (

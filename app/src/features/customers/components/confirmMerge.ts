@@ -19,7 +19,8 @@ export const answerIsSame = (
 export async function confirmMerge(customer: Customer, kept: Customer) {
   const sure = await confirm({
     title: `Merge into ${kept.name}?`,
-    message: `${customer.name}’s numbers, addresses, appliances, jobs and invoices move over. This cannot be undone.`,
+    message:
+      'The two become one customer, with the numbers, addresses, appliances, jobs and invoices of both. This cannot be undone.',
     confirmLabel: 'Merge',
     icon: 'git-merge-outline',
   });

@@ -1,5 +1,6 @@
 import {
   awaitsPayment,
+  awaitsSending,
   Document,
   documentTitle,
   payerName,
@@ -27,17 +28,31 @@ export function QuickPanel({
     rows => document && payerName(rows, document),
     [document],
   );
+  const sendsFirst = useRows(
+    rows =>
+      !!document && document.totalCents > 0 && awaitsSending(rows, document),
+    [document],
+  );
   const takesPayments = useCan('takePayments');
   const [isSending, setIsSending] = useState(false);
   if (!document) return null;
 
   if (isSending) return <SendSheet document={document} onClose={onClose} />;
 
-  const isPayable = takesPayments && awaitsPayment(document);
   const goTo = (screen: 'Document' | 'TakePayment') => () => {
     onClose();
     navigation.navigate(screen, { documentId });
   };
+  const send = document.totalCents > 0 && {
+    label: sendLabel(document),
+    onPress: () => setIsSending(true),
+  };
+  const pay = takesPayments &&
+    awaitsPayment(document) && {
+      label: 'Take payment',
+      onPress: goTo('TakePayment'),
+    };
+  const [main, lesser] = sendsFirst ? [send, pay] : [pay, send];
 
   return (
     <Sheet
@@ -48,25 +63,16 @@ export function QuickPanel({
         <Row wrap>
           <Button
             grow
-            variant={isPayable ? 'secondary' : 'primary'}
+            variant={main ? 'secondary' : 'primary'}
             label={`Open ${document.kind}`}
             onPress={goTo('Document')}
           />
-          {isPayable && (
-            <Button grow label="Take payment" onPress={goTo('TakePayment')} />
-          )}
+          {main && <Button grow {...main} />}
         </Row>
       }
     >
       <DocumentSummary document={document} />
-      {document.totalCents > 0 && (
-        <Button
-          variant="secondary"
-          icon="paper-plane-outline"
-          label={sendLabel(document)}
-          onPress={() => setIsSending(true)}
-        />
-      )}
+      {lesser && <Button variant="secondary" {...lesser} />}
       <Bill document={document} />
     </Sheet>
   );

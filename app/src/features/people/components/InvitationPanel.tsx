@@ -81,9 +81,9 @@ export function InvitationPanel({
           It works once, for {invitationDays} days, and is shown only now.
         </Text>
       </Stack>
-      <Row wrap justify="center">
+      <Row wrap>
         {ways.map(way => (
-          <Button key={way.label} compact variant="secondary" {...way} />
+          <Button key={way.label} grow compact variant="secondary" {...way} />
         ))}
       </Row>
     </Stack>

@@ -15,8 +15,8 @@ import {
   Card,
   ChoiceField,
   DraftNotice,
-  Notice,
   notify,
+  OfflineNotice,
   Screen,
   SubmitButton,
   TextField,
@@ -94,11 +94,7 @@ export default function AddPersonScreen({
       }
     >
       {!online && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="Adding a person needs signal. What you type is kept."
-        />
+        <OfflineNotice message="Adding a person needs signal. What you type is kept." />
       )}
       <DraftNotice form={form} />
       <Card gap="lg">

@@ -31,7 +31,7 @@ const standings = {
     tone: 'warning',
     title: 'Waiting for you',
     message:
-      'This was still on their device when it heard that they were deactivated. None of it counts yet.',
+      'Their device had not sent this work when they were deactivated. None of it counts yet.',
   },
   accepted: {
     tone: 'success',

@@ -59,7 +59,7 @@ export function OtherWays({
     if (!isSure) return;
     await sendingApi.withdrawLink(id);
     await link?.retry();
-    notify('Link replaced');
+    notify('The old link is off. Send the new one.');
   }
 
   return (
@@ -112,6 +112,7 @@ export function OtherWays({
           <ListRow
             icon="unlink-outline"
             title="Replace the link"
+            subtitle="If it went to the wrong person"
             chevron={false}
             onPress={replaceLink}
           />

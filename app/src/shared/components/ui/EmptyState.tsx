@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Unreachable } from '../../../services/api/client';
 import { space, type Tone } from '../../../theme';
 import type { Action } from '../../hooks/useAction';
 import { messageOf } from '../../utils/messageOf';
@@ -52,11 +53,12 @@ export function ErrorState({
   error: unknown;
   onRetry?: Action;
 }) {
+  const lacksSignal = error instanceof Unreachable;
   return (
     <EmptyState
-      icon="cloud-offline-outline"
-      tone="danger"
-      title="This could not be loaded"
+      icon={lacksSignal ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={lacksSignal ? 'neutral' : 'danger'}
+      title={lacksSignal ? 'This needs signal' : 'This could not be loaded'}
       message={messageOf(error)}
       action={
         onRetry && {

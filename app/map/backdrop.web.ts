@@ -1,42 +1,72 @@
 import { palette } from '@pilotlight/domain/src/brand';
 import * as L from 'leaflet';
-import { feature, mesh } from 'topojson-client';
-import type { Geography, NamedPlace } from './geography';
+import type {
+  Detail,
+  Geography,
+  Line,
+  NamedPlace,
+  Places,
+  Spot,
+  Square,
+} from './geography';
 import { widthOf, type Labels } from './labels.web';
 
 const zipsFromZoom = 10;
 const mostLabelsTried = 400;
 const pixelsPerTown = 8000;
+/** In widths of the view. */
+const signpostReach = 3;
 const mostSignposts = 5;
 /** That of a typical suburb. It turns a town's people into the size of its patch. */
 const peoplePerSquareKm = 1900;
 const arrows = '→↘↓↙←↖↑↗';
 
-const positionOf = ([lat, lng]: NamedPlace) => L.latLng(lat / 1000, lng / 1000);
+const positionOf = ([lat, lng]: Spot | NamedPlace) =>
+  L.latLng(lat / 1000, lng / 1000);
 
-/** Draws the land, with its state and county lines. */
-export function drawLand(map: L.Map, { atlas }: Geography) {
-  const { nation, counties, states } = atlas.objects;
-  const draw = (shape: GeoJSON.GeoJsonObject, style: L.PathOptions) =>
-    L.geoJSON(shape, { style, interactive: false }).addTo(map);
-  const linesBetween = (areas: typeof states) =>
-    mesh(atlas, areas, (one, other) => one !== other);
+const positionsOf = (lines: Line[]) => lines.map(line => line.map(positionOf));
 
-  draw(feature(atlas, nation), {
+const borders = (lines: Line[], look: L.PathOptions) =>
+  L.polyline(positionsOf(lines), {
+    ...look,
+    color: palette.outline,
+    interactive: false,
+  });
+
+/** Draws the land, with its state lines. */
+export function drawLand(map: L.Map, { land, stateLines }: Geography) {
+  L.polygon(land.map(positionsOf), {
     stroke: false,
     fillColor: '#E9F0E0',
     fillOpacity: 1,
-  });
-  draw(linesBetween(counties), {
-    color: palette.outline,
-    opacity: 0.35,
-    weight: 1,
-  });
-  draw(linesBetween(states), {
-    color: palette.outline,
-    opacity: 0.7,
-    weight: 1.5,
-  });
+    interactive: false,
+  }).addTo(map);
+  borders(stateLines, { opacity: 0.7, weight: 1.5 }).addTo(map);
+}
+
+const opened = new Map<Square, Detail>();
+
+function open(map: L.Map, square: Square): Detail {
+  const detail = JSON.parse(square.json) as Detail;
+  borders(detail.countyLines, { opacity: 0.35, weight: 1 }).addTo(map);
+  opened.set(square, detail);
+  return detail;
+}
+
+/** The places in and around the view. Their county lines are drawn the first time. */
+export function openSurroundings(map: L.Map, { squares }: Geography): Places {
+  const area = map.getBounds().pad(signpostReach);
+  const details = squares
+    .filter(({ bounds }) =>
+      area.intersects(L.latLngBounds(bounds.map(positionOf))),
+    )
+    .map(square => opened.get(square) ?? open(map, square));
+  return {
+    towns: details
+      .flatMap(detail => detail.towns)
+      .sort((one, other) => (other[3] ?? 0) - (one[3] ?? 0)),
+    zips: details.flatMap(detail => detail.zips),
+  };
 }
 
 const within = (area: L.LatLngBounds, places: readonly NamedPlace[]) =>
@@ -45,11 +75,7 @@ const within = (area: L.LatLngBounds, places: readonly NamedPlace[]) =>
     .slice(0, mostLabelsTried);
 
 /** The packages hold no town limits, so each town is a round patch sized by its people. */
-export function drawTowns(
-  map: L.Map,
-  layer: L.LayerGroup,
-  { towns }: Geography,
-) {
+export function drawTowns(map: L.Map, layer: L.LayerGroup, { towns }: Places) {
   for (const town of within(map.getBounds().pad(2), towns)) {
     const squareKm = (1000 * (town[3] ?? 0)) / peoplePerSquareKm;
     L.circle(positionOf(town), {
@@ -66,7 +92,7 @@ export function drawTowns(
 function signpost(map: L.Map, labels: Labels, towns: readonly NamedPlace[]) {
   const view = map.getBounds();
   const middle = map.getSize().divideBy(2);
-  const beyond = within(view.pad(3), towns)
+  const beyond = within(view.pad(signpostReach), towns)
     .filter(town => !view.contains(positionOf(town)))
     .map(town => {
       const way = map.latLngToContainerPoint(positionOf(town)).subtract(middle);
@@ -100,7 +126,7 @@ function signpost(map: L.Map, labels: Labels, towns: readonly NamedPlace[]) {
 export function namePlaces(
   map: L.Map,
   labels: Labels,
-  { towns, zips }: Geography,
+  { towns, zips }: Places,
 ) {
   const view = map.getBounds();
   const { x, y } = map.getSize();

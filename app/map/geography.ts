@@ -1,16 +1,32 @@
-import type { GeometryCollection, Topology } from 'topojson-specification';
+/** In thousandths of a degree. */
+export type Spot = [lat: number, lng: number];
 
-/** Latitude and longitude are in thousandths of a degree. */
+export type Line = Spot[];
+
 export type NamedPlace = [
-  lat: number,
-  lng: number,
+  ...at: Spot,
   name: string,
   thousandsOfPeople?: number,
 ];
 
-export interface Geography {
-  atlas: Topology<Record<'nation' | 'states' | 'counties', GeometryCollection>>;
+export interface Places {
   /** The largest first. */
   towns: NamedPlace[];
   zips: NamedPlace[];
+}
+
+export interface Detail extends Places {
+  countyLines: Line[];
+}
+
+/** A part of the country. Its `Detail` stays text until it comes near the view. */
+export interface Square {
+  bounds: [Spot, Spot];
+  json: string;
+}
+
+export interface Geography {
+  land: Line[][];
+  stateLines: Line[];
+  squares: Square[];
 }

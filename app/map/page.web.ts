@@ -7,7 +7,12 @@ import type {
   MapPin,
   MapScene,
 } from '../src/features/route/mapScene.types';
-import { drawLand, drawTowns, namePlaces } from './backdrop.web';
+import {
+  drawLand,
+  drawTowns,
+  namePlaces,
+  openSurroundings,
+} from './backdrop.web';
 import type { Geography } from './geography';
 import { Labels } from './labels.web';
 import { drawLeg } from './route.web';
@@ -72,7 +77,8 @@ function markerFor({ jobId, label, title, color, ...position }: MapPin) {
 function redraw() {
   if (!framed) return;
   drawing.clearLayers();
-  drawTowns(map, drawing, geography);
+  const places = openSurroundings(map, geography);
+  drawTowns(map, drawing, places);
   const labels = new Labels(map, drawing);
   for (const leg of legs) drawLeg(map, drawing, labels, leg);
   for (const { from, to, kind } of legs) {
@@ -82,7 +88,7 @@ function redraw() {
     if (pin.jobId)
       labels.writeBeside(shortened(pin.title), 'customer', pin, 16);
   }
-  namePlaces(map, labels, geography);
+  namePlaces(map, labels, places);
 }
 
 /** The map has no size while another screen covers it, and is laid out when it gets one back. */
@@ -105,7 +111,8 @@ function show(scene: MapScene) {
   tell({ type: 'drawn' });
 }
 
-map.on('moveend', redraw);
+// Leaflet's first move comes before it can draw a line.
+map.whenReady(() => map.on('moveend', redraw));
 window.addEventListener(
   'message',
   ({ data }: MessageEvent<MapScene | MapEvent | null>) => {

@@ -1,6 +1,6 @@
 import { addDays, editJob } from '@pilotlight/domain';
 import { newDocument, newJob } from '../support/shop';
-import { choose, expect, goOffline, press, test, text } from './support';
+import { choose, expect, goOffline, input, press, test, text } from './support';
 
 test(
   'a shop too large to read at once reopens at any screen with no signal',
@@ -29,6 +29,11 @@ test(
 
     await page.goto(`book?customerId=${jobs[77].ids.customerId}`);
     await expect(text(page, 'Pat Number77').first()).toBeVisible();
+
+    await page.goto('customers');
+    await input(page, 'Search customers').pressSequentially('number129');
+    await expect(input(page, 'Search customers')).toHaveValue('number129');
+    await expect(text(page, /^Pat Number/)).toHaveText(['Pat Number129']);
 
     await page.goto(`invoices/${invoices[5].id}/pay`);
     await choose(page, 'Cash');

@@ -191,6 +191,27 @@ describe('following changes', () => {
     ]);
   });
 
+  test('lists everyone from their names alone, and searches once it has the rest', () => {
+    const { shop } = shopWithPeople();
+    const read = new Set();
+    const rows = Object.create(shop.rows);
+    rows.all = entity => read.add(entity) && shop.rows.all(entity);
+    const directory = new CustomerDirectory().followNames(rows);
+    expect(directory.search('')).toHaveLength(people.length);
+    expect([...read]).toEqual([Customer]);
+    expect(names(directory.follow(rows).search('alder'))).toEqual([
+      'Marisol Peña',
+    ]);
+  });
+
+  test('has a new edition only after a change', () => {
+    const { shop, ids, directory } = shopWithPeople();
+    const { edition } = directory;
+    expect(directory.follow(shop.rows).edition).toBe(edition);
+    shop.save(shop.owner, deleteCustomer.with({ id: ids[4].customerId }));
+    expect(directory.follow(shop.rows).edition).toBeGreaterThan(edition);
+  });
+
   test('leaves out the erased', () => {
     const { shop, ids, directory } = shopWithPeople();
     shop.change(shop.owner, change =>

@@ -33,6 +33,8 @@ export function searchTerms(query: string): string[] {
 
 /** A shop's customers in order of name, ready to be searched at every keystroke. */
 export class CustomerDirectory {
+  /** Rises whenever a search could give another answer. */
+  edition = 0;
   private inOrder: Entry[] = [];
   /** Customers who have come, gone or changed since they were last put in order. */
   private unfiled: Customer[] = [];
@@ -43,10 +45,8 @@ export class CustomerDirectory {
 
   /** Catches up with the rows, and reworks only the customers whose own have changed. */
   follow(rows: Rows): this {
-    const isFirstTime = !this.rows;
-    this.rows = rows;
-    this.lastSearch = undefined;
-    this.unfiled = this.unfiled.concat(this.changedRows(rows, Customer));
+    const isFirstTime = !this.seen.has(Appliance);
+    this.followNames(rows);
     const belongings = [
       this.changedRows(rows, Address),
       this.changedRows(rows, Appliance),
@@ -55,6 +55,13 @@ export class CustomerDirectory {
       const entry = this.byId.get(customerId);
       if (entry) entry.text = undefined;
     }
+    return this;
+  }
+
+  /** Reads no address or appliance, which is enough to list everyone but not to search. */
+  followNames(rows: Rows): this {
+    this.rows = rows;
+    this.unfiled = this.unfiled.concat(this.changedRows(rows, Customer));
     return this;
   }
 
@@ -166,6 +173,10 @@ export class CustomerDirectory {
     this.seen.set(entity, now);
     let same = 0;
     while (same < before.length && before[same] === now[same]) same++;
+    if (same < Math.max(before.length, now.length)) {
+      this.edition++;
+      this.lastSearch = undefined;
+    }
     if (same === before.length) return now.slice(same);
     const gone = new Set(before.slice(same));
     const come = now.slice(same).filter(row => !gone.delete(row));

@@ -1,7 +1,5 @@
-const longestWaitMs = 100;
-
 /** Resolves once taps and drawing have had their turn. Safari cannot say when that is. */
-export const untilIdle = () =>
+export const untilIdle = (longestWaitMs = 100) =>
   new Promise<unknown>(resolve =>
     typeof requestIdleCallback === 'function'
       ? requestIdleCallback(resolve, { timeout: longestWaitMs })

@@ -5,6 +5,9 @@ import { StillOnDisk } from './onDisk';
 /** About 2,000 rows, which a slow phone parses between two frames. */
 const bucketsAtATime = 16;
 
+/** How long a read that nobody asked for gives way to drawing: enough for a slow phone's first screen. */
+const firstScreenMs = 500;
+
 interface Disk {
   bucketFor(entity: Entity, id: string): string;
   /** Puts the rows of these buckets in memory. */
@@ -45,7 +48,7 @@ export class LazyRows implements Rows {
   async loadRest() {
     for (const buckets of this.unread.values()) {
       while (buckets.size > 0) {
-        await untilIdle();
+        await untilIdle(firstScreenMs);
         await this.load(Array.from(buckets).slice(0, bucketsAtATime));
         if (this.failure) throw this.failure;
       }

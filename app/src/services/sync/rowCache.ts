@@ -3,6 +3,7 @@ import {
   RowSet,
   rulebook,
   type Entity,
+  type Row,
   type Rows,
   type RowsByEntity,
   type SyncPage,
@@ -34,6 +35,10 @@ function parseBucket(text: string | null | undefined): StoredBucket {
     return { rows: {} };
   }
 }
+
+/** The link by which screens look up an entity's rows, such as an address's customer. */
+const ownerField = (entity: Entity) =>
+  entity.directory ? entity.links[0]?.[0] : entity.travelsWith;
 
 const byEntityName = (keys: string[]) =>
   Object.fromEntries(groupedBy(keys, entityNameIn));
@@ -194,15 +199,20 @@ export class RowCache {
     this.buckets.versions[firstScreenKey] = this.cursor ?? '';
   }
 
+  private hold(entity: Entity, rows: readonly Row[]) {
+    for (const row of rows) this.held.put(entity, row);
+    // Starts the index now, so that it grows a bucket at a time and is not built all at once under a tap.
+    const owner = ownerField(entity);
+    if (owner) this.held.where(entity, owner, '');
+  }
+
   private async read(keys: string[]) {
     const texts = await this.storage.getMany(
       keys.map(key => this.prefix + key),
     );
     for (const key of keys) {
       const { version, rows } = parseBucket(texts[this.prefix + key]);
-      eachEntity(rows, (entity, content) =>
-        content.forEach(row => this.held.put(entity, row)),
-      );
+      eachEntity(rows, (entity, content) => this.hold(entity, content));
       if (version === this.buckets.versions[key]) continue;
       // Damaged, or two tabs wrote at the same moment. It will do until the server sends all afresh.
       this.cursor = undefined;

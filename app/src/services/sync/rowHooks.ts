@@ -9,6 +9,7 @@ import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   useSyncExternalStore,
   type DependencyList,
@@ -41,10 +42,12 @@ export const useShop = () => useRows(rows => shopOf(rows), []);
 function useClock<T>(read: (now: string) => T, everyMs: number): T {
   const { store } = useWorkspace();
   const [value, setValue] = useState(() => read(store.now()));
+  const readBy = useRef(read);
   useEffect(() => {
     const tick = () => setValue(read(store.now()));
     const timer = setInterval(tick, everyMs);
-    tick();
+    if (readBy.current !== read) tick();
+    readBy.current = read;
     return () => clearInterval(timer);
   }, [store, read, everyMs]);
   return value;

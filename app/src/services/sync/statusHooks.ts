@@ -2,6 +2,7 @@ import { valueOf, type Entity } from '@pilotlight/domain';
 import { useSyncExternalStore } from 'react';
 import { useWorkspace } from '../session/hooks';
 import type { StoreState } from './localStore';
+import { useChanges } from './useChanges';
 
 function useStoreState<T>(select: (state: StoreState) => T): T {
   const { state } = useWorkspace().store;
@@ -43,7 +44,7 @@ export function useRowSync(entity: Entity, id: string): RowSync {
   const isFailed = useStoreState(({ entries }) =>
     entries.some(({ item, refusal }) => refusal && isAbout(item.payload)),
   );
-  const isPending = useSyncExternalStore(store.view.changes.subscribe, () =>
+  const isPending = useSyncExternalStore(useChanges(), () =>
     store.view.rows.touches(entity, id),
   );
   if (isFailed) return 'failed';

@@ -6,6 +6,7 @@ import {
   type Rows,
   type RowsByEntity,
 } from '@pilotlight/domain';
+import isEqual from 'fast-deep-equal/es6';
 import { Observable } from './observable';
 import { eachEntity } from './rowCache';
 
@@ -62,7 +63,10 @@ export class View {
       );
   }
 
-  /** Makes a reader that runs `select` again only after a change to an entity that it read. */
+  /**
+   * Makes a reader that runs `select` again only after a change to an entity that it read.
+   * While the answers are equal it gives the same one, so that nothing is drawn again for it.
+   */
   watch<T>(select: (rows: Rows) => T): () => T {
     let latest: { value: T; at: number; read: Entity[] } | undefined;
     return () => {
@@ -78,12 +82,13 @@ export class View {
         read.add(entity);
         return entity;
       };
-      const value = select({
+      const fresh = select({
         find: (entity, id) => this.rows.find(noting(entity), id),
         where: (entity, field, wanted) =>
           this.rows.where(noting(entity), field, wanted),
         all: entity => this.rows.all(noting(entity)),
       });
+      const value = known && isEqual(known.value, fresh) ? known.value : fresh;
       latest = { value, at: this.changes.get().count, read: Array.from(read) };
       return value;
     };

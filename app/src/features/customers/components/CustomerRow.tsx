@@ -6,6 +6,7 @@ import {
   type Customer,
   type Rows,
 } from '@pilotlight/domain';
+import { Suspense } from 'react';
 import { useRows } from '../../../services/sync';
 import {
   Avatar,
@@ -41,10 +42,6 @@ interface Props {
 }
 
 export function CustomerRow({ customer, query, onPress }: Props) {
-  const lines = useRows(
-    rows => contactLines(rows, customer, query),
-    [customer, query],
-  );
   return (
     <ListRow
       chevron
@@ -53,11 +50,26 @@ export function CustomerRow({ customer, query, onPress }: Props) {
       trailing={customer.archived && <Badge label="Archived" />}
       onPress={onPress}
     >
-      {lines.map((line, index) => (
-        <Text key={index} variant="caption" tone="muted" numberOfLines={1}>
-          {line}
-        </Text>
-      ))}
+      <Suspense fallback={addressesOnDisk}>
+        <Contact customer={customer} query={query} />
+      </Suspense>
     </ListRow>
   );
+}
+
+const addressesOnDisk = (
+  <Text aria-hidden variant="caption" tone="muted">
+    {'…\n '}
+  </Text>
+);
+
+function Contact({ customer, query }: Props) {
+  return useRows(
+    rows => contactLines(rows, customer, query),
+    [customer, query],
+  ).map((line, index) => (
+    <Text key={index} variant="caption" tone="muted" numberOfLines={1}>
+      {line}
+    </Text>
+  ));
 }

@@ -1,7 +1,7 @@
 import { CustomerDirectory, type Person } from '@pilotlight/domain';
 import { useEffect, useMemo } from 'react';
 import { usePerson } from '../../../services/session';
-import { useRows } from '../../../services/sync';
+import { useIsLoaded, useRows } from '../../../services/sync';
 
 /** One for all screens. Held weakly, so that it goes when its person signs out. */
 const directories = new WeakMap<Person, CustomerDirectory>();
@@ -14,22 +14,28 @@ function directoryOf(person: Person) {
   return directory;
 }
 
-/** The directory, in a wrapper that is new whenever what it holds may have changed. */
-export function useDirectory() {
+/** The directory, in a wrapper that is new whenever what it holds has changed. */
+export function useDirectory({ namesOnly = false } = {}) {
   const person = usePerson();
   const current = useRows(
-    rows => ({ directory: directoryOf(person).follow(rows) }),
-    [person],
+    rows => {
+      const directory = directoryOf(person);
+      if (namesOnly) directory.followNames(rows);
+      else directory.follow(rows);
+      return { directory, edition: directory.edition };
+    },
+    [person, namesOnly],
   );
 
   // In slices between frames, so that neither opening the list nor the first keystroke waits for it.
   useEffect(() => {
+    if (namesOnly) return;
     let timer = setTimeout(function prepare() {
       if (!current.directory.prepare(customersPerSlice))
         timer = setTimeout(prepare, 0);
     }, 0);
     return () => clearTimeout(timer);
-  }, [current]);
+  }, [current, namesOnly]);
 
   return current;
 }
@@ -38,7 +44,8 @@ export function useDirectory() {
 const mostFound = 500;
 
 export function useCustomerSearch(query: string, wantsAll = false) {
-  const current = useDirectory();
+  // Just after opening, the list shows without waiting for all that a search would need.
+  const current = useDirectory({ namesOnly: !useIsLoaded() && !query.trim() });
   const most = wantsAll ? Infinity : mostFound;
   const found = useMemo(
     () => current.directory.search(query, most),

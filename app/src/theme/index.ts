@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './libraryThemes';
 export * from './metrics';
+export * from './stylesFor';
 export * from './type';

@@ -2,8 +2,9 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { field } from '../core';
 
 const international = /^\+[1-9]\d{9,14}$/;
-/** Nearly every number is typed like this, and the library takes a hundred times as long over it. */
+/** Nearly every number is typed and stored like this, and the library takes a hundred times as long over it. */
 const tenDigits = /^\(?[2-9]\d{2}\)?[ .-]?\d{3}[ .-]?\d{4}$/;
+const northAmerican = /^\+1([2-9]\d{2})(\d{3})(\d{4})$/;
 
 /** The number in E.164, or null when it could not be dialled from anywhere. */
 export function dialableNumber(typed: string): string | null {
@@ -14,6 +15,8 @@ export function dialableNumber(typed: string): string | null {
 }
 
 export function formatPhone(phone: string): string {
+  if (northAmerican.test(phone))
+    return phone.replace(northAmerican, '($1) $2-$3');
   const parsed = international.test(phone)
     ? parsePhoneNumberFromString(phone)
     : undefined;

@@ -10,14 +10,15 @@ import { Feedback, useNoSheetIsOpen } from '../../shared/components';
 import { paperTheme } from '../../theme';
 import { Crashed } from '../navigation/DeadEnds';
 
+const AppFeedback = () => useNoSheetIsOpen() && <Feedback />;
+
 export function AppShell({ children }: { children: ReactNode }) {
-  const onTop = useNoSheetIsOpen();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PaperProvider theme={paperTheme}>
         <StatusBar barStyle="dark-content" />
         <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
-        {onTop && <Feedback />}
+        <AppFeedback />
       </PaperProvider>
     </SafeAreaProvider>
   );

@@ -18,5 +18,8 @@ export function createSignal<Value>(initial: Value) {
       listeners.forEach(listener => listener());
     },
     useValue: () => useSyncExternalStore(subscribe, get),
+    /** Watches only whether something is true of the value. */
+    useWhether: (test: (current: Value) => boolean) =>
+      useSyncExternalStore(subscribe, () => test(value)),
   };
 }

@@ -7,7 +7,7 @@ import {
   payerName,
   type DocumentFilter,
 } from '@pilotlight/domain';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useOlderRecords, useRows, useToday } from '../../../services/sync';
 
 const labels: Record<DocumentFilter, string> = {
@@ -40,7 +40,6 @@ export function useDocumentList() {
   const [filter, setFilter] = useState<DocumentFilter>('all');
   const [query, setQuery] = useState('');
   const [wantsOlder, setWantsOlder] = useState(false);
-  const typed = useDeferredValue(query);
   const search = useAfterTyping(query.trim());
   const isWhole = isWholeOnDevice(filter);
 
@@ -54,14 +53,14 @@ export function useDocumentList() {
   const all = useRows(rows => newestFirst(rows.all(Document)), []);
   const documents = useRows(
     rows => {
-      const matches = documentMatcher(typed);
+      const matches = documentMatcher(query);
       return all.filter(
         document =>
           passesFilter[filter](document, today) &&
           matches(document, payerName(rows, document)),
       );
     },
-    [all, filter, typed, today],
+    [all, filter, query, today],
   );
   const options = useMemo(
     () =>

@@ -8,7 +8,7 @@ import {
   placeInLane,
   sortedBy,
 } from '@pilotlight/domain';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { useRows } from '../../../services/sync';
 
@@ -29,7 +29,6 @@ export function useJobList() {
   const [wantsAll, setWantsAll] = useState(person.role !== 'tech');
   const [label, setLabel] = useState<string>(views[0].label);
   const [query, setQuery] = useState('');
-  const searched = useDeferredValue(query);
   const view = views.find(other => other.label === label) ?? views[0];
   const showsAll = seesAll && wantsAll;
 
@@ -46,10 +45,10 @@ export function useJobList() {
   );
   const jobs = useRows(
     rows => {
-      const found = jobsMatching(rows, inScope.filter(view.holds), searched);
+      const found = jobsMatching(rows, inScope.filter(view.holds), query);
       return view.isPast ? [...found].reverse() : found;
     },
-    [inScope, view, searched],
+    [inScope, view, query],
   );
   const options = views
     .filter(
@@ -65,7 +64,7 @@ export function useJobList() {
     jobs,
     showsAll,
     isPast: view.isPast,
-    isSearching: !!searched.trim(),
+    isSearching: !!query.trim(),
     search: {
       label: 'Search jobs',
       placeholder: 'Name, street or appliance',

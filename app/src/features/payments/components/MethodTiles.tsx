@@ -3,6 +3,7 @@ import {
   paymentMethods,
   type PaymentMethod,
 } from '@pilotlight/domain';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Icon,
@@ -20,7 +21,7 @@ interface Props {
   unavailable: PaymentMethod | null;
 }
 
-export function MethodTiles({ value, onChange, unavailable }: Props) {
+export const MethodTiles = memo(({ value, onChange, unavailable }: Props) => {
   return (
     <Section title="How are they paying?">
       <Row role="radiogroup" aria-label="Method" align="stretch">
@@ -49,7 +50,7 @@ export function MethodTiles({ value, onChange, unavailable }: Props) {
       </Row>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

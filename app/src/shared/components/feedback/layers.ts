@@ -12,7 +12,9 @@ export function useLayer(): boolean {
     layers.set([...layers.get(), id]);
     return () => layers.set(layers.get().filter(layer => layer !== id));
   }, [id]);
-  return layers.useValue().at(-1) === id;
+  // One that is not counted yet is about to be the newest.
+  return layers.useWhether(open => open.at(-1) === id || !open.includes(id));
 }
 
-export const useNoSheetIsOpen = () => layers.useValue().length === 0;
+export const useNoSheetIsOpen = () =>
+  layers.useWhether(open => open.length === 0);

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { contentWidth, type ContentWidth } from '../../../theme';
+import { contentWidth, stylesFor, type ContentWidth } from '../../../theme';
 
 /** Holds content to a readable width in the middle of a wide window. */
 export function Centered({
@@ -7,13 +7,10 @@ export function Centered({
   style,
   ...rest
 }: ViewProps & { width: ContentWidth }) {
-  return (
-    <View
-      {...rest}
-      style={[styles.centered, { maxWidth: contentWidth[width] }, style]}
-    />
-  );
+  return <View {...rest} style={[styles.centered, widths[width], style]} />;
 }
+
+const widths = stylesFor(contentWidth, maxWidth => ({ maxWidth }));
 
 const styles = StyleSheet.create({
   centered: { width: '100%', alignSelf: 'center' },

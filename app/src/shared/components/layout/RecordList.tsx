@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import type { Action } from '../../hooks/useAction';
@@ -33,11 +33,15 @@ export interface RecordListProps<Item> {
   listFooter?: ReactNode;
 }
 
+/** Pixels drawn beyond those in view. Few at the top, where each key of a search draws them all again. */
+const drawnAhead = { atTop: 80, scrolled: 500 };
+
 export function RecordList<Item extends { id: string }>(
   props: RecordListProps<Item>,
 ) {
   const { items, renderItem, groupOf, loading, error, onRetry } = props;
   const { shown, showMore } = useScrolledTo(items, props.query);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   if (!items?.length) {
     return (
@@ -93,6 +97,8 @@ export function RecordList<Item extends { id: string }>(
           {props.listFooter}
         </Stack>
       }
+      drawDistance={isScrolled ? drawnAhead.scrolled : drawnAhead.atTop}
+      onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       onEndReached={showMore ?? props.onEndReached}
       // Otherwise a record added at the top lands above the visible part.
       maintainVisibleContentPosition={{ disabled: true }}

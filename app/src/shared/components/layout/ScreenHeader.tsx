@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useHardwareBack } from '../../../services/device/useHardwareBack';
 import { space } from '../../../theme';
@@ -20,58 +20,55 @@ export interface ScreenHeaderProps {
   onBack?: Action;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  actions,
-  onBack,
-}: ScreenHeaderProps) {
-  const navigation = useNavigation();
-  const { hasBack, focused, belowTopBar, indicator } = use(Frame);
-  const onBrand = use(OnBrand);
-  const large = useIsWide() || !hasBack;
-  useHardwareBack(focused ? onBack : undefined);
-  return (
-    <Row gap="xs" style={styles.header}>
-      {focused && onBrand && !belowTopBar && (
-        <StatusBar barStyle="light-content" />
-      )}
-      {(hasBack || onBack) && (
-        <View style={styles.back}>
-          <IconButton
-            icon="chevron-back"
-            label="Back"
-            onPress={onBack ?? navigation.goBack}
-          />
-        </View>
-      )}
-      <View style={styles.words}>
-        <Text
-          role="heading"
-          variant="title"
-          style={large && styles.large}
-          tone={onBrand ? 'onBrand' : 'default'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
-        {!!subtitle && (
+export const ScreenHeader = memo(
+  ({ title, subtitle, actions, onBack }: ScreenHeaderProps) => {
+    const navigation = useNavigation();
+    const { hasBack, focused, belowTopBar, indicator } = use(Frame);
+    const onBrand = use(OnBrand);
+    const large = useIsWide() || !hasBack;
+    useHardwareBack(focused ? onBack : undefined);
+    return (
+      <Row gap="xs" style={styles.header}>
+        {focused && onBrand && !belowTopBar && (
+          <StatusBar barStyle="light-content" />
+        )}
+        {(hasBack || onBack) && (
+          <View style={styles.back}>
+            <IconButton
+              icon="chevron-back"
+              label="Back"
+              onPress={onBack ?? navigation.goBack}
+            />
+          </View>
+        )}
+        <View style={styles.words}>
           <Text
-            variant="caption"
-            tone={onBrand ? 'onBrandMuted' : 'muted'}
-            numberOfLines={1}
+            role="heading"
+            variant="title"
+            style={large && styles.large}
+            tone={onBrand ? 'onBrand' : 'default'}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
-            {subtitle}
+            {title}
           </Text>
-        )}
-      </View>
-      {indicator}
-      {actions}
-    </Row>
-  );
-}
+          {!!subtitle && (
+            <Text
+              variant="caption"
+              tone={onBrand ? 'onBrandMuted' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {indicator}
+        {actions}
+      </Row>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   header: {

@@ -16,7 +16,8 @@ import { Scrim } from './Scrim';
 import { SheetHeader, type SheetContent } from './SheetHeader';
 
 // It brings the gesture and animation libraries, which most screens never need.
-const SlidingSheet = loadable(() => import('./SlidingSheet'));
+export const loadSlidingSheet = () => import('./SlidingSheet');
+const SlidingSheet = loadable(loadSlidingSheet);
 
 export interface SheetProps extends SheetContent {
   /** Leave out when the sheet is only rendered while it is open. */

@@ -1,11 +1,11 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { space, type Space } from '../../../theme';
+import { space, stylesFor, type Space } from '../../../theme';
 
 interface Props extends ViewProps {
   gap?: Space;
   padding?: Space;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
   justify?: ViewStyle['justifyContent'];
   /** Takes the free room of its parent. */
   grow?: boolean;
@@ -21,13 +21,19 @@ export function Stack({
   style,
   ...rest
 }: Props) {
-  const layout = {
-    gap: space[gap],
-    padding: padding && space[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...rest} style={[layout, grow && styles.grow, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        gaps[gap],
+        padding && paddings[padding],
+        align && alignments[align],
+        justify && { justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
 }
 
 /** Children side by side. */
@@ -68,6 +74,17 @@ export function Columns({
     </Row>
   );
 }
+
+export const gaps = stylesFor(space, gap => ({ gap }));
+const paddings = stylesFor(space, padding => ({ padding }));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

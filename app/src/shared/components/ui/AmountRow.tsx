@@ -1,4 +1,5 @@
 import { formatMoney } from '@pilotlight/domain';
+import { memo } from 'react';
 import { Row } from '../layout/Stack';
 import { Text, type Ink } from './Text';
 
@@ -10,7 +11,7 @@ interface Props {
   tone?: Ink;
 }
 
-export function AmountRow({ label, cents, total, tone }: Props) {
+export const AmountRow = memo(({ label, cents, total, tone }: Props) => {
   const variant = total ? 'heading' : 'body';
   const amount = formatMoney(cents);
   return (
@@ -23,4 +24,4 @@ export function AmountRow({ label, cents, total, tone }: Props) {
       </Text>
     </Row>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, type Tone } from '../../../theme';
 import { Text } from './Text';
@@ -17,26 +18,28 @@ function initialsOf(name: string): string {
   return (first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
-  const { tint, dark } = colors[toneOf(name)];
-  return (
-    <View
-      aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: tint },
-      ]}
-    >
-      <Text
-        variant="strong"
-        allowFontScaling={false}
-        style={{ color: dark, fontSize: size * 0.38, lineHeight: size / 2 }}
+export const Avatar = memo(
+  ({ name, size = 40 }: { name: string; size?: number }) => {
+    const { tint, dark } = colors[toneOf(name)];
+    return (
+      <View
+        aria-hidden
+        style={[
+          styles.avatar,
+          { width: size, height: size, backgroundColor: tint },
+        ]}
       >
-        {initialsOf(name)}
-      </Text>
-    </View>
-  );
-}
+        <Text
+          variant="strong"
+          allowFontScaling={false}
+          style={{ color: dark, fontSize: size * 0.38, lineHeight: size / 2 }}
+        >
+          {initialsOf(name)}
+        </Text>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   avatar: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, type Tone } from '../../../theme';
 import { Icon, type IconName } from './Icon';
@@ -11,25 +12,27 @@ export interface BadgeProps {
   solid?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, solid }: BadgeProps) {
-  const shades = colors[tone];
-  const color = solid ? colors.onBrand : shades.dark;
-  const backgroundColor = solid ? shades.solid : shades.tint;
-  return (
-    <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={13} color={color} />}
-        <Text
-          variant="label"
-          numberOfLines={1}
-          style={[styles.text, { color }]}
-        >
-          {label}
-        </Text>
+export const Badge = memo(
+  ({ label, tone = 'neutral', icon, solid }: BadgeProps) => {
+    const shades = colors[tone];
+    const color = solid ? colors.onBrand : shades.dark;
+    const backgroundColor = solid ? shades.solid : shades.tint;
+    return (
+      <View style={styles.hug}>
+        <View style={[styles.badge, { backgroundColor }]}>
+          {icon && <Icon name={icon} size={13} color={color} />}
+          <Text
+            variant="label"
+            numberOfLines={1}
+            style={[styles.text, { color }]}
+          >
+            {label}
+          </Text>
+        </View>
       </View>
-    </View>
-  );
-}
+    );
+  },
+);
 
 /** How many things wait. Draws nothing for none. */
 export function CountBadge({

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radius, space, touchTarget } from '../../../theme';
+import { colors, radius, space, stylesFor, touchTarget } from '../../../theme';
 import { useAction, type Action } from '../../hooks/useAction';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -14,6 +14,10 @@ const looks = {
   danger: { fill: danger.solid, active: danger.dark, ink: onBrand },
   quietDanger: { fill: 'transparent', active: danger.tint, ink: danger.solid },
 };
+
+const filled = stylesFor(looks, look => ({ backgroundColor: look.fill }));
+const activated = stylesFor(looks, look => ({ backgroundColor: look.active }));
+const inked = stylesFor(looks, look => ({ color: look.ink }));
 
 export interface ButtonProps {
   label: string;
@@ -44,7 +48,7 @@ export function Button({
 }: ButtonProps) {
   const action = useAction(busyElsewhere ? undefined : onPress);
   const busy = busyElsewhere || action.busy;
-  const { fill, active, ink } = looks[variant];
+  const { ink } = looks[variant];
   return (
     <Touchable
       onPress={action.run}
@@ -55,16 +59,16 @@ export function Button({
         styles.button,
         compact && styles.compact,
         grow && styles.grow,
-        { backgroundColor: fill },
+        filled[variant],
       ]}
-      activeStyle={{ backgroundColor: active }}
+      activeStyle={activated[variant]}
     >
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} size={compact ? 18 : 20} />
       )}
-      <Text variant="strong" align="center" style={{ color: ink }}>
+      <Text variant="strong" align="center" style={inked[variant]}>
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,14 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  memo,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, shadow, space, type Space } from '../../../theme';
 import type { Action } from '../../hooks/useAction';
+import { gaps } from '../layout/Stack';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -17,7 +24,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Divider = () => <View style={styles.divider} />;
+export const Divider = memo(() => <View style={styles.divider} />);
 
 const divided = (children: ReactNode) =>
   Children.toArray(children).map((child, index) => (
@@ -41,7 +48,7 @@ export function Card({
     children: rows ? divided(children) : children,
     style: [
       styles.card,
-      rows ? styles.rows : { padding: space.lg, gap: space[gap] },
+      rows ? styles.rows : [styles.padded, gaps[gap]],
       selected && styles.selected,
       style,
     ],
@@ -63,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     ...shadow.card,
   },
+  padded: { padding: space.lg },
   rows: { overflow: 'hidden' },
   active: { boxShadow: `0 0 0 1px ${colors.outline}` },
   selected: { boxShadow: `0 0 0 2px ${colors.brand.solid}` },

@@ -2,6 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { inkColor, type Ink } from './Text';
 
 export type IconName = IoniconsIconName;
@@ -15,15 +16,17 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'muted', color, label }: Props) {
-  return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={color ?? inkColor(tone)}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}
-    />
-  );
-}
+export const Icon = memo(
+  ({ name, size = 20, tone = 'muted', color, label }: Props) => {
+    return (
+      <Ionicons
+        name={name}
+        size={size}
+        color={color ?? inkColor(tone)}
+        role={label ? 'img' : undefined}
+        aria-label={label}
+        aria-hidden={!label}
+      />
+    );
+  },
+);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, type Tone } from '../../../theme';
 import { Icon, type IconName } from './Icon';
@@ -9,19 +10,21 @@ interface Props {
   round?: boolean;
 }
 
-export function IconTile({ icon, tone = 'brand', size = 40, round }: Props) {
-  return (
-    <View
-      style={[
-        styles.tile,
-        round && styles.round,
-        { width: size, height: size, backgroundColor: colors[tone].tint },
-      ]}
-    >
-      <Icon name={icon} tone={tone} size={Math.round(size / 2)} />
-    </View>
-  );
-}
+export const IconTile = memo(
+  ({ icon, tone = 'brand', size = 40, round }: Props) => {
+    return (
+      <View
+        style={[
+          styles.tile,
+          round && styles.round,
+          { width: size, height: size, backgroundColor: colors[tone].tint },
+        ]}
+      >
+        <Icon name={icon} tone={tone} size={Math.round(size / 2)} />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fontFamily, radius, space, touchTarget } from '../../../theme';
 import { Icon } from './Icon';
@@ -12,6 +13,7 @@ export interface SearchBoxProps {
   autoFocus?: boolean;
 }
 
+/** A key shows at once. What it finds follows, and gives way to the next key. */
 export function SearchBox({
   label,
   value,
@@ -19,13 +21,20 @@ export function SearchBox({
   placeholder = label,
   autoFocus,
 }: SearchBoxProps) {
+  const [text, showText] = useOptimistic(value);
+  const change = (typed: string) =>
+    startTransition(() => {
+      showText(typed);
+      onChange(typed);
+    });
+
   return (
     <View style={styles.box}>
       <TextInput
         role="searchbox"
         aria-label={label}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={change}
         placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
         autoFocus={autoFocus}
@@ -38,13 +47,13 @@ export function SearchBox({
       <View style={styles.glass}>
         <Icon name="search" size={18} />
       </View>
-      {value !== '' && (
+      {text !== '' && (
         <View style={styles.clear}>
           <IconButton
             icon="close-circle"
             label="Clear search"
             tone="neutral"
-            onPress={() => onChange('')}
+            onPress={() => change('')}
           />
         </View>
       )}

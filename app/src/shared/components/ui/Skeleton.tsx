@@ -1,30 +1,12 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../theme';
 import { Card } from './Card';
+import { Pulse } from './Pulse';
 
 /** Grey cards that hold the place of records on their way. */
 export function Skeleton({ rows = 4 }: { rows?: number }) {
-  const [opacity] = useState(() => new Animated.Value(0.4));
-
-  useEffect(() => {
-    const fadeTo = (toValue: number) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: 700,
-        useNativeDriver: Platform.OS !== 'web',
-      });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(1), fadeTo(0.4)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-
   return (
-    <Animated.View
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.list, { opacity }]}
-    >
+    <Pulse role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: rows }, (_, row) => (
         <Card key={row} style={styles.card}>
           <View style={styles.tile} />
@@ -34,7 +16,7 @@ export function Skeleton({ rows = 4 }: { rows?: number }) {
           </View>
         </Card>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 

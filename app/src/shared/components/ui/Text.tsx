@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { colors, type, type Tone, type TypeVariant } from '../../../theme';
+import {
+  colors,
+  stylesFor,
+  type,
+  type Tone,
+  type TypeVariant,
+} from '../../../theme';
 
 const inks = {
   default: colors.text,
@@ -33,35 +40,42 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
-export function Text({
-  variant = 'body',
-  tone = 'default',
-  align,
-  numeric,
-  grow,
-  style,
-  ...rest
-}: TextProps) {
-  return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      {...rest}
-      style={[
-        styles.text,
-        variants[variant],
-        { color: inks[tone], textAlign: align },
-        numeric && styles.numeric,
-        grow && styles.grow,
-        style,
-      ]}
-    />
-  );
-}
+export const Text = memo(
+  ({
+    variant = 'body',
+    tone = 'default',
+    align,
+    numeric,
+    grow,
+    style,
+    ...rest
+  }: TextProps) => {
+    return (
+      <NativeText
+        maxFontSizeMultiplier={2}
+        {...rest}
+        style={[
+          styles.text,
+          variants[variant],
+          inked[tone],
+          align && styles[align],
+          numeric && styles.numeric,
+          grow && styles.grow,
+          style,
+        ]}
+      />
+    );
+  },
+);
 
 const variants = StyleSheet.create(type);
+const inked = stylesFor(inks, color => ({ color }));
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
   grow: { flex: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

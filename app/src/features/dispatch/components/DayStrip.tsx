@@ -9,11 +9,13 @@ import {
 import {
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ScrollViewProps,
 } from 'react-native';
 import { DateTimeInput } from '../../../services/device/DateTimeInput';
 import { Icon, Row, Text } from '../../../shared/components';
+import { useIsDrawn } from '../../../shared/hooks/useIsDrawn';
 import { colors, radius, touchTarget } from '../../../theme';
 import { DayTile, dayTileWidth, type DayTileProps } from './DayTile';
 
@@ -49,6 +51,10 @@ export function DayStrip({
   const index = daysBetween(first, date);
   if ((index < 0 || index >= daysShown) && anchor !== date) setAnchor(date);
 
+  const isDrawn = useIsDrawn();
+  const inWindow = Math.ceil(useWindowDimensions().width / dayTileWidth);
+  const count = isDrawn ? daysShown : Math.min(daysShown, index + inWindow);
+
   const isPlaced = useRef(false);
   useEffect(() => {
     if (width === 0) return;
@@ -72,7 +78,7 @@ export function DayStrip({
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
         <View role="radiogroup" aria-label="Day" style={styles.days}>
-          {daysFrom(first, daysShown).map(day => (
+          {daysFrom(first, count).map(day => (
             <Tile
               key={day}
               date={day}

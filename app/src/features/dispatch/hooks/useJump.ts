@@ -24,5 +24,7 @@ export function useJump() {
   const mark = (key: string) => (view: View | null) => {
     marks.set(key, view);
   };
-  return { scroller, mark, jumpTo };
+  const scrolledTo = () =>
+    scroller.current?.getNativeScrollRef()?.scrollTop ?? 0;
+  return { scroller, mark, jumpTo, scrolledTo };
 }

@@ -18,6 +18,6 @@ const DroppableDay = memo((props: DayTileProps) => {
   return <DayTile {...props} ref={ref} aimedAt={aimedAt} />;
 });
 
-export const BoardDays = (props: DayStripProps) => (
+export const BoardDays = memo((props: DayStripProps) => (
   <DayStrip {...props} Tile={DroppableDay} Scroller={DragScrollView} />
-);
+));

@@ -68,6 +68,8 @@ export function JobPanel({ job, onClose }: { job: Job; onClose: () => void }) {
   const movable = canDispatch && !isFinished(job);
   const moveLabel = awaitsRebooking(job) ? 'Book the next visit' : 'Move to…';
 
+  if (task === 'move')
+    return <MoveJobSheet job={job} title={moveLabel} onClose={onClose} />;
   return (
     <Sheet
       title={name}
@@ -134,9 +136,6 @@ export function JobPanel({ job, onClose }: { job: Job; onClose: () => void }) {
           />
         )}
       </Row>
-      {task === 'move' && (
-        <MoveJobSheet job={job} title={moveLabel} onClose={onClose} />
-      )}
       {task === 'helpers' && (
         <HelpersSheet job={job} onClose={() => setTask(undefined)} />
       )}

@@ -24,6 +24,7 @@ import { backgroundWork, mayOpen, screenNamed, screens } from './screens';
 import { homeRoute, isTabOf, menuOf, tabsOf } from './tabs';
 import { TopBar } from './TopBar';
 import { Visitor } from './Visitor';
+import { WarmUp } from './WarmUp';
 
 const Stack = createNativeStackNavigator();
 const AlreadySignedIn = loadable(() => import('./AlreadySignedIn'));
@@ -107,6 +108,7 @@ export function RootStack({ person, ignoreAddress, justSignedIn }: Props) {
               <Stack.Screen name={notFoundRoute} component={NotFound} />
             </Stack.Navigator>
             {person && <BackgroundWork />}
+            {person && <WarmUp />}
           </Menu>
         </Openable>
       </Visitor>

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as breathe } from 'node:timers/promises';
 import {
   contentColumns,
   palette,
@@ -68,11 +69,11 @@ class Layout {
     this.pen = new Pen(pdf);
   }
 
-  draw() {
+  async draw() {
     this.letterhead();
     this.headline();
     this.particulars();
-    this.lines();
+    await this.lines();
     this.sums();
     this.remarks();
     this.pageNumbers();
@@ -136,9 +137,10 @@ class Layout {
     pdf.y += 20;
   }
 
-  private lines() {
+  /** Hundreds of lines take seconds, so other requests get a turn after each. */
+  private async lines() {
     const { pdf, pen } = this;
-    this.content.lines.forEach((line, index) => {
+    for (const [index, line] of this.content.lines.entries()) {
       const cells = lineCells(line);
       const isNewPage = this.makeRoom(
         pen.heightOf(cells) + (index === 0 ? 30 : 10),
@@ -149,7 +151,8 @@ class Layout {
       }
       pen.row(cells, pdf.y + 6);
       this.rule(left, palette.line);
-    });
+      await breathe();
+    }
   }
 
   private sums() {
@@ -210,7 +213,7 @@ class Layout {
   }
 }
 
-export function drawPdf(content: DocumentContent): Promise<Buffer> {
+export async function drawPdf(content: DocumentContent): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'LETTER',
     margins: { top: left, left, right: left, bottom: 792 - bottom },
@@ -222,7 +225,7 @@ export function drawPdf(content: DocumentContent): Promise<Buffer> {
       Creator: productName,
     },
   });
-  new Layout(pdf, content).draw();
+  await new Layout(pdf, content).draw();
   pdf.end();
   return buffer(pdf);
 }

@@ -42,6 +42,9 @@ const lineGap = 2.5;
 const spaceInRightToLeft =
   /(?<=[\p{scx=Hebrew}\p{scx=Arabic}]) (?=[\p{scx=Hebrew}\p{scx=Arabic}])/gu;
 
+/** Wider than the page. The time that PDFKit takes to wrap a word grows as the square of its length. */
+const endlessWord = /[^ \n]{100}(?=[^ \n\p{M}])/gu;
+
 /** Measures and writes all of a PDF's text, so that none of it can vanish unnoticed. */
 export class Pen {
   hasMissingCharacters = false;
@@ -86,6 +89,7 @@ export class Pen {
       .replace(/[\r\p{Default_Ignorable_Code_Point}]/gu, '')
       .replace(/[^\S\n]/g, ' ')
       .replace(spaceInRightToLeft, '\u00A0')
+      .replace(endlessWord, '$&\n')
       .replace(/[^\n -~]/gu, character => {
         if (face.codePoints.has(character.codePointAt(0) ?? 0))
           return character;

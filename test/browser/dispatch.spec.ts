@@ -1,4 +1,11 @@
-import { addDays, DayOff, editJob, formatDate } from '@pilotlight/domain';
+import {
+  addDays,
+  DayOff,
+  daysFrom,
+  editJob,
+  formatDate,
+  formatDay,
+} from '@pilotlight/domain';
 import {
   button,
   choose,
@@ -120,7 +127,8 @@ test(
     await fill(page, { 'Last day': addDays(date, 1) });
     await choose(page, 'AM only');
     await press(page, 'Save time off');
-    await expect(button(page, /^Remove Mon.* to Tue/)).toBeVisible();
+    const days = daysFrom(date, 2).map(day => formatDay(day, shop.today));
+    await expect(button(page, `Remove ${days.join(' to ')}`)).toBeVisible();
     await page.keyboard.press('Escape');
     await expect(
       jobCard(tray(page, 'Needs cover'), 'Marisol Peña'),

@@ -48,7 +48,7 @@ test('an owner adds a technician on the spot, and sets their pay', async ({
   await press(page, /No rate set/);
   await fill(dialog(page), { 'Hourly rate': '28.50' });
   await press(dialog(page), 'Save');
-  await expect(text(page, '$28.50 an hour')).toBeVisible();
+  await expect(button(page, /^\$28\.50 an hour/)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Cannot see' })).toContainText(
     'What parts cost the shop',
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Touchable } from '../../../shared/components';
+import { useHasLasted } from '../../../shared/hooks/useHasLasted';
 import { touchTarget } from '../../../theme';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 
@@ -11,16 +11,7 @@ const slowAfterMs = 2000;
 export function SyncIndicator() {
   const navigation = useNavigation();
   const { brief, tone, icon, passing } = useSyncSummary();
-  const [slow, setSlow] = useState(false);
-
-  useEffect(() => {
-    if (!passing) return;
-    const timer = setTimeout(() => setSlow(true), slowAfterMs);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [passing]);
+  const slow = useHasLasted(!!passing, slowAfterMs);
 
   if (!brief || (passing && !slow)) return null;
   return (

@@ -1,6 +1,7 @@
 import { startTransition, useOptimistic } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { colors, fontFamily, radius, space, touchTarget } from '../../../theme';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -13,6 +14,8 @@ export interface SearchBoxProps {
   autoFocus?: boolean;
 }
 
+const slowAfterMs = 300;
+
 /** A key shows at once. What it finds follows, and gives way to the next key. */
 export function SearchBox({
   label,
@@ -22,6 +25,7 @@ export function SearchBox({
   autoFocus,
 }: SearchBoxProps) {
   const [text, showText] = useOptimistic(value);
+  const isBehind = useHasLasted(text !== value, slowAfterMs);
   const change = (typed: string) =>
     startTransition(() => {
       showText(typed);
@@ -45,7 +49,11 @@ export function SearchBox({
         style={styles.input}
       />
       <View style={styles.glass}>
-        <Icon name="search" size={18} />
+        {isBehind ? (
+          <ActivityIndicator aria-label="Searching" color={colors.textMuted} />
+        ) : (
+          <Icon name="search" size={18} />
+        )}
       </View>
       {text !== '' && (
         <View style={styles.clear}>

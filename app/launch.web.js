@@ -11,6 +11,8 @@ export function launch(initialProps = {}) {
     display: 'block',
   });
   document.fonts.add(icons);
+  // Now, or the first screen is laid out once without its icons and again with them.
+  icons.load().catch(() => {});
 
   AppRegistry.registerComponent(app.name, () => App);
   AppRegistry.runApplication(app.name, {

@@ -50,25 +50,31 @@ export function useDocumentList() {
       : null,
   );
 
-  const all = useRows(rows => newestFirst(rows.all(Document)), []);
-  const documents = useRows(
-    rows => {
-      const matches = documentMatcher(query);
-      return all.filter(
-        document =>
-          passesFilter[filter](document, today) &&
-          matches(document, payerName(rows, document)),
-      );
-    },
-    [all, filter, query, today],
+  const all = useRows(
+    rows =>
+      newestFirst(rows.all(Document)).map(document => ({
+        document,
+        payer: payerName(rows, document),
+      })),
+    [],
   );
+  const documents = useMemo(() => {
+    const matches = documentMatcher(query);
+    return all
+      .filter(
+        ({ document, payer }) =>
+          passesFilter[filter](document, today) && matches(document, payer),
+      )
+      .map(({ document }) => document);
+  }, [all, filter, query, today]);
   const options = useMemo(
     () =>
       documentFilters.map(value => ({
         value,
         label: labels[value],
         count: isWholeOnDevice(value)
-          ? all.filter(document => passesFilter[value](document, today)).length
+          ? all.filter(({ document }) => passesFilter[value](document, today))
+              .length
           : undefined,
       })),
     [all, today],

@@ -4,7 +4,7 @@ import {
   mayWorkOn,
   type Job,
 } from '@pilotlight/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { usePerson } from '../../../services/session';
 import { useRows, useShop, useToday } from '../../../services/sync';
 import {
@@ -80,21 +80,47 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
       <JobSuggestions job={job} />
       <Columns minWidth={360} gap="xl">
         <Stack gap="lg">
-          <JobSummary job={job} onOpen={setSheet} />
-          <JobSite job={job} facts={facts} />
-          <JobAppliance job={job} appliance={facts.appliance} />
-          <PastVisits job={job} isWhole={hasWholeHistory} />
+          <Particulars
+            job={job}
+            facts={facts}
+            hasWholeHistory={hasWholeHistory}
+            onOpen={setSheet}
+          />
         </Stack>
         <Stack gap="lg">
           <JobNotes job={job} note={note} />
-          <JobPhotos job={job} />
-          <JobParts job={job} />
-          <JobDocuments job={job} />
-          <JobClaims jobId={job.id} />
-          <HistoryLink recordId={job.id} />
+          <Attached job={job} />
         </Stack>
       </Columns>
       <JobSheets job={job} steps={steps} sheet={sheet} onChange={setSheet} />
     </Screen>
   );
 }
+
+interface ParticularsProps extends Pick<Props, 'job' | 'hasWholeHistory'> {
+  facts: ReturnType<typeof jobFacts>;
+  onOpen: (sheet: JobSheet) => void;
+}
+
+// Memoized, because the note's form and every sheet draw the screen again.
+
+const Particulars = memo(
+  ({ job, facts, hasWholeHistory, onOpen }: ParticularsProps) => (
+    <>
+      <JobSummary job={job} onOpen={onOpen} />
+      <JobSite job={job} facts={facts} />
+      <JobAppliance job={job} appliance={facts.appliance} />
+      <PastVisits job={job} isWhole={hasWholeHistory} />
+    </>
+  ),
+);
+
+const Attached = memo(({ job }: Pick<Props, 'job'>) => (
+  <>
+    <JobPhotos job={job} />
+    <JobParts job={job} />
+    <JobDocuments job={job} />
+    <JobClaims jobId={job.id} />
+    <HistoryLink recordId={job.id} />
+  </>
+));

@@ -23,7 +23,8 @@ export const decimalHours = (ms: number) => Number((ms / msPerHour).toFixed(4));
 export const multiplierPct = ({ multiplier }: OvertimeTerms) =>
   BigInt(Math.round(multiplier * 100));
 
-const isExempt = (pay: Pay) => pay.payType !== 'hourly' && pay.overtimeExempt;
+export const isExempt = (pay: Pay) =>
+  pay.payType !== 'hourly' && pay.overtimeExempt;
 
 const limitMs = (limit: number | null) =>
   limit === null ? Infinity : Math.round(limit * msPerHour);

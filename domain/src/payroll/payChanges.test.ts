@@ -8,7 +8,7 @@ import {
 } from '../../../test/support/shifts';
 import { ShopInMemory } from '../../../test/support/shopInMemory';
 import { closePayPeriod, lacksRate, previewPayroll } from '.';
-import { editWage } from '../people';
+import { editPerson, editWage } from '../people';
 
 const week = { from: '2027-01-03', to: '2027-01-09' };
 const nextWeek = { from: '2027-01-10', to: '2027-01-16' };
@@ -87,6 +87,12 @@ describe('a salaried newcomer', () => {
     expect(shop.line().grossCents).toBe(40_000);
   });
 
+  it('is flagged for a first Saturday, which is no weekday', () => {
+    const shop = new Employer({ ...salary, payStartsOn: week.to });
+    shop.work([0, 0, 0, 0, 0, 8]);
+    expect(lacksRate(shop.line())).toBe(true);
+  });
+
   it('is flagged for hours worked before the pay starts', () => {
     const shop = new Employer({ ...salary, payStartsOn: wednesday });
     shop.work([0, 0, 8]);
@@ -96,7 +102,39 @@ describe('a salaried newcomer', () => {
   });
 });
 
+describe('a salaried person who is deactivated on a Thursday', () => {
+  it.each([
+    ['never clocks in', false, [], 80_000],
+    ['is exempt and clocked in only on Monday', true, [8], 80_000],
+    ['clocks in and last did on Monday', false, [8], 20_000],
+  ])(
+    'and %s keeps the salary still due',
+    (_, overtimeExempt, shifts, grossCents) => {
+      const shop = new Employer({ ...salary, overtimeExempt });
+      shop.now = inChicago(thursday, '20:00');
+      shop.work(shifts);
+      shop.save(
+        shop.owner,
+        editPerson.with({ id: shop.tech.id, active: false }),
+      );
+      expect(
+        shop.line({ from: '2026-12-27', to: '2027-01-02' }).grossCents,
+      ).toBe(100_000);
+      expect(shop.line().grossCents).toBe(grossCents);
+      expect(shop.line(nextWeek)).toBeUndefined();
+    },
+  );
+});
+
 describe('a raise', () => {
+  it('is not brought forward by another change with an earlier day', () => {
+    const shop = new Employer({ hourlyRateCents: 2000 });
+    shop.work([8, 8, 8]);
+    shop.setPay(nextWeek.from, { hourlyRateCents: 3000 });
+    shop.setPay(tuesday, { earnsCommission: true });
+    expect(shop.line().grossCents).toBe(48_000);
+  });
+
   it('pays each day at its own rate, and counts overtime over the whole week', () => {
     const shop = new Employer({ hourlyRateCents: 2000 });
     shop.work([9, 9, 9, 9, 9]);

@@ -30,9 +30,10 @@ export const grossPayOf = (lines: readonly PayLine[]) =>
   sumOf(lines, line => line.grossCents);
 
 /** Whether some of the person's hours earn nothing. */
-export const lacksRate = ({ regularHours, earnings }: PayLine) =>
+export const lacksRate = ({ regularHours, regularCents, earnings }: PayLine) =>
   regularHours > 0 &&
-  earnings.some(({ kind, cents }) => kind === 'regular' && cents === 0);
+  (regularCents === 0 ||
+    earnings.some(({ kind, cents }) => kind === 'regular' && cents === 0));
 
 function payLine(
   user: User,

@@ -1,5 +1,5 @@
 import { centsIn, divideRounded, formatMoney, shareOf } from '../amounts';
-import { sumOf } from '../core';
+import { sumOf, type Rows } from '../core';
 import {
   addDays,
   formatPeriod,
@@ -11,13 +11,20 @@ import { User, type Pay, type Wage } from '../people';
 import { longestShiftDays, shiftsBetween } from '../time';
 import { countOf } from '../words';
 import type { PayCalendar } from './calendar';
-import { decimalHours, hoursIn, multiplierPct, type Hours } from './hours';
+import {
+  decimalHours,
+  hoursIn,
+  isExempt,
+  multiplierPct,
+  type Hours,
+} from './hours';
 import type { OvertimeTerms } from './overtimeRule';
 import { paySpansOf, type PaySpan } from './paySpans';
 import { salaryFor, weekdaysIn, weeksInYear } from './periods';
 import { PayPosting, type Earning, type Posting, type Reckoning } from './run';
 
 const salariedWeekHours = 40;
+const longestAbsenceDays = 31;
 
 /** A salary already covers the regular hours. */
 function payForHours(
@@ -49,18 +56,33 @@ const hoursPosting = (
   cents,
 });
 
-/** Someone who has left is paid up to their last shift. */
-function salaryIn(
-  { rows, terms }: PayCalendar,
+/** Someone who has left is paid up to their last shift or, if they need not or do not clock in, until they were deactivated. */
+function lastDayOfSalary(
+  rows: Rows,
   { from, to, pay }: PaySpan,
   userId: string,
 ) {
-  const lastDay = rows.find(User, userId)?.active
-    ? to
-    : shiftsBetween(rows, from, addDays(to, 31))
-        .filter(shift => shift.userId === userId)
-        .at(-1)?.day;
-  if (!lastDay) return undefined;
+  const user = rows.find(User, userId);
+  if (user?.active) return to;
+  if (user?.deactivatedOn && isExempt(pay)) return user.deactivatedOn;
+  const lastShift = shiftsBetween(
+    rows,
+    addDays(from, -longestAbsenceDays),
+    addDays(to, longestAbsenceDays),
+  )
+    .filter(shift => shift.userId === userId)
+    .at(-1);
+  return lastShift?.day ?? user?.deactivatedOn;
+}
+
+function salaryIn(
+  { rows, terms }: PayCalendar,
+  whole: PaySpan,
+  userId: string,
+) {
+  const { from, to, pay } = whole;
+  const lastDay = lastDayOfSalary(rows, whole, userId);
+  if (!lastDay || lastDay < from) return undefined;
   const span = { from, to: lastDay < to ? lastDay : to };
   const weekdays = weekdaysIn(span).length;
   return (

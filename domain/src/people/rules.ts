@@ -17,7 +17,7 @@ import {
   invalid,
   type Change,
 } from '../core';
-import { shopOf } from '../shop';
+import { shopDay, shopOf } from '../shop';
 import { User, userFields } from './user';
 import { Wage, wageFields, withPay } from './wage';
 
@@ -65,6 +65,7 @@ export function addPerson(
     capacityAM: input.capacityAM ?? capacity,
     capacityPM: input.capacityPM ?? capacity,
     active: input.active ?? true,
+    deactivatedOn: null,
     accessVersion: 1,
     revokedAt: {},
   });
@@ -106,6 +107,9 @@ export const editPerson = defineRule({
     change.patch(User, id, {
       accessVersion: before.accessVersion + 1,
       revokedAt,
+      ...(after.active !== before.active && {
+        deactivatedOn: after.active ? null : shopDay(change, change.at),
+      }),
     });
   },
 });

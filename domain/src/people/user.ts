@@ -23,6 +23,7 @@ export const User = defineEntity({
     ...userFields,
     /** Null once the person has deleted their account. */
     email: field.email.nullable(),
+    deactivatedOn: field.day.nullable(),
     /** Tokens that carry an older version are refused. */
     accessVersion: z.int(),
     /** When each permission was last taken away, for work that was done before and arrives after. */

@@ -52,10 +52,13 @@ export type Wage = RowOf<typeof Wage>;
 
 export const payHistoryOf = (wage: Wage): Pay[] => [...wage.earlierPay, wage];
 
-export const payOn = (wage: Wage, day: string): Pay =>
+const payBegunBy = (wage: Wage, day: string) =>
   payHistoryOf(wage)
     .filter(pay => (pay.payStartsOn ?? '') <= day)
-    .at(-1) ?? noPay;
+    .at(-1);
+
+export const payOn = (wage: Wage, day: string): Pay =>
+  payBegunBy(wage, day) ?? noPay;
 
 /**
  * Terms with a day replace all pay from that day on. Terms alone correct the latest pay, and a
@@ -69,9 +72,14 @@ export function withPay(wage: Wage, change: Partial<Pay>): Wage {
   const earlierPay = (given.length > 0 ? payHistoryOf(wage) : wage.earlierPay)
     .filter(pay => (pay.payStartsOn ?? '') < (payStartsOn ?? ''))
     .map(pay => wageForm.parse(pay));
+  // Terms that are not given stay as they were on that day, so that a later raise is not brought forward.
+  const kept =
+    given.length > 0 && payStartsOn
+      ? (payBegunBy(wage, payStartsOn) ?? wage.earlierPay[0] ?? wage)
+      : wage;
   return {
     id: wage.id,
-    ...wageForm.parse({ ...wage, ...Object.fromEntries(given), payStartsOn }),
+    ...wageForm.parse({ ...kept, ...Object.fromEntries(given), payStartsOn }),
     earlierPay,
   };
 }

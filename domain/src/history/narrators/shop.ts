@@ -59,7 +59,13 @@ export const shopNarrators: Narrator[] = [
       if (after.role) return `changed ${name}’s role`;
       return `changed ${name}’s ${after.permissions ? 'permissions' : 'details'}`;
     },
-    untold: ['permissions', 'active', 'accessVersion', 'revokedAt'],
+    untold: [
+      'permissions',
+      'active',
+      'deactivatedOn',
+      'accessVersion',
+      'revokedAt',
+    ],
     essentials: ['role'],
     labels: { capacityAM: 'AM capacity', capacityPM: 'PM capacity' },
     spell: ({ role }) => ({ role: role && roleLabels[role] }),

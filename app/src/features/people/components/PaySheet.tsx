@@ -1,6 +1,7 @@
 import {
   addDays,
   editWage,
+  formatDate,
   formatRate,
   isPresent,
   lastPaidDay,
@@ -30,9 +31,13 @@ const payOptions = optionsOf(payTypes, payTypeLabels);
 
 function whatCameBefore(wage: Wage, day: string) {
   const pay = payOn(wage, addDays(day, -1));
-  return rateCentsOf(pay) > 0
-    ? `The days before stay at ${formatRate(pay)}.`
-    : 'Nothing is paid for the days before. For someone new, choose their first day of work.';
+  const before =
+    rateCentsOf(pay) > 0
+      ? `The days before stay at ${formatRate(pay)}.`
+      : 'Nothing is paid for the days before. For someone new, choose their first day of work.';
+  return wage.payStartsOn && wage.payStartsOn > day
+    ? `${before} This replaces the change of ${formatDate(wage.payStartsOn)}.`
+    : before;
 }
 
 interface Props {

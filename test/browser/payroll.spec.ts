@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { addDays, startOfWeek, TimeEntry } from '@pilotlight/domain';
 import { queued } from '../support/account';
 import { cash } from '../support/books';
-import { inChicago, shiftsFrom } from '../support/shifts';
+import { commissionRule, inChicago, shiftsFrom } from '../support/shifts';
 import {
   button,
   choose,
@@ -16,6 +16,7 @@ import {
   test,
   text,
 } from './support';
+import { figure } from './support/billing';
 
 test(
   'A technician clocks in, takes a break and clocks out with no signal',
@@ -150,3 +151,25 @@ test(
     await expect(dialog(page)).toContainText('$650.00');
   },
 );
+
+test('An open payroll follows the shifts and money that other devices send', async ({
+  shop,
+  open,
+}) => {
+  const tech = await shop.hire('tech', {
+    hourlyRateCents: 2000,
+    earnsCommission: true,
+  });
+  const monday = addDays(startOfWeek(shop.today), -6);
+  const invoice = await shop.bill({
+    jobId: (await shop.book({ techId: tech.id, date: monday })).id,
+  });
+  await shop.owner.save(commissionRule(30));
+  const page = await open(shop.owner, `payroll?from=${monday}&to=${monday}`);
+  await expect(figure(page, 'Gross pay: $0.00')).toBeVisible();
+
+  await tech.save(...shiftsFrom(monday, [8]));
+  await expect(figure(page, 'Gross pay: $160.00')).toBeVisible();
+  await tech.save(queued(cash(invoice.id, 15_400), inChicago(monday, '12:00')));
+  await expect(figure(page, 'Gross pay: $190.00')).toBeVisible();
+});

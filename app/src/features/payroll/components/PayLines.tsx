@@ -22,10 +22,9 @@ import { PayLineSheet } from './PayLineSheet';
 
 interface Props {
   payroll: Payroll;
-  onPayChanged: () => unknown;
 }
 
-export function PayLines({ payroll: { lines, status }, onPayChanged }: Props) {
+export function PayLines({ payroll: { lines, status } }: Props) {
   const person = usePerson();
   const [openId, setOpenId] = useState<string>();
   const [isChangingPay, setChangingPay] = useState(false);
@@ -75,10 +74,7 @@ export function PayLines({ payroll: { lines, status }, onPayChanged }: Props) {
         <PaySheet
           name={open.name}
           wage={wage}
-          onClose={() => {
-            setChangingPay(false);
-            onPayChanged();
-          }}
+          onClose={() => setChangingPay(false)}
         />
       )}
     </>

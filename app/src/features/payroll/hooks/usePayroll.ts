@@ -1,19 +1,43 @@
 import {
+  CommissionRule,
   formatMoney,
   formatPeriod,
   grossPayOf,
   lacksRate,
+  OvertimeRule,
+  Payment,
+  PayrollRun,
+  Refund,
+  TimeEntry,
+  User,
+  Wage,
+  WarrantyClaim,
+  type Entity,
   type Payroll,
   type Period,
 } from '@pilotlight/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { payrollApi } from '../../../services/api/payroll.api';
-import { flushOutbox, useToday } from '../../../services/sync';
+import { flushOutbox, useRows, useToday } from '../../../services/sync';
 import { confirm, notify } from '../../../shared/components';
+
+const sources: Entity[] = [
+  TimeEntry,
+  Wage,
+  User,
+  OvertimeRule,
+  CommissionRule,
+  PayrollRun,
+  Payment,
+  Refund,
+  WarrantyClaim,
+];
 
 export function usePayroll(period: Period) {
   const today = useToday();
+  const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({
     queryKey: ['payroll', period],
     async queryFn({ signal }) {
@@ -21,9 +45,17 @@ export function usePayroll(period: Period) {
       return payrollApi.preview(period, signal);
     },
     // Coming back from the timesheets or the rules asks again.
-    enabled: useIsFocused(),
+    enabled: isFocused,
     gcTime: 0,
   });
+
+  // The server works the figures out, so ask again when what they rest on changes.
+  const held = useRows(rows => sources.map(entity => rows.all(entity)), []);
+  const askedWith = useRef(held);
+  useEffect(() => {
+    if (isFocused && askedWith.current !== held) void refetch();
+    askedWith.current = held;
+  }, [held, isFocused, refetch]);
 
   async function finalize({ lines }: Payroll) {
     const grossCents = grossPayOf(lines);

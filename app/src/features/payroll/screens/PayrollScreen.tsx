@@ -123,7 +123,7 @@ export default function PayrollScreen({
           />
           <RunNotice payroll={payroll} onPeriod={show} />
           <Section title="People" hint="Before taxes and withholding">
-            <PayLines payroll={payroll} onPayChanged={refresh} />
+            <PayLines payroll={payroll} />
           </Section>
         </>
       )}

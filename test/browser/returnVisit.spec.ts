@@ -1,5 +1,6 @@
 import { addDays, editJob } from '@pilotlight/domain';
-import { dialog, expect, fill, press, test, text } from './support';
+import { stocked } from '../support/stock';
+import { choose, dialog, expect, fill, press, test, text } from './support';
 
 test(
   'a part asked for in words reaches the office, and then the return visit',
@@ -25,5 +26,30 @@ test(
     await expect(
       phone.getByRole('group', { name: 'Stop 1: Marisol Peña' }),
     ).toContainText('Bring: Ice maker DA97');
+  },
+);
+
+test(
+  'a typed diagnosis reaches the office when a prepaid part goes on backorder',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    const tech = await shop.hire('tech');
+    const { id } = await shop.book({ techId: tech.id });
+    await shop.owner.save(stocked(0));
+    const phone = await open(tech, `jobs/${id}`);
+    await press(phone, 'Start job');
+    await fill(phone, { 'New note': 'Pump is seized' });
+    await press(phone, 'New invoice');
+    await press(phone, 'Add part');
+    await press(dialog(phone), /^Drain pump/);
+    await press(dialog(phone), 'Add to invoice');
+    await press(phone, 'Take payment');
+    await choose(phone, 'Cash');
+    await press(phone, /^Record /);
+
+    const office = await open(shop.owner, `jobs/${id}`);
+    await expect(text(office, 'Pump is seized')).toBeVisible();
+    await phone.reload();
+    await expect(text(phone, 'Paid in full')).toBeVisible();
   },
 );

@@ -43,7 +43,7 @@ export function JobDetail({ job, hasWholeHistory, wasTakenAway }: Props) {
   const facts = useRows(rows => jobFacts(rows, job), [job]);
   const appointment = formatAppointment(job, useShop(), useToday());
   const [sheet, setSheet] = useState<JobSheet | null>(null);
-  const note = useNoteForm(job.id);
+  const note = useNoteForm(job);
   const steps = useJobSteps(job, setSheet).map(note.addedBefore);
   const driveOn = useWayToMyDay(job);
   const [next, other] = stepsForBar(

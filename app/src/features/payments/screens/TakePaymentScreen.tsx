@@ -56,12 +56,13 @@ export default function TakePaymentScreen({
       />
     );
 
+  const isPaid = invoice?.status === 'Paid' && invoice.paidCents > 0;
   return (
     <Screen title="Take payment" subtitle={subtitle}>
       <EmptyState
-        icon="wallet-outline"
-        tone="neutral"
-        title="Nothing to pay"
+        icon={isPaid ? 'checkmark' : 'wallet-outline'}
+        tone={isPaid ? 'success' : 'neutral'}
+        title={isPaid ? 'Paid in full' : 'Nothing to pay'}
         message={
           invoice?.kind === 'estimate'
             ? 'Accept the estimate first, then take payment on its invoice.'

@@ -1,5 +1,5 @@
-import { useLayoutEffect } from 'react';
-import { Keyboard, TextInput, type ScrollView } from 'react-native';
+import { useLayoutEffect, type Ref } from 'react';
+import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
 
 /** For the hint or error under a field. */
 const roomBelowField = 40;
@@ -29,3 +29,6 @@ export const afterBlur = (run: () => void) => run();
 
 /** Props that let Space press a control. Phones see to that themselves. */
 export const pressOnSpace = (_press: () => void): object => ({});
+
+/** Only a desktop does this, since here it would raise the keyboard unasked. */
+export const useFocusOnFirstField = (): Ref<View> => null;

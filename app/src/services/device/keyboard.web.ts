@@ -1,4 +1,4 @@
-import type { KeyboardEvent } from 'react';
+import { useEffect, useRef, type KeyboardEvent } from 'react';
 
 // A browser moves the focus into a dialog, and scrolls to a focused field, by itself.
 export function usePutKeyboardAway() {}
@@ -27,3 +27,22 @@ export const pressOnSpace = (press: () => void) => ({
     if (!event.repeat) press();
   },
 });
+
+const typedField =
+  ':is(input, textarea):read-write:not([type=date], [type=time])';
+
+/** A ref for a dialog, so that someone at a desk can type as soon as it opens. On a tablet that would raise the keyboard. */
+export function useFocusOnFirstField() {
+  const dialog = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (matchMedia('(pointer: coarse)').matches) return;
+    // The modal must first note where to put the focus back.
+    queueMicrotask(() => {
+      if (dialog.current?.querySelector(`${typedField}:focus`)) return;
+      dialog.current
+        ?.querySelector<HTMLElement>(typedField)
+        ?.focus({ preventScroll: true });
+    });
+  }, []);
+  return dialog;
+}

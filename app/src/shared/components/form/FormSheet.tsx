@@ -8,7 +8,7 @@ import {
 
 interface Props
   extends
-    Omit<SheetProps, 'dirty' | 'footer'>,
+    Omit<SheetProps, 'dirty' | 'footer' | 'onEnter'>,
     Pick<SubmitButtonProps, 'beside' | 'variant'> {
   form: FormOutcome & { formState: { isDirty: boolean } };
   submitLabel: string;
@@ -28,6 +28,7 @@ export function FormSheet({
     <Sheet
       {...sheet}
       dirty={form.formState.isDirty}
+      onEnter={variant === 'danger' ? undefined : onSubmit}
       footer={
         <SubmitButton
           form={form}

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { use, useState, type Ref } from 'react';
 import {
   StyleSheet,
   View,
@@ -11,6 +11,7 @@ import { space, touchTarget } from '../../../theme';
 import { useAction, type Action } from '../../hooks/useAction';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { EnterAction } from './EnterAction';
 import { inputKinds, type InputKind } from './inputKinds';
 import { Labelled, type LabelledProps } from './Labelled';
 
@@ -58,10 +59,12 @@ export function TextInput({
   suffix,
   onChange,
   onBlur,
-  onEnter,
+  onEnter: ownAction,
   ...input
 }: TextInputProps) {
   const [revealed, setRevealed] = useState(false);
+  const formAction = use(EnterAction);
+  const onEnter = ownAction ?? (kind === 'multiline' ? undefined : formAction);
   const enter = useAction(onEnter);
   const secret = kind === 'password' || kind === 'newPassword';
   const padding = {

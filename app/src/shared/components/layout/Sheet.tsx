@@ -1,13 +1,16 @@
 import { use } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusOnFirstField } from '../../../services/device/keyboard';
 import { Overlay } from '../../../services/device/Overlay';
 import { colors, radius, shadow, space } from '../../../theme';
+import type { Action } from '../../hooks/useAction';
 import { useIsWide } from '../../hooks/useIsWide';
 import { loadable } from '../../utils/loadable';
 import { confirm, openQuestion } from '../feedback/confirm';
 import { Feedback } from '../feedback/Feedback';
 import { useLayer } from '../feedback/layers';
+import { EnterAction } from '../form/EnterAction';
 import { OnBrand } from '../ui/OnBrand';
 import { ActionBar } from './ActionBar';
 import { FormScroll } from './FormScroll';
@@ -24,6 +27,8 @@ export interface SheetProps extends SheetContent {
   open?: boolean;
   /** It holds typed text, so ask before the person closes it. */
   dirty?: boolean;
+  /** What Enter does in its fields on a desktop. */
+  onEnter?: Action;
 }
 
 const mayDiscard = () =>
@@ -40,7 +45,7 @@ export function Sheet({ open = true, ...props }: SheetProps) {
   return use(Frame).focused && open ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ dirty, onClose, ...content }: SheetProps) {
+function OpenSheet({ dirty, onEnter, onClose, ...content }: SheetProps) {
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const onTop = useLayer();
@@ -66,7 +71,9 @@ function OpenSheet({ dirty, onClose, ...content }: SheetProps) {
           style={styles.fill}
         >
           {wide ? (
-            <Dialog {...content} onClose={close} />
+            <EnterAction value={onEnter}>
+              <Dialog {...content} onClose={close} />
+            </EnterAction>
           ) : (
             <SlidingSheet
               {...content}
@@ -83,10 +90,11 @@ function OpenSheet({ dirty, onClose, ...content }: SheetProps) {
 }
 
 function Dialog(content: SheetContent) {
+  const dialog = useFocusOnFirstField();
   return (
     <View style={styles.centre}>
       <Scrim onPress={content.onClose} />
-      <View style={[styles.dialog, content.tall && styles.tall]}>
+      <View ref={dialog} style={[styles.dialog, content.tall && styles.tall]}>
         <SheetHeader {...content} />
         <FormScroll contentContainerStyle={styles.body}>
           {content.children}

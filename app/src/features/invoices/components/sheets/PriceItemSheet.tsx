@@ -88,6 +88,7 @@ export function PriceItemSheet({
           control={control}
           name="priceCents"
           label="Price"
+          autoFocus={!listed && !!item.name}
           onEnter={submit}
         />
         <SwitchField

@@ -204,6 +204,15 @@ describe('following changes', () => {
     ]);
   });
 
+  test.each(['a', 'ann', 'pena m', '5', '77 o', '王', 'l o'])(
+    'a search for “%s” that stops early has the best matches',
+    query => {
+      const { directory } = shopWithPeople();
+      const best = directory.search(query, 1);
+      expect(best).toEqual([directory.search(query)[0]]);
+    },
+  );
+
   test('has a new edition only after a change', () => {
     const { shop, ids, directory } = shopWithPeople();
     const { edition } = directory;

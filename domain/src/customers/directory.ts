@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise */
 import type { Entity, Row, Rows } from '../core';
 import { plainCode, plainWords } from '../words';
 import { Address, Appliance, Customer } from './entities';
@@ -7,11 +8,19 @@ interface Entry {
   customer: Customer;
   /** In plain words, each after a space. */
   name: string;
+  initials: number;
   /** All by which the customer can be found, each word between spaces. It is made when first needed. */
   text: string | undefined;
 }
 
 const spaced = (words: readonly string[]) => ['', ...words].join(' ');
+
+/** A bit for each letter that starts a word, and one for digits. It rules most names out without reading them. */
+const initialsOf = (words: readonly string[]) =>
+  words.reduce(
+    (bits, word) => bits | (1 << (word < 'a' ? 0 : word.charCodeAt(0) % 32)),
+    0,
+  );
 
 function byName(one: Entry, other: Entry): number {
   if (one.name !== other.name) return one.name < other.name ? -1 : 1;
@@ -108,9 +117,11 @@ export class CustomerDirectory {
       if (entry) stale.add(entry);
       this.byId.delete(id);
       if (!customer || customer.erased) continue;
+      const words = plainWords(customer.name);
       const fresh = {
         customer,
-        name: spaced(plainWords(customer.name)),
+        name: spaced(words),
+        initials: initialsOf(words),
         text: undefined,
       };
       this.byId.set(id, fresh);
@@ -125,6 +136,9 @@ export class CustomerDirectory {
   private ranked(terms: string[], most: number): Entry[] {
     terms.sort((one, other) => other.length - one.length);
     const starts = terms.map(term => ` ${term}`);
+    const initials = initialsOf(terms);
+    const isNamed = (entry: Entry) =>
+      (entry.initials & initials) === initials && hasAll(entry.name, starts);
     // Another keystroke can only narrow a search, so it looks through the last one's findings alone.
     const last = this.lastSearch;
     const among =
@@ -136,12 +150,12 @@ export class CustomerDirectory {
     const loose: Entry[] = [];
     for (const entry of among) {
       if (named.length >= most) break;
-      if (close.length >= most && !hasAll(entry.name, starts)) continue;
+      if (close.length >= most && !isNamed(entry)) continue;
       const text = this.textOf(entry);
       if (!hasAll(text, terms)) continue;
       found.push(entry);
       if (!hasAll(text, starts)) loose.push(entry);
-      else (hasAll(entry.name, starts) ? named : close).push(entry);
+      else (isNamed(entry) ? named : close).push(entry);
     }
     const isWhole = Math.max(named.length, close.length) < most;
     if (isWhole) this.lastSearch = { terms, found };

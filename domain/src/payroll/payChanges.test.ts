@@ -218,3 +218,9 @@ it('will not finalize a run that pays nobody', () => {
   shop.setPay(undefined, { hourlyRateCents: 2000 });
   expect(shop.finalize().status).toBe('Final');
 });
+
+it('keeps a salary whole, to the cent, when commission starts mid-period', () => {
+  const shop = new Employer({ ...salary, salaryCents: 5_500_000 });
+  shop.setPay(wednesday, { payType: 'salaryPlusCommission' });
+  expect(shop.line().earnings).toMatchObject([{ cents: 105_769 }]);
+});

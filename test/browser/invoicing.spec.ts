@@ -330,3 +330,23 @@ test(
     await expect(button(page, /^31–60 days overdue/)).toContainText('$154.00');
   },
 );
+
+test(
+  'the amount to take follows the balance until a method is chosen',
+  { tag: '@phone' },
+  async ({ shop, open }) => {
+    const { id } = await shop.bill({
+      jobId: (await shop.book()).id,
+      status: 'Open',
+    });
+    const page = await open(await shop.hire('office'), `invoices/${id}/pay`);
+    await expect(text(page, '$154.00')).toBeVisible();
+    await shop.owner.save(cash(id, 5000));
+    await expect(text(page, '$104.00')).toBeVisible();
+    await choose(page, 'Cash');
+    await shop.owner.save(cash(id, 1000));
+    await expect(text(page, '$94.00')).toBeVisible();
+    await press(page, 'Record $104.00 in cash');
+    await expect(dialog(page)).toContainText('$10.00 more than is owed');
+  },
+);

@@ -67,6 +67,12 @@ export function PaymentForm({
     ? `Record ${formatMoney(preview.amountCents)} ${byMethod[preview.method]}`
     : 'Record payment';
 
+  // Once a method is chosen the money may be in hand, so from then on the amount stays put.
+  const { setValue } = form;
+  useEffect(() => {
+    if (!method) setValue('amountCents', askedCents);
+  }, [method, askedCents, setValue]);
+
   // A check that resumes after a restart counts as choosing Card, so that its result is shown.
   const isResumed = !!card.step && !method;
   useEffect(() => {

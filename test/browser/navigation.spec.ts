@@ -1,5 +1,6 @@
-import { defaultPermissions } from '@pilotlight/domain';
-import { button, expect, press, test, text } from './support';
+import { addDays, defaultPermissions } from '@pilotlight/domain';
+import { button, expect, press, tap, test, text } from './support';
+import { dayTile } from './support/board';
 
 test('a forbidden address follows a change of permissions, both ways', async ({
   open,
@@ -38,4 +39,16 @@ test('the browser’s Back retraces tabs and screens', async ({ open, shop }) =>
     await expect(page).toHaveURL(address);
   }
   await expect(page).toHaveTitle('Dispatch · Pilotlight');
+});
+
+test('the board keeps its day while a customer is looked up', async ({
+  shop,
+  open,
+}) => {
+  const day = addDays(shop.today, 1);
+  const page = await open(shop.owner, 'dispatch');
+  await tap(dayTile(page, day));
+  await press(page.getByRole('navigation'), 'Customers');
+  await press(page.getByRole('navigation'), 'Dispatch');
+  await expect(dayTile(page, day)).toBeChecked();
 });

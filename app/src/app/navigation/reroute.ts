@@ -21,8 +21,9 @@ const destination = z.object({
   params: z.unknown().optional(),
 });
 
+/** With no params, the tab is as it was left. */
 export const openTab = (screen: string, params?: unknown) =>
-  StackActions.popTo(homeRoute, { screen, params });
+  StackActions.popTo(homeRoute, { screen, params, merge: !params });
 
 /**
  * Finds a way for an action that no navigator took. A screen need not know

@@ -1,5 +1,5 @@
 import { sortedBy, sumOf, type Rows } from '../core';
-import { Job, placeInLane, type Appointment } from '../jobs';
+import { Job, laneOrder, type Appointment } from '../jobs';
 import { User } from '../people';
 import { DayOff } from './dayOff';
 import { isSameLane, isSameWindow, type DayWindow } from './windows';
@@ -96,7 +96,7 @@ export function laneOf(
     techName: user.name,
     capacity,
     absence: absenceOf(user, lane, daysOff),
-    jobs: sortedBy(booked, placeInLane, job => job.id),
+    jobs: sortedBy(booked, ...laneOrder),
     room: capacity - booked.length,
   };
 }

@@ -104,8 +104,15 @@ export const isStillToDo = (job: Job) =>
 export const bookedStatus = ({ techId }: Appointment): JobStatus =>
   techId ? 'Scheduled' : 'Requested';
 
-/** A job that has just joined a lane has no place yet, and comes last in it. */
-export const placeInLane = (job: Job) => job.routeOrder ?? Infinity;
+const wasBegun = ({ status }: Job) =>
+  status !== 'Scheduled' && status !== 'Requested';
+
+/** Sort keys. Jobs that have no place yet come last in their lane, and of those, the ones still to begin. */
+export const laneOrder = [
+  (job: Job) => job.routeOrder ?? Infinity,
+  (job: Job) => (wasBegun(job) ? Number(isUnderWay(job)) : 2),
+  (job: Job) => job.id,
+];
 
 export const payerIdOf = (job: Job) => job.billToId ?? job.customerId;
 

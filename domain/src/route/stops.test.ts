@@ -47,6 +47,14 @@ test('a day lists own and helper jobs by window and route order, and nothing can
   ]);
 });
 
+test('in a day that nobody has ordered, a new job never comes before one that is begun', () => {
+  const { book, order } = aDay();
+  for (let count = 0; count < 8; count++) book('new');
+  book('under way', { status: 'InProgress' });
+  book('done', { status: 'Completed' });
+  expect(order().slice(0, 2)).toEqual(['done', 'under way']);
+});
+
 test('started, finished and helper stops are not for the optimizer to move', () => {
   const { shop, tech, book, stops } = aDay();
   for (const status of [

@@ -6,7 +6,7 @@ import {
   isUnderWay,
   Job,
   outcomesByStatus,
-  placeInLane,
+  laneOrder,
   Visit,
 } from '../jobs';
 import { pointOf } from './distance';
@@ -38,8 +38,7 @@ export function stopsOf(rows: Rows, userId: string, day: string): Stop[] {
   const booked = sortedBy(
     jobs,
     job => Number(job.techId !== userId),
-    placeInLane,
-    job => job.id,
+    ...laneOrder,
   ).map((job): Stop => {
     const wasMissed =
       job.status === 'Requested' &&

@@ -5,7 +5,7 @@ import {
   isOnCrew,
   Job,
   jobsMatching,
-  placeInLane,
+  laneOrder,
   sortedBy,
 } from '@pilotlight/domain';
 import { useState } from 'react';
@@ -38,8 +38,7 @@ export function useJobList() {
         rows.all(Job).filter(job => showsAll || isOnCrew(job, person.id)),
         job => job.date,
         job => job.window,
-        placeInLane,
-        job => job.id,
+        ...laneOrder,
       ),
     [showsAll, person.id],
   );

@@ -18,7 +18,7 @@ export default {
     {
       ...onNode,
       displayName: 'server',
-      setupFiles: ['<rootDir>/server/src/compileSchemas.ts'],
+      setupFiles: ['<rootDir>/server/src/tuning.ts'],
       testMatch: ['<rootDir>/{server/src,test/system}/**/*.test.ts'],
       testPathIgnorePatterns: [`\\.${otherDatabase}\\.test\\.ts$`],
     },

@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import './compileSchemas';
+import './tuning';
 import { program } from 'commander';
 import manifest from '../../package.json';
 import { backupCommand } from './commands/backup';

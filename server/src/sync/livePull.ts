@@ -1,9 +1,9 @@
-import { asPerson } from '../db/transaction';
 import { confirmAccess } from '../auth';
 import type { Caller } from '../http/route';
 import type { Services } from '../services';
 import { isUneventful, type Page } from './page';
-import { pull, type PullRequest } from './pull';
+import type { PullRequest } from './pull';
+import { pullAndReadAhead } from './readAhead';
 
 /** A pull that, finding nothing, waits for something until `patience` runs out. It waits without a connection. */
 export async function livePull(
@@ -21,9 +21,7 @@ export async function livePull(
     for (let { since } = request; ;) {
       const woken = new Promise<void>(resolve => (wake = resolve));
       const next = { ...request, since };
-      const page = await asPerson(database, caller, sql =>
-        pull(sql, caller, next),
-      );
+      const page = await pullAndReadAhead(database, caller, next);
       if (!isUneventful(page) || patience.aborted || wakeups.isClosing)
         return page;
       await woken;

@@ -87,6 +87,30 @@ describe('pulling', () => {
     expect(page.changes.taxRate).toBeUndefined();
   });
 
+  it.each([2, 5, 9])(
+    'ends with a write made between two pages of %i rows',
+    async limit => {
+      const { owner } = await signUpShop(server);
+      await owner.save(
+        ...Array.from({ length: 10 }, () => customerNamed('Early')),
+      );
+      const [written, received] = [[], []];
+      let page = (await owner.get(`/sync?limit=${limit}`)).body;
+      while (page.more) {
+        if (written.length < 3) {
+          const late = customerNamed('Late');
+          await owner.save(late);
+          written.push(late.payload.id);
+        }
+        page = (await owner.get(`/sync?limit=${limit}&since=${page.cursor}`))
+          .body;
+        received.push(...idsIn(page.changes.customer));
+      }
+      expect(written).not.toEqual([]);
+      expect(received).toEqual(expect.arrayContaining(written));
+    },
+  );
+
   it('tells of a deleted customer and all that went with them', async () => {
     const shop = await signUpShop(server);
     const { id, ids } = await shop.book();

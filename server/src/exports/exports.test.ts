@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable, Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import { jest } from '@jest/globals';
 import {
   addAddress,
   addCustomer,
@@ -248,6 +249,31 @@ test('every file shows the same moment, though the shop works on between the rea
   for (const table of ['jobs', 'addresses'])
     expect(column(table, 'Customer ID')).toEqual(column('customers', 'ID'));
   expect(column('customers', 'ID')).toHaveLength(2);
+});
+
+test('a slow export is never silent for long', async () => {
+  const { owner } = await signUpShop(full.server);
+  const shop = shopOf(await owner.rows());
+  let now = Date.now();
+  let [heardAt, longestSilenceMs] = [now, 0];
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now);
+  const slowRead = work => {
+    now += 1000;
+    return asPerson<any>(full.server.services.database, owner.user, work);
+  };
+  const phone = new Writable({
+    write(_chunk, _encoding, done) {
+      longestSilenceMs = Math.max(longestSilenceMs, now - heardAt);
+      heardAt = now;
+      done();
+    },
+  });
+  const start = now;
+  await writeZip(filesOf(slowRead, shop, owner.user), phone).finally(() =>
+    clock.mockRestore(),
+  );
+  expect(now - start).toBeGreaterThan(20_000);
+  expect(longestSilenceMs).toBeLessThan(5000);
 });
 
 test('nothing is read ahead of a stalled client, and reading stops when it leaves', async () => {

@@ -16,8 +16,9 @@ import { csvLines, csvStart, type Cell } from '../http/csv';
 import { readPhotoFile } from '../photos';
 import { columnFor, columnsFor, type Column } from './columns';
 import { readMe } from './readMe';
-import { pagesOf, readAtOneMoment, selectLines, type Read } from './records';
+import { Copy, pagesOf, selectLines, type Read } from './records';
 import { openSpool } from './spool';
+import { trickled } from './trickle';
 import type { ZippedFile } from './zip';
 
 /** They tell how the app is running, and nothing of the business. */
@@ -51,9 +52,10 @@ function customerListColumns(timeZone: string): Column[] {
 
 async function* recordsOf(
   read: Read,
-  { timezone }: Shop,
+  shop: Shop,
   person: Actor,
 ): AsyncGenerator<ZippedFile> {
+  const { timezone } = shop;
   const tables = rulebook.entities
     .filter(
       entity => !leftOut.includes(entity) && entity.reach(person) !== 'none',
@@ -62,7 +64,13 @@ async function* recordsOf(
   const listColumns = customerListColumns(timezone);
   const spool = await openSpool();
   try {
-    const [records, list] = await readAtOneMoment(read, spool, tables, sql =>
+    const copy = new Copy(read, spool);
+    yield {
+      path: 'README.txt',
+      content: trickled(readMe(shop, person), copy.make(tables)),
+      asItIs: true,
+    };
+    const [records, list] = await copy.finish(sql =>
       selectLines(sql, listColumns, customersWithAddresses),
     );
     yield {
@@ -90,7 +98,7 @@ async function* photosOf(read: Read, shop: Shop): AsyncGenerator<ZippedFile> {
       yield {
         path: `photos/${jobId}/${id}.${ending}`,
         content: [file.bytes],
-        isCompressed: true,
+        asItIs: true,
       };
     }
   }
@@ -102,7 +110,6 @@ export async function* filesOf(
   shop: Shop,
   person: Actor,
 ): AsyncGenerator<ZippedFile> {
-  yield { path: 'README.txt', content: [readMe(shop, person)] };
   yield* recordsOf(read, shop, person);
   yield* photosOf(read, shop);
 }

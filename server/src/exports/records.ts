@@ -76,31 +76,41 @@ async function* corrected(
 /**
  * Reads tables as they stand at one moment, with no long transaction, which on the embedded
  * database would stop every shop. It copies them a page at a time, and then one last transaction
- * reads whatever changed meanwhile. `alongside` runs in that one too.
+ * reads whatever changed meanwhile.
  */
-export async function readAtOneMoment<T>(
-  read: Read,
-  spool: Spool,
-  tables: readonly Table[],
-  alongside: (sql: Sql) => Promise<T>,
-) {
-  const [startSeq = 0] = await read(sql =>
-    valuesOf<number>(sql, ['select coalesce(max(seq), 0) from commits']),
-  );
-  const copies = new Map<Table, (() => Promise<Line[]>)[]>();
-  for (const table of tables) {
-    const pages = [];
-    for await (const lines of pagesOf(read, table))
-      pages.push(await spool.keep(lines));
-    copies.set(table, pages);
+export class Copy {
+  private startSeq = 0;
+  private readonly pages = new Map<Table, (() => Promise<Line[]>)[]>();
+
+  constructor(
+    private readonly read: Read,
+    private readonly spool: Spool,
+  ) {}
+
+  /** Pauses after each page. */
+  async *make(tables: readonly Table[]): AsyncGenerator<void> {
+    [this.startSeq = 0] = await this.read(sql =>
+      valuesOf<number>(sql, ['select coalesce(max(seq), 0) from commits']),
+    );
+    for (const table of tables) {
+      const pages = [];
+      for await (const lines of pagesOf(this.read, table)) {
+        pages.push(await this.spool.keep(lines));
+        yield;
+      }
+      this.pages.set(table, pages);
+    }
   }
 
-  return read(async sql => {
-    const records = [];
-    for (const [table, pages] of copies) {
-      const changes = await changesSince(sql, table, startSeq);
-      records.push({ ...table, pages: corrected(pages, changes) });
-    }
-    return [records, await alongside(sql)] as const;
-  });
+  /** `alongside` runs in the last transaction too. */
+  finish<T>(alongside: (sql: Sql) => Promise<T>) {
+    return this.read(async sql => {
+      const records = [];
+      for (const [table, pages] of this.pages) {
+        const changes = await changesSince(sql, table, this.startSeq);
+        records.push({ ...table, pages: corrected(pages, changes) });
+      }
+      return [records, await alongside(sql)] as const;
+    });
+  }
 }

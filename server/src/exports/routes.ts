@@ -36,6 +36,7 @@ export const exportShop = route({
     response.attachment(
       exportFileName(localDay(new Date().toISOString(), shop.timezone)),
     );
+    response.set('X-Accel-Buffering', 'no');
     // From here a failure cuts the connection, so that half a zip never passes for a whole one.
     response.flushHeaders();
     await writeZip(filesOf(read, shop, caller), response);

@@ -5,8 +5,8 @@ import yazl from 'yazl';
 export interface ZippedFile {
   path: string;
   content: Iterable<string | Buffer> | AsyncIterable<string>;
-  /** As a picture is, so that squeezing it again would only take time. */
-  isCompressed?: boolean;
+  /** Not compressed, which would gain nothing on a picture and hold back a trickle. */
+  asItIs?: boolean;
 }
 
 /** Takes each file only as fast as the destination takes the zip, and stops if that goes away. */
@@ -20,12 +20,12 @@ export async function writeZip(
     gone.abort(),
   );
   try {
-    for await (const { path, content, isCompressed } of files) {
+    for await (const { path, content, asItIs } of files) {
       const stream = Readable.from(content, {
         objectMode: false,
         signal: gone.signal,
       });
-      zip.addReadStream(stream, path, { compress: !isCompressed });
+      zip.addReadStream(stream, path, { compress: !asItIs });
       await finished(stream);
     }
     zip.end();
